@@ -1,0 +1,129 @@
+/** The product's records as they travel over the wire. Times are ISO 8601 strings. */
+import type { QuickReply } from './quick-replies';
+
+export const MODES = ['normal', 'traveling', 'lost'] as const;
+export const CHANNELS = ['phone', 'email', 'whatsapp', 'address'] as const;
+export const ITEM_TYPES = [
+  'luggage',
+  'backpack',
+  'keys',
+  'wallet',
+  'laptop',
+  'camera',
+  'pet',
+  'other',
+] as const;
+export const CHAT_STATUSES = ['open', 'closed', 'blocked'] as const;
+export const PRODUCTS = ['monthly', 'yearly', 'lifetime'] as const;
+
+export type Mode = (typeof MODES)[number];
+export type Channel = (typeof CHANNELS)[number];
+export type ItemType = (typeof ITEM_TYPES)[number];
+export type ChatStatus = (typeof CHAT_STATUSES)[number];
+export type Product = (typeof PRODUCTS)[number];
+export type Side = 'owner' | 'finder';
+
+/** The ticked cells of a tag's grid. */
+export type Visibility = Record<Mode, Channel[]>;
+export type Contact = Record<Channel, string | null>;
+
+export interface Plan {
+  plan: 'free' | 'premium';
+  planSource: 'none' | Product;
+  trialEndsAt: string | null;
+  /** When a cancelled subscription runs out. */
+  planEndsAt: string | null;
+  trialAvailable: boolean;
+}
+
+export interface User extends Plan {
+  id: string;
+  authSubject: string;
+  /** Null after a social sign-in that gave no verified email. */
+  email: string | null;
+  alias: string;
+  pushEnabled: boolean;
+  emailAlerts: boolean;
+  /** A lapse switched Private Mode off, and the owner has not dismissed the notice. */
+  lapseNotice: boolean;
+  createdAt: string;
+}
+
+/** What the owner edits. */
+export interface TagDetails {
+  name: string;
+  itemType: ItemType;
+  description: string;
+  mode: Mode;
+  privateMode: boolean;
+  lostMessage: string;
+  reward: string;
+  visibility: Visibility;
+}
+
+export interface Tag extends TagDetails {
+  id: string;
+  ownerId: string;
+  shortCode: string;
+  url: string;
+  version: number;
+  active: boolean;
+  /** A lapsed plan leaves only the tag saved last editable. */
+  locked: boolean;
+  lastScan: { at: string; city: string | null } | null;
+  unreadChats: number;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface Scan {
+  id: string;
+  tagId: string;
+  at: string;
+  city: string | null;
+  country: string | null;
+  sessionId: string | null;
+}
+
+export interface Message {
+  id: string;
+  sessionId: string;
+  /** Counts from 1 within a chat, with no gaps. */
+  seq: number;
+  clientId: string;
+  sender: Side;
+  /** For a quick reply, its English text. */
+  body: string;
+  quickReply: QuickReply | null;
+  sentAt: string;
+}
+
+/** A chat as its owner sees it. */
+export interface Chat {
+  id: string;
+  tagId: string;
+  tagName: string;
+  itemType: ItemType;
+  alias: string;
+  status: ChatStatus;
+  archived: boolean;
+  unread: number;
+  lastMessage: Pick<Message, 'sender' | 'body' | 'quickReply'> | null;
+  createdAt: string;
+  lastMessageAt: string;
+}
+
+export interface Alert {
+  id: string;
+  text: string;
+  tagId: string;
+  /** Set for a message's alert, null for a scan's. */
+  sessionId: string | null;
+}
+
+/** All that a finder may learn of a tag. */
+export interface FinderPage {
+  name: string;
+  lost: { message: string; reward: string } | null;
+  contact: Partial<Record<Channel, string>>;
+}

@@ -1,0 +1,109 @@
+/** Each input's rules, declared once for the app's forms and the server's routes. */
+import { mixed } from 'yup';
+import type { InferType } from 'yup';
+import {
+  choice,
+  email,
+  flag,
+  phone,
+  rawText,
+  record,
+  REQUIRED,
+  text,
+  uuid,
+  wholeNumber,
+} from './fields';
+import { MAX_LENGTH } from './limits';
+import { CHANNELS, CHAT_STATUSES, ITEM_TYPES, MODES, PRODUCTS } from './model';
+import type { Channel, Mode } from './model';
+import { QUICK_REPLY_TEXT } from './quick-replies';
+import type { QuickReply } from './quick-replies';
+import { isCellLocked } from './visibility';
+
+const blankToNull = (value: unknown): unknown => (value === '' ? null : value);
+
+/** Blank clears a value. The app passes the device's region so that national numbers work. */
+export function contactSchema(region?: string | null) {
+  return record({
+    phone: phone(region).transform(blankToNull).nullable(),
+    email: email().transform(blankToNull).nullable(),
+    whatsapp: phone(region).transform(blankToNull).nullable(),
+    address: text(MAX_LENGTH.address).transform(blankToNull).nullable(),
+  });
+}
+
+function tickedChannels(mode: Mode) {
+  const message = `Use a list of: ${CHANNELS.join(', ')}.`;
+  return mixed(
+    (value): value is Channel[] =>
+      Array.isArray(value) && value.every((channel) => CHANNELS.includes(channel)),
+  )
+    .typeError(message)
+    .nonNullable(message)
+    .test({
+      message: 'Phone and address are always hidden while Traveling.',
+      test: (channels) => !channels?.some((channel) => isCellLocked(mode, channel)),
+    });
+}
+
+const NAME_MISSING = 'Give the item a name.';
+
+const tagFields = {
+  name: text(MAX_LENGTH.name, { ifEmpty: NAME_MISSING, oneLine: true }),
+  itemType: choice(ITEM_TYPES),
+  description: text(MAX_LENGTH.description),
+  mode: choice(MODES),
+  privateMode: flag(),
+  lostMessage: text(MAX_LENGTH.lostMessage),
+  reward: text(MAX_LENGTH.reward, { oneLine: true }),
+  visibility: record({
+    normal: tickedChannels('normal'),
+    traveling: tickedChannels('traveling'),
+    lost: tickedChannels('lost'),
+  })
+    .optional()
+    .default(undefined),
+  contact: contactSchema().optional().default(undefined),
+};
+
+export const newTagSchema = record({
+  ...tagFields,
+  name: tagFields.name.defined(NAME_MISSING),
+  /** Repeating a request with the same id returns the first tag. */
+  clientId: uuid(),
+});
+
+export const tagEditSchema = record({ ...tagFields, version: wholeNumber().defined(REQUIRED) });
+
+export const profileSchema = record({
+  alias: text(MAX_LENGTH.alias, { oneLine: true }),
+  pushEnabled: flag(),
+  emailAlerts: flag(),
+  lapseNotice: flag(),
+});
+
+export const emailLinkSchema = record({
+  email: email()
+    .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
+    .defined('Enter your email address.'),
+});
+
+export const verifySchema = record({ token: rawText().defined(REQUIRED) });
+export const socialSchema = record({ idToken: rawText().defined(REQUIRED) });
+export const purchaseSchema = record({ product: choice(PRODUCTS).defined(REQUIRED) });
+export const cancelSchema = record({ immediately: flag() });
+export const chatStatusSchema = record({ status: choice(CHAT_STATUSES).defined(REQUIRED) });
+export const seenSchema = record({ seq: wholeNumber().defined(REQUIRED) });
+
+const BODY_MISSING = 'Write a message first.';
+
+export const messageSchema = record({
+  clientId: uuid().defined(REQUIRED),
+  body: text(MAX_LENGTH.body, { ifEmpty: BODY_MISSING }).defined(BODY_MISSING),
+  quickReply: choice(Object.keys(QUICK_REPLY_TEXT) as QuickReply[]).nullable(),
+});
+
+export type ContactEdit = InferType<ReturnType<typeof contactSchema>>;
+export type NewTag = InferType<typeof newTagSchema>;
+export type TagEdit = InferType<typeof tagEditSchema>;
+export type ProfileEdit = InferType<typeof profileSchema>;

@@ -1,0 +1,31 @@
+export type TextFault = 'empty' | 'control' | 'invisible' | 'tooLong';
+
+// With the `u` flag, Cs matches only half of a surrogate pair, which no database can store.
+const CONTROL = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
+// U+2800, the blank braille cell, draws nothing although Unicode calls it a symbol.
+const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/u;
+
+export function cleanText(typed: string): string {
+  return typed.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+}
+
+/** The length that limits and counters use: code points of the text as it will be stored. */
+export function textLength(typed: string): number {
+  return [...cleanText(typed)].length;
+}
+
+export function textFault(typed: string, maxLength: number): TextFault | null {
+  const text = cleanText(typed);
+  if (text === '') return 'empty';
+  if (text.length > maxLength && textLength(text) > maxLength) return 'tooLong';
+  if (CONTROL.test(text)) return 'control';
+  return VISIBLE.test(text) ? null : 'invisible';
+}
+
+/** Copying from a contacts or chat app brings direction marks and full-width forms along. */
+export function plainCharacters(pasted: string): string {
+  return pasted
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}
