@@ -1,0 +1,52 @@
+// Stand-ins for native code, which Jest cannot run. Most are the libraries' own.
+
+// MMKV keeps its values in memory under Jest, but still imports its native bridge.
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  const getItem = (key) => values.get(key) ?? null;
+  const setItem = (key, value) => void values.set(key, value);
+  return {
+    getItem,
+    setItem,
+    getItemAsync: async (key) => getItem(key),
+    setItemAsync: async (key, value) => setItem(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+
+jest.mock('expo-notifications', () => {
+  const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
+  return {
+    AndroidImportance: { HIGH: 6 },
+    getPermissionsAsync: jest.fn(granted),
+    requestPermissionsAsync: jest.fn(granted),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    setNotificationHandler: jest.fn(),
+    scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+  };
+});

@@ -1,0 +1,44 @@
+const PUBLISHED_AS_MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  'moti',
+  '@gorhom',
+  'i18n-js',
+  'make-plural',
+];
+
+function phoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins: _forWatchMode, ...settings } = preset;
+  const scripts = '\\.[jt]sx?$';
+  return {
+    ...settings,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['/node_modules/', 'app-config'],
+    resolver: '<rootDir>/__tests__/support/resolver.js',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...preset.moduleNameMapper },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform[scripts] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${PUBLISHED_AS_MODULES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-modules.js'],
+  };
+}
+
+module.exports = {
+  // The first render of a run also compiles React Native.
+  testTimeout: 120_000,
+  projects: [
+    phoneProject('ios'),
+    phoneProject('android'),
+    { displayName: 'Config', testMatch: ['<rootDir>/__tests__/app-config.test.js'] },
+  ],
+};
