@@ -1,0 +1,31 @@
+import { runNode } from '../run';
+
+export interface Part {
+  title: string;
+  /** Globs from the root. The part is rebuilt when the content of one of these files changes. */
+  inputs: string[];
+  /** Fills `dist/<name>`, which starts empty. */
+  build(directory: string): Promise<unknown>;
+}
+
+// Each builder is imported on use, so that a start with nothing to build stays quick.
+export const PARTS = {
+  finder: {
+    title: "the finder's page",
+    inputs: ['core', 'finder'],
+    build: () => runNode(['--import', 'tsx', 'finder/build.ts']),
+  },
+  server: {
+    title: 'the server',
+    inputs: ['core', 'finder', 'server/src', 'package.json', 'scripts/build/bundle.ts'],
+    build: async (directory) => (await import('./bundle')).bundle('server/src/main.ts', directory),
+  },
+  app: {
+    title: "the owner's app (a minute or two the first time)",
+    inputs: ['core', 'mobile', '!mobile/{ios,android,dist}', 'scripts/build/app.ts'],
+    build: async (directory) => (await import('./app')).exportApp(directory),
+  },
+} satisfies Record<string, Part>;
+
+export type PartName = keyof typeof PARTS;
+export const PART_NAMES = Object.keys(PARTS) as PartName[];
