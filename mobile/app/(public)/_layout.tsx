@@ -1,0 +1,5 @@
+import { ScreenStack } from '@/components/layout/ScreenStack';
+
+export default function PublicLayout() {
+  return <ScreenStack />;
+}

@@ -1,0 +1,23 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ScreenStack } from '@/components/layout/ScreenStack';
+import { StoreProvider } from '@/context/StoreProvider';
+import { ToastProvider } from '@/context/ToastProvider';
+import { useReadyToDraw } from '@/services/display/fonts';
+
+export default function RootLayout() {
+  if (!useReadyToDraw()) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StoreProvider>
+          <ToastProvider>
+            <StatusBar style="auto" />
+            <ScreenStack />
+          </ToastProvider>
+        </StoreProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,27 @@
+export const common = {
+  appName: 'QR Luggage Tag',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  offline: 'Offline, try again',
+  serverFault: 'The server could not do that. Try again.',
+  loadFailed: 'Could not load this',
+  counter: '%{length}/%{max}',
+  unknownCity: 'Unknown city',
+  time: {
+    now: 'just now',
+    minutes: '%{count} min ago',
+    hours: { one: '1 hour ago', other: '%{count} hours ago' },
+    days: { one: '1 day ago', other: '%{count} days ago' },
+  },
+  notFound: {
+    title: 'Nothing here',
+    body: 'This page does not exist.',
+    home: 'Go to my tags',
+  },
+};

@@ -1,0 +1,73 @@
+import type { Tag } from '@qr-tag/core/model';
+import type { NewTag, TagEdit } from '@qr-tag/core/schemas';
+import type { TagList } from '@qr-tag/core/wire';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { failureOf } from '@/services/api/failure';
+import { api } from './api';
+import { listCompleted, tagRemoved, tagsReceived } from './tags';
+
+let lastTurn = 0;
+
+interface Lifecycle {
+  dispatch: Dispatch;
+  queryFulfilled: Promise<{ data: Tag }>;
+}
+
+/** Stores the tag that a request answers with, or drops the one that the server no longer has. */
+async function storeAnswer({ dispatch, queryFulfilled }: Lifecycle, id?: string): Promise<void> {
+  const turn = ++lastTurn;
+  try {
+    dispatch(tagsReceived({ tags: [(await queryFulfilled).data], turn }));
+  } catch (rejection) {
+    const { code } = failureOf((rejection as { error: unknown }).error);
+    if (id && code === 'not_found') dispatch(tagRemoved(id));
+  }
+}
+
+const tagPath = (id: string): string => `/tags/${encodeURIComponent(id)}`;
+
+export const tagsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Reads every page, so that every tag is there offline. Each shows as it arrives. */
+    syncTags: build.query<null, void>({
+      async queryFn(_none, { dispatch, signal }, _options, request) {
+        const turn = ++lastTurn;
+        let cursor: string | null = null;
+        do {
+          const { data, error } = await request({ url: '/tags', params: { cursor } });
+          if (error) return { error };
+          if (signal.aborted) return { data: null };
+          const page = data as TagList;
+          dispatch(tagsReceived({ tags: page.tags, turn }));
+          cursor = page.next;
+        } while (cursor);
+        dispatch(listCompleted(turn));
+        return { data: null };
+      },
+      providesTags: ['Tag'],
+    }),
+    // A query would join a request already under way, which may predate the change.
+    rereadTag: build.mutation<Tag, string>({
+      query: tagPath,
+      onQueryStarted: (id, lifecycle) => storeAnswer(lifecycle, id),
+    }),
+    createTag: build.mutation<Tag, NewTag>({
+      query: (data) => ({ url: '/tags', method: 'POST', data }),
+      onQueryStarted: (_tag, lifecycle) => storeAnswer(lifecycle),
+    }),
+    editTag: build.mutation<Tag, TagEdit & { id: string }>({
+      query: ({ id, ...data }) => ({ url: tagPath(id), method: 'PATCH', data }),
+      onQueryStarted: ({ id }, lifecycle) => storeAnswer(lifecycle, id),
+    }),
+    deleteTag: build.mutation<void, string>({
+      query: (id) => ({ url: tagPath(id), method: 'DELETE' }),
+      // Deleting one tag can unlock another.
+      invalidatesTags: ['Tag', 'Chat'],
+    }),
+  }),
+});
+
+export const { useSyncTagsQuery, useEditTagMutation, useDeleteTagMutation } = tagsApi;
+
+/** Dispatch it when a tag may have changed: an edit elsewhere, a scan, a message, a read chat. */
+export const refreshTag = (id: string) => tagsApi.endpoints.rereadTag.initiate(id);
