@@ -1,7 +1,6 @@
 import { build } from './incremental';
-import { PART_NAMES } from './parts';
 
-/** Vitest's global setup. The server reads these parts from dist/; only browsers need the app. */
+/** Vitest's global setup: the server reads these parts from dist/ also when run from source. */
 export default function buildServerParts(): Promise<void> {
-  return build(PART_NAMES.filter((name) => name !== 'app'));
+  return build(['cities', 'labels']);
 }

@@ -15,6 +15,22 @@ export const PARTS = {
     inputs: ['core', 'finder'],
     build: () => runNode(['--import', 'tsx', 'finder/build.ts']),
   },
+  cities: {
+    title: 'the list of cities',
+    inputs: ['scripts/build/cities.ts'],
+    build: async (directory) => (await import('./cities')).writeCities(directory),
+  },
+  labels: {
+    title: 'the label renderer',
+    inputs: [
+      'core',
+      'server/src/labels',
+      'server/src/paths.ts',
+      'package.json',
+      'scripts/build/{labels,bundle}.ts',
+    ],
+    build: async (directory) => (await import('./labels')).buildLabelWorker(directory),
+  },
   server: {
     title: 'the server',
     inputs: ['core', 'finder', 'server/src', 'package.json', 'scripts/build/bundle.ts'],
