@@ -1,0 +1,3 @@
+@import './base.css';
+@import './tag.css';
+@import './chat.css';
