@@ -33,7 +33,8 @@ const program = bundle('src/browser/main.ts', {
   drop: ['console'],
   inject: [pathOf('src/browser/event-target.ts')],
   // The socket library's private names.
-  mangleProps: /^_(?!debug$)/,
+  mangleProps: /^_/,
+  reserveProps: /^_debug$/,
 });
 const { code: smallest = '' } = await minify(program, {
   ecma: 2018,
