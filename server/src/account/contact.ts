@@ -1,0 +1,46 @@
+import { CHANNELS } from '@qr-tag/core/model';
+import type { Channel, Contact } from '@qr-tag/core/model';
+import type { ContactEdit } from '@qr-tag/core/schemas';
+import { sql } from 'kysely';
+import type { Executor, Transaction } from '../db/database';
+import { rows } from '../db/query';
+import { signedOut } from '../errors';
+import { cellsOfChannels } from '../tags/grid';
+
+export async function findContact(on: Executor, ownerId: string): Promise<Contact> {
+  const [contact] = await rows(on, (db) =>
+    db.selectFrom('contacts').select(CHANNELS).where('ownerId', '=', ownerId),
+  );
+  if (!contact) throw signedOut();
+  return contact;
+}
+
+export function touchesContact(edit: ContactEdit = {}): boolean {
+  return CHANNELS.some((channel) => edit[channel] !== undefined);
+}
+
+export function clearedChannels(edit: ContactEdit = {}): Channel[] {
+  return CHANNELS.filter((channel) => edit[channel] === null);
+}
+
+/** Clearing a value unticks it everywhere, so that a later value does not appear unasked. */
+export async function saveContact(
+  tx: Transaction,
+  ownerId: string,
+  now: number,
+  edit: ContactEdit = {},
+): Promise<void> {
+  if (!touchesContact(edit)) return;
+  await rows(tx, (db) => db.updateTable('contacts').set(edit).where('ownerId', '=', ownerId));
+  const cleared = cellsOfChannels(clearedChannels(edit));
+  if (cleared !== 0) {
+    await rows(tx, (db) =>
+      db
+        .updateTable('tags')
+        .set({ grid: sql`grid & ${~cleared}`, version: sql`version + 1`, updatedAt: now })
+        .where('ownerId', '=', ownerId)
+        .where(sql`(grid & ${cleared})`, '<>', 0),
+    );
+  }
+  tx.tell({ to: `owner:${ownerId}`, frame: { type: 'account:changed' } });
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE, SECOND } from '@qr-tag/core/limits';
+import type { Alert } from '@qr-tag/core/model';
+import type { Transaction } from '../db/database';
+import { query, rows } from '../db/query';
+import type { Row } from '../db/tables';
+import type { Services } from '../services';
+
+const CAP = MINUTE;
+const WAIT_FOR_ACK = 5 * SECOND;
+
+/** A message when it has a chat, and otherwise a scan. */
+interface Cause {
+  chatId: string | null;
+  city: string | null;
+}
+
+type AlertState = Pick<Row<'tags'>, 'id' | 'lastAlertAt' | 'heldUntil' | 'heldChatId' | 'heldCity'>;
+
+const selectForAlert = query((db, { id }: { id: string }) =>
+  db
+    .selectFrom('tags')
+    .innerJoin('users', 'users.id', 'tags.ownerId')
+    .select(['tags.id', 'ownerId', 'name', 'privateMode', 'scanCount', 'emailAlerts'])
+    .select(['lastAlertAt', 'heldUntil', 'heldChatId', 'heldCity'])
+    .where('tags.id', '=', id)
+    .forNoKeyUpdate('tags'),
+);
+
+const saveState = query((db, state: AlertState) =>
+  db
+    .updateTable('tags')
+    .set({
+      lastAlertAt: state.lastAlertAt,
+      heldUntil: state.heldUntil,
+      heldChatId: state.heldChatId,
+      heldCity: state.heldCity,
+    })
+    .where('id', '=', state.id),
+);
+
+const queueEmail = query(
+  (db, { id, tagId, ownerId, chatId, text, dueAt, createdAt }: Omit<Row<'alerts'>, 'attempts'>) =>
+    db.insertInto('alerts').values({ id, tagId, ownerId, chatId, text, dueAt, createdAt }),
+);
+
+export type LockedTag = Awaited<ReturnType<typeof selectForAlert>>[number];
+
+/** Takes the tag's row, so that one write at a time counts its scans, chats and alerts. */
+export async function lockTag(tx: Transaction, id: string): Promise<LockedTag | undefined> {
+  return (await selectForAlert(tx, { id }))[0];
+}
+
+/** The alert to send now, or null when the cap holds it back until the minute's end. */
+export async function raiseAlert(
+  tx: Transaction,
+  tag: LockedTag,
+  cause: Cause,
+  now: number,
+): Promise<Alert | null> {
+  // A held message outranks a later scan.
+  const chatId = cause.chatId ?? tag.heldChatId;
+  const city = chatId ? null : cause.city;
+  const { id, lastAlertAt } = tag;
+  if (now >= lastAlertAt + CAP) return issueAlert(tx, tag, { chatId, city }, now);
+  if (tag.heldUntil === null || chatId !== tag.heldChatId || city !== tag.heldCity) {
+    const heldUntil = lastAlertAt + CAP;
+    await saveState(tx, { id, lastAlertAt, heldUntil, heldChatId: chatId, heldCity: city });
+  }
+  return null;
+}
+
+async function issueAlert(
+  tx: Transaction,
+  { id: tagId, ownerId, name, emailAlerts }: LockedTag,
+  { chatId, city }: Cause,
+  now: number,
+): Promise<Alert> {
+  // Starting with the time keeps new rows together at the table's end.
+  const id = `${now.toString(36)}-${randomUUID()}`;
+  const text = chatId
+    ? `New message about '${name}'`
+    : `Your tag '${name}' was scanned in ${city ?? 'Unknown city'}`;
+  const nothingHeld = { heldUntil: null, heldChatId: null, heldCity: null };
+  await saveState(tx, { id: tagId, lastAlertAt: now, ...nothingHeld });
+  if (emailAlerts) {
+    const dueAt = now + WAIT_FOR_ACK;
+    await queueEmail(tx, { id, tagId, ownerId, chatId, text, dueAt, createdAt: now });
+  }
+  return { id, text, tagId, sessionId: chatId };
+}
+
+const RELEASE_BATCH = 200;
+
+/** Sends the alerts whose minute has ended. True when more may be waiting. */
+export async function releaseHeldAlerts(services: Services): Promise<boolean> {
+  const now = services.now();
+  const due = await rows(services.db, (db) =>
+    db.selectFrom('tags').select('id').where('heldUntil', '<=', now).limit(RELEASE_BATCH),
+  );
+  const release = async (tx: Transaction, id: string): Promise<void> => {
+    const tag = await lockTag(tx, id);
+    // Another server may have been first.
+    if (!tag || tag.heldUntil === null || tag.heldUntil > now) return;
+    const alert = await issueAlert(tx, tag, { chatId: tag.heldChatId, city: tag.heldCity }, now);
+    tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'alert:new', alert } });
+  };
+  await Promise.all(due.map(({ id }) => services.db.write((tx) => release(tx, id))));
+  return due.length === RELEASE_BATCH;
+}
+
+const deleteAlert = query((db, { id, ownerId }: { id: string; ownerId: string }) =>
+  db.deleteFrom('alerts').where('id', '=', id).where('ownerId', '=', ownerId),
+);
+
+/** The alert has reached its owner, so no email is due. */
+export function acknowledgeAlert(services: Services, ownerId: string, id: string): Promise<void> {
+  return services.db.write(async (tx) => void (await deleteAlert(tx, { id, ownerId })));
+}

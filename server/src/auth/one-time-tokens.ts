@@ -1,0 +1,55 @@
+import { MINUTE } from '@qr-tag/core/limits';
+import type { Transaction } from '../db/database';
+import { rows } from '../db/query';
+import { rateLimited } from '../errors';
+import { spend } from '../limits/counters';
+import type { Allowance, Counter } from '../limits/counters';
+import { hashToken, newToken } from '../secrets';
+import type { Services } from '../services';
+
+const LIFE = 10 * MINUTE;
+const PER_NETWORK: Allowance = { max: 60, window: LIFE };
+const PER_EMAIL: Allowance = { max: 5, window: LIFE };
+
+export function emailCounter({ keys }: Services, email: string): Counter {
+  return { scope: 'sign-in', key: keys.digest(`email ${email}`) };
+}
+
+/** A sign-in link's token when given an email, and otherwise an OpenID nonce. */
+export function issueOneTimeToken(
+  services: Services,
+  network: string,
+  email: string | null,
+): Promise<string> {
+  const token = newToken();
+  const now = services.now();
+  const fromNetwork = { scope: 'sign-in', key: services.keys.digest(`sign-in ${network}`) };
+  return services.db.write(async (tx) => {
+    const until =
+      (await spend(tx, fromNetwork, PER_NETWORK, now)) ??
+      (email ? await spend(tx, emailCounter(services, email), PER_EMAIL, now) : null);
+    if (until) throw rateLimited('Too many sign-in requests.', until - now);
+    await rows(tx, (db) =>
+      db
+        .insertInto('oneTimeTokens')
+        .values({ hash: hashToken(token), email, expiresAt: now + LIFE }),
+    );
+    return token;
+  });
+}
+
+/** Undefined for a token that is unknown, used or expired. */
+export async function spendOneTimeToken(
+  tx: Transaction,
+  token: string,
+  now: number,
+): Promise<{ email: string | null } | undefined> {
+  const [spent] = await rows(tx, (db) =>
+    db
+      .deleteFrom('oneTimeTokens')
+      .where('hash', '=', hashToken(token))
+      .where('expiresAt', '>', now)
+      .returning('email'),
+  );
+  return spent;
+}

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { updateUser } from '../account/users';
+import type { Transaction } from '../db/database';
+import { rows } from '../db/query';
+import type { Row } from '../db/tables';
+import { followedByPages } from '../tags/pages';
+
+/** Ends Premium. A tag that leaves Private Mode is unticked, so nothing appears unasked. */
+export async function lapse(
+  tx: Transaction,
+  owner: Row<'users'>,
+  now: number,
+): Promise<Row<'users'>> {
+  const exposed = await followedByPages(tx, owner.id, null, () =>
+    rows(tx, (db) =>
+      db
+        .updateTable('tags')
+        .set({ privateMode: 0, grid: 0, version: sql`version + 1`, updatedAt: now })
+        .where('ownerId', '=', owner.id)
+        .where('privateMode', '=', 1)
+        .returning('id'),
+    ),
+  );
+  return updateUser(tx, owner.id, {
+    planSource: 'none',
+    billedFrom: null,
+    planEndsAt: null,
+    // Leaving during the trial ends it.
+    trialEndsAt: owner.trialEndsAt && Math.min(owner.trialEndsAt, now),
+    lapseNotice: exposed.length > 0 ? 1 : owner.lapseNotice,
+  });
+}

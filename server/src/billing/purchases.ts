@@ -1,0 +1,54 @@
+/** Simulated purchases: nothing is charged, and a subscription renews until it is cancelled. */
+import { DAY } from '@qr-tag/core/limits';
+import type { Plan, Product } from '@qr-tag/core/model';
+import { TRIAL_DAYS } from '@qr-tag/core/plans';
+import { writeAsOwner } from '../account/owner-write';
+import { updateUser } from '../account/users';
+import { rows } from '../db/query';
+import { refusal } from '../errors';
+import type { Services } from '../services';
+import { lapse } from './lapse';
+import { toPlan } from './plan';
+
+const PERIOD = { monthly: 30 * DAY, yearly: 365 * DAY };
+
+export function purchase(services: Services, ownerId: string, product: Product): Promise<Plan> {
+  if (!services.settings.simulatedPurchases) {
+    throw refusal('forbidden', 'Purchases are unavailable on this server.');
+  }
+  return writeAsOwner(services, ownerId, async (tx, owner, now) => {
+    if (owner.planSource === 'lifetime' && product !== 'lifetime') {
+      throw refusal('conflict', 'You already have Premium for life.');
+    }
+    const trialEndsAt =
+      owner.trialEndsAt ?? (product === 'lifetime' ? null : now + TRIAL_DAYS * DAY);
+    const billedFrom =
+      owner.planSource === product ? owner.billedFrom : Math.max(now, trialEndsAt ?? now);
+    const change = { planSource: product, trialEndsAt, billedFrom, planEndsAt: null };
+    return toPlan(await updateUser(tx, ownerId, change), now);
+  });
+}
+
+export function cancel(services: Services, ownerId: string, immediately: boolean): Promise<Plan> {
+  return writeAsOwner(services, ownerId, async (tx, owner, now) => {
+    if (owner.planSource === 'none') return toPlan(owner, now);
+    if (immediately) return toPlan(await lapse(tx, owner, now), now);
+    if (owner.planSource === 'lifetime') {
+      throw refusal('conflict', 'A lifetime purchase has no renewal to cancel.');
+    }
+    const period = PERIOD[owner.planSource];
+    const billedFrom = owner.billedFrom ?? now;
+    const periodsBegun = Math.max(0, Math.floor((now - billedFrom) / period) + 1);
+    const planEndsAt = billedFrom + periodsBegun * period;
+    return toPlan(await updateUser(tx, ownerId, { planEndsAt }), now);
+  });
+}
+
+/** Plans run out whether or not their owner opens the app. */
+export async function lapseOverduePlans(services: Services): Promise<void> {
+  const overdue = await rows(services.db, (db) =>
+    db.selectFrom('users').select('id').where('planEndsAt', '<=', services.now()).limit(200),
+  );
+  // Every write as the owner begins by settling the plan.
+  await Promise.all(overdue.map(({ id }) => writeAsOwner(services, id, async () => undefined)));
+}

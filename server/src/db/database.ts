@@ -1,0 +1,33 @@
+import type { LiveEvent } from '../realtime/events';
+
+export type Engine = 'sqlite' | 'postgres';
+
+/** Runs compiled SQL. Build it with `query` or `rows`. */
+export interface Executor {
+  readonly engine: Engine;
+  execute(sql: string, parameters: readonly unknown[]): unknown[] | Promise<unknown[]>;
+}
+
+export interface Transaction extends Executor {
+  /** The event leaves after the commit, and never without it. */
+  tell(event: LiveEvent): void;
+}
+
+export interface EventSink {
+  deliver(event: LiveEvent): void;
+  /** While events cannot arrive, a socket that stayed open would miss them unawares. */
+  setConnected(connected: boolean): void;
+}
+
+/** Reads see committed rows only. */
+export interface Database extends Executor {
+  /**
+   * Resolves once the work is durable; if it throws, none of it is kept.
+   * The work may run more than once and must wait on nothing but its transaction.
+   */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** Past this many waiting writes, the next is refused, which bounds memory. */
+export const MAX_WAITING_WRITES = 5000;

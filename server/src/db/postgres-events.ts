@@ -1,0 +1,57 @@
+import pg from 'pg';
+import type { LiveEvent } from '../realtime/events';
+import type { EventSink } from './database';
+
+const CHANNEL = 'qr_luggage_tag';
+const CHECK_EVERY = 1000;
+
+/**
+ * SQL that sends events to every server when its transaction commits. PostgreSQL takes 8,000
+ * bytes each; the largest event is a message of 1,000 emoji, at under 5,000.
+ */
+export function announce(events: LiveEvent[]): string {
+  return events
+    .map((event) => `notify ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify(event))};`)
+    .join('');
+}
+
+/** Keeps one connection listening, and returns the function that stops it. */
+export async function listenForEvents(
+  config: pg.ClientConfig,
+  sink: EventSink,
+): Promise<() => Promise<void>> {
+  let client: pg.Client | null = null;
+  let timer: NodeJS.Timeout | undefined;
+  let checking: Promise<void> | undefined;
+
+  function drop(): void {
+    sink.setConnected(false);
+    void client?.end();
+    client = null;
+  }
+
+  async function listen(): Promise<void> {
+    const opened = new pg.Client({ ...config, query_timeout: 5000 });
+    client = opened;
+    opened.on('error', () => client === opened && drop());
+    opened.on('notification', ({ payload }) => sink.deliver(JSON.parse(payload ?? '')));
+    await opened.connect();
+    await opened.query(`listen ${CHANNEL}`);
+    sink.setConnected(true);
+  }
+
+  // A connection that a firewall forgot raises no error until it is used.
+  function scheduleCheck(): void {
+    timer = setTimeout(() => {
+      checking = (client ? client.query('select 1') : listen()).catch(drop).then(scheduleCheck);
+    }, CHECK_EVERY);
+  }
+
+  await listen();
+  scheduleCheck();
+  return async () => {
+    await checking;
+    clearTimeout(timer);
+    await client?.end();
+  };
+}

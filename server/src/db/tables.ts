@@ -1,0 +1,123 @@
+import type { ChatStatus, ItemType, Mode, Plan, Side } from '@qr-tag/core/model';
+import type { QuickReply } from '@qr-tag/core/quick-replies';
+import type { Generated, Selectable } from 'kysely';
+
+/** SQLite has no booleans. Times are milliseconds since 1970. */
+export type Flag = 0 | 1;
+
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
+export const toIso = (time: number): string => new Date(time).toISOString();
+
+export interface Tables {
+  users: {
+    id: string;
+    authSubject: string;
+    email: string | null;
+    alias: Generated<string>;
+    planSource: Generated<Plan['planSource']>;
+    /** Billing periods count from here. */
+    billedFrom: number | null;
+    /** Kept after the trial, since an account gets only one. */
+    trialEndsAt: number | null;
+    planEndsAt: number | null;
+    pushEnabled: Generated<Flag>;
+    emailAlerts: Generated<Flag>;
+    lapseNotice: Generated<Flag>;
+    /** Counts the owner's saves, to order tags without trusting a clock. */
+    saveCount: Generated<number>;
+    createdAt: number;
+  };
+  contacts: {
+    ownerId: string;
+    phone: string | null;
+    email: string | null;
+    whatsapp: string | null;
+    address: string | null;
+  };
+  identities: { subject: string; userId: string };
+  logins: { id: string; userId: string; expiresAt: number };
+  /** Sign-in links, which have an email, and OpenID nonces, which have none. */
+  oneTimeTokens: { hash: string; email: string | null; expiresAt: number };
+  /** Outlives tags and accounts, so that a printed code never points at someone else. */
+  issuedCodes: { shortCode: string };
+  /** Each PUBLIC_URL that a tag was made under. */
+  tagOrigins: { url: string };
+  tags: {
+    id: string;
+    ownerId: string;
+    clientId: string | null;
+    shortCode: string;
+    name: string;
+    itemType: ItemType;
+    description: string;
+    mode: Mode;
+    privateMode: Flag;
+    lostMessage: string;
+    reward: string;
+    /** The visibility rules, a bit per cell: see tags/grid.ts. */
+    grid: number;
+    version: number;
+    firstSave: number;
+    lastSave: number;
+    createdAt: number;
+    updatedAt: number;
+    scanCount: Generated<number>;
+    lastScanAt: number | null;
+    lastScanCity: string | null;
+    lastAlertAt: Generated<number>;
+    /** Set while the cap holds an alert back: for `heldChatId`, or else a scan in `heldCity`. */
+    heldUntil: number | null;
+    heldChatId: string | null;
+    heldCity: string | null;
+  };
+  scans: {
+    tagId: string;
+    at: number;
+    seq: number;
+    city: string | null;
+    country: string | null;
+    chatId: string | null;
+  };
+  chats: {
+    id: string;
+    tagId: string;
+    ownerId: string;
+    /** The N of "Finder N". */
+    number: number;
+    tokenHash: string;
+    /** The first chat of this browser about this tag, so that a block covers its later ones. */
+    firstChatId: string;
+    status: ChatStatus;
+    endedAt: number | null;
+    lastSeq: Generated<number>;
+    ownerSeen: Generated<number>;
+    finderSeen: Generated<number>;
+    unread: Generated<number>;
+    createdAt: number;
+    lastMessageAt: number;
+  };
+  messages: {
+    chatId: string;
+    seq: number;
+    clientId: string;
+    sender: Side;
+    body: string;
+    quickReply: QuickReply | null;
+    sentAt: number;
+  };
+  /** Alerts that go out by email at `dueAt` unless an app acknowledges them first. */
+  alerts: {
+    id: string;
+    tagId: string;
+    ownerId: string;
+    chatId: string | null;
+    text: string;
+    attempts: Generated<number>;
+    dueAt: number;
+    createdAt: number;
+  };
+  /** `scope` is a tag's id, so that its counters go with it, or the name of a server-wide limit. */
+  counters: { scope: string; key: string; count: number; expiresAt: number };
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

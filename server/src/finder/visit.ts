@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import type { FinderChat } from '@qr-tag/core/wire';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { findChatByToken } from '../chats/participants';
+import { isBlocked, startChat } from '../chats/starting';
+import type { Row } from '../db/tables';
+import type { Caller } from '../limits/address';
+import { ONE_PER_BROWSER, recentScanTime, recordScan } from '../scans/recording';
+import type { Services } from '../services';
+import type { PublicTag } from '../tags/pages';
+import { readVisitCookie, setTagCookie, visitCookie } from './cookies';
+import type { VisitCookie } from './cookies';
+import { findTagByCode } from './lookup';
+
+/** One browser at one tag. */
+export interface Visit {
+  tag: PublicTag;
+  caller: Caller;
+  cookie: VisitCookie | null;
+  /** Its cookie's secret, or for want of one the next best way to tell it from other browsers. */
+  browser: string;
+  chat: (Row<'chats'> & { finderToken: string }) | null;
+}
+
+export async function openVisit(
+  services: Services,
+  request: FastifyRequest,
+  shortCode: string | null,
+): Promise<Visit> {
+  const caller = services.callerOf(request.raw);
+  const cookie = shortCode ? readVisitCookie(services, shortCode, request.cookies.visit) : null;
+  const tag = await findTagByCode(services, shortCode, cookie ? null : caller.network);
+  const finderToken = request.cookies.chat ?? '';
+  const chat = finderToken ? await findChatByToken(services.db, finderToken) : null;
+  const { 'user-agent': agent, 'accept-language': languages } = request.headers;
+  return {
+    tag,
+    caller,
+    cookie,
+    browser: cookie?.secret ?? `${caller.network} ${agent} ${languages}`,
+    chat: chat?.tagId === tag.id ? { ...chat, finderToken } : null,
+  };
+}
+
+/** Never fails: a finder gets the page even when the scan cannot be stored. */
+export async function countScan(
+  services: Services,
+  reply: FastifyReply,
+  { tag, caller, cookie, browser, chat }: Visit,
+): Promise<void> {
+  if (cookie && services.now() < cookie.scannedAt + ONE_PER_BROWSER.window) return;
+  let scannedAt = cookie?.scannedAt ?? 0;
+  try {
+    const blocked = chat !== null && (await isBlocked(services.db, chat));
+    scannedAt = (await recordScan(services, tag, { caller, browser, blocked })) ?? scannedAt;
+  } catch (error) {
+    services.log.failure('Recording a scan', error);
+  }
+  const visit = { secret: cookie?.secret ?? randomUUID(), scannedAt };
+  setTagCookie(
+    services,
+    reply,
+    tag.shortCode,
+    'visit',
+    visitCookie(services, tag.shortCode, visit),
+  );
+}
+
+export async function startOrResumeChat(
+  services: Services,
+  reply: FastifyReply,
+  { tag, caller, cookie, browser, chat }: Visit,
+): Promise<FinderChat> {
+  const started = await startChat(services, tag.id, {
+    network: caller.network,
+    browserSecret: cookie?.secret ?? null,
+    token: chat?.finderToken ?? null,
+    scannedAt: cookie?.scannedAt ?? (await recentScanTime(services, tag.id, browser)),
+  });
+  setTagCookie(services, reply, tag.shortCode, 'chat', started.finderToken);
+  return started;
+}

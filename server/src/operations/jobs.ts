@@ -1,0 +1,59 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@qr-tag/core/limits';
+import { releaseHeldAlerts } from '../alerts/alerts';
+import { mailDueAlerts } from '../alerts/emails';
+import { lapseOverduePlans } from '../billing/purchases';
+import type { Sockets } from '../realtime/sockets';
+import type { Services } from '../services';
+import { sweepExpired } from './sweep';
+
+interface Job {
+  name: string;
+  pause: number;
+  /** Answers true to run again at once. */
+  run(): Promise<boolean | void> | void;
+}
+
+export interface Jobs {
+  start(): void;
+  /** Does all the work that is due, one job after another. */
+  runDue(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** All that is due is in the database, so any server can do it, also after a restart. */
+export function backgroundJobs(services: Services, sockets: Sockets): Jobs {
+  const jobs: Job[] = [
+    { name: 'Ending plans', pause: SECOND, run: () => lapseOverduePlans(services) },
+    { name: 'Releasing alerts', pause: SECOND / 2, run: () => releaseHeldAlerts(services) },
+    { name: 'Mailing alerts', pause: SECOND / 2, run: () => mailDueAlerts(services) },
+    { name: 'Sweeping', pause: 30 * SECOND, run: () => sweepExpired(services) },
+    { name: 'Checking sockets', pause: SECOND, run: sockets.patrol },
+  ];
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  let loops: Promise<void>[] = [];
+
+  async function finish(job: Job): Promise<void> {
+    let more = true;
+    while (more && !signal.aborted) more = (await job.run()) === true;
+  }
+
+  async function loop(job: Job): Promise<void> {
+    while (!signal.aborted) {
+      await finish(job).catch((error) => services.log.failure(job.name, error));
+      await sleep(job.pause, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  return {
+    start: () => void (loops = jobs.map(loop)),
+    async runDue() {
+      for (const job of jobs) await finish(job);
+    },
+    async stop() {
+      stopping.abort();
+      await Promise.all(loops);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { MINUTE } from '@qr-tag/core/limits';
+import type { ServerInfo } from '@qr-tag/core/wire';
+import type { FastifyInstance } from 'fastify';
+import { unavailable } from '../errors';
+import { spend } from '../limits/counters';
+import type { Services } from '../services';
+
+const PROBE = { scope: 'health', key: '' };
+const ALWAYS = { max: 2 ** 31 - 1, window: MINUTE };
+
+export function statusRoutes(app: FastifyInstance, services: Services): void {
+  const { db, hub, mailer, settings } = services;
+  let probe: Promise<unknown> | null = null;
+
+  app.get('/health', async () => {
+    // Only a real write shows a full disk or a read-only database. Parallel checks share one.
+    probe ??= db
+      .write((tx) => spend(tx, PROBE, ALWAYS, services.now()))
+      .finally(() => (probe = null));
+    await probe;
+    if (!hub.connected) throw unavailable('The server hears no events from its database.');
+    // Tags and chats work without mail, so its failure is reported but is no reason for a 503.
+    return { status: 'ok', mail: mailer.isFailing() ? 'failing' : 'ok' };
+  });
+
+  app.get('/info', (): ServerInfo => ({
+    mail: settings.smtpUrl ? 'smtp' : 'terminal',
+    purchases: settings.simulatedPurchases,
+    social: settings.social,
+  }));
+}

@@ -1,0 +1,40 @@
+import { messageSchema } from '@qr-tag/core/schemas';
+import type { ServerFrame } from '@qr-tag/core/wire';
+import { acknowledgeAlert } from '../alerts/alerts';
+import { ChatEnded, sendMessage } from '../chats/messages';
+import type { Participant } from '../chats/participants';
+import { notFound, refusal } from '../errors';
+import { toRefusal } from '../http/failures';
+import { parse } from '../http/input';
+import { isId } from '../secrets';
+import type { Services } from '../services';
+
+/** Acts on a frame from an admitted socket, and returns the frames meant for its sender alone. */
+export async function answerFrame(
+  services: Services,
+  participant: Participant | null,
+  { type, sessionId, id, clientId, body, quickReply }: Record<string, unknown>,
+): Promise<ServerFrame[]> {
+  if (type === 'ping') return [{ type: 'pong' }];
+  try {
+    if (type === 'message:send' && participant) {
+      const draft = parse(messageSchema, { clientId, body, quickReply });
+      if (!isId(sessionId)) throw notFound('chat');
+      const { repeated, frame } = await sendMessage(services, participant, sessionId, draft);
+      return repeated ? [frame] : [];
+    }
+    if (type === 'alert:ack' && participant?.side === 'owner') {
+      if (!isId(id)) throw notFound('alert');
+      await acknowledgeAlert(services, participant.ownerId, id);
+      return [];
+    }
+    throw refusal('bad_input', 'This socket takes no frame of that type.');
+  } catch (error) {
+    const answer: ServerFrame = {
+      type: 'error',
+      clientId: isId(clientId) ? clientId : null,
+      ...toRefusal(error, services.log, 'A socket frame').problem,
+    };
+    return error instanceof ChatEnded ? [error.frame, answer] : [answer];
+  }
+}

@@ -1,0 +1,52 @@
+import type { EventSink } from '../db/database';
+import type { LiveEvent, Topic } from './events';
+
+export interface Listener {
+  readonly loginId: string | null;
+  push(json: string): void;
+  /** Closes for good. */
+  dismiss(): void;
+  /** Closes so that the client comes back and reads what it missed. */
+  sendAway(): void;
+}
+
+const MAX_LISTENERS = { owner: 50, chat: 20, page: 500 };
+
+/** Passes committed events to the sockets of this server. */
+export class Hub implements EventSink {
+  connected = true;
+  private readonly topics = new Map<Topic, Listener[]>();
+
+  join(topic: Topic, listener: Listener): void {
+    const listeners = [...(this.topics.get(topic) ?? []), listener];
+    this.topics.set(topic, listeners);
+    const kind = topic.slice(0, topic.indexOf(':')) as keyof typeof MAX_LISTENERS;
+    // The oldest is the likeliest to be dead.
+    if (listeners.length > MAX_LISTENERS[kind]) listeners[0]?.sendAway();
+  }
+
+  leave(topic: Topic, listener: Listener): void {
+    const others = this.topics.get(topic)?.filter((other) => other !== listener) ?? [];
+    if (others.length > 0) this.topics.set(topic, others);
+    else this.topics.delete(topic);
+  }
+
+  deliver(event: LiveEvent): void {
+    if ('dismiss' in event) {
+      for (const listener of this.topics.get(event.dismiss) ?? []) {
+        if (!event.loginId || event.loginId === listener.loginId) listener.dismiss();
+      }
+      return;
+    }
+    const listeners = this.topics.get(event.to);
+    if (!listeners) return;
+    const json = JSON.stringify(event.frame);
+    for (const listener of listeners) listener.push(json);
+  }
+
+  setConnected(connected: boolean): void {
+    this.connected = connected;
+    if (connected) return;
+    for (const listener of [...this.topics.values()].flat()) listener.sendAway();
+  }
+}

@@ -1,0 +1,109 @@
+import type { Tag } from '@qr-tag/core/model';
+import { tagUrl } from '@qr-tag/core/short-code';
+import type { TagList } from '@qr-tag/core/wire';
+import { findUser } from '../account/users';
+import { toPlan } from '../billing/plan';
+import type { Executor } from '../db/database';
+import { query } from '../db/query';
+import type { Builder } from '../db/query';
+import { toIso } from '../db/tables';
+import type { Row } from '../db/tables';
+import { notFound } from '../errors';
+import { PAGE_SIZE, pageOf } from '../http/paging';
+import type { Services } from '../services';
+import { toVisibility } from './grid';
+
+export type OwnedTag = Row<'tags'> & { unreadChats: number | null };
+
+const ownedTags = (db: Builder, ownerId: string) =>
+  db
+    .selectFrom('tags')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('chats')
+        .select((chats) => chats.fn.countAll<number>().as('count'))
+        .whereRef('chats.tagId', '=', 'tags.id')
+        .where('unread', '>', 0)
+        .as('unreadChats'),
+    )
+    .where('ownerId', '=', ownerId);
+
+const selectTag = query((db, { ownerId, id }: { ownerId: string; id: string }) =>
+  ownedTags(db, ownerId).where('id', '=', id),
+);
+
+const selectPage = query((db, { ownerId, before }: { ownerId: string; before: number }) =>
+  ownedTags(db, ownerId)
+    .where('firstSave', '<', before)
+    .orderBy('firstSave', 'desc')
+    .limit(PAGE_SIZE + 1),
+);
+
+const selectLastSaved = query((db, { ownerId }: { ownerId: string }) =>
+  db
+    .selectFrom('tags')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .orderBy('lastSave', 'desc')
+    .limit(1),
+);
+
+export async function findOwnedTag(db: Executor, ownerId: string, id: string): Promise<OwnedTag> {
+  const [tag] = await selectTag(db, { ownerId, id });
+  if (!tag) throw notFound('tag');
+  return tag;
+}
+
+/** Returns the function that turns this owner's rows into tags, locked as the plan demands. */
+export async function tagPresenter(
+  { settings, now }: Services,
+  db: Executor,
+  ownerId: string,
+): Promise<(row: OwnedTag) => Tag> {
+  const isFree = toPlan(await findUser(db, ownerId), now()).plan === 'free';
+  const [editable] = isFree ? await selectLastSaved(db, { ownerId }) : [];
+  return (row) => ({
+    id: row.id,
+    ownerId,
+    shortCode: row.shortCode,
+    url: tagUrl(settings.publicUrl, row.shortCode),
+    name: row.name,
+    itemType: row.itemType,
+    description: row.description,
+    mode: row.mode,
+    privateMode: row.privateMode === 1,
+    lostMessage: row.lostMessage,
+    reward: row.reward,
+    visibility: toVisibility(row.grid),
+    version: row.version,
+    // Deleting a tag removes its row.
+    active: true,
+    locked: isFree && row.id !== editable?.id,
+    lastScan:
+      row.lastScanAt === null ? null : { at: toIso(row.lastScanAt), city: row.lastScanCity },
+    unreadChats: row.unreadChats ?? 0,
+    createdAt: toIso(row.createdAt),
+    updatedAt: toIso(row.updatedAt),
+  });
+}
+
+export async function readTag(
+  services: Services,
+  db: Executor,
+  ownerId: string,
+  id: string,
+): Promise<Tag> {
+  const row = await findOwnedTag(db, ownerId, id);
+  return (await tagPresenter(services, db, ownerId))(row);
+}
+
+export async function listTags(
+  services: Services,
+  ownerId: string,
+  cursor: string | null,
+): Promise<TagList> {
+  const found = await selectPage(services.db, { ownerId, before: Number(cursor ?? 2 ** 31 - 1) });
+  const { items, next } = pageOf(found, (last) => String(last.firstSave));
+  return { tags: items.map(await tagPresenter(services, services.db, ownerId)), next };
+}

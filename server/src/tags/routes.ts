@@ -1,0 +1,31 @@
+import { newTagSchema, tagEditSchema } from '@qr-tag/core/schemas';
+import type { FastifyInstance } from 'fastify';
+import { idOf, parameter, parse } from '../http/input';
+import type { Services } from '../services';
+import { deleteTag } from './deletion';
+import { listTags, readTag } from './reading';
+import { createTag, editTag } from './saving';
+
+export function tagRoutes(app: FastifyInstance, services: Services): void {
+  app.get('/tags', (request) =>
+    listTags(services, request.login.ownerId, parameter(request, 'cursor', /^\d{1,9}$/)),
+  );
+
+  app.post('/tags', async ({ login, body }, reply) => {
+    const { tag, repeated } = await createTag(services, login.ownerId, parse(newTagSchema, body));
+    return reply.code(repeated ? 200 : 201).send(tag);
+  });
+
+  app.get('/tags/:id', (request) =>
+    readTag(services, services.db, request.login.ownerId, idOf(request)),
+  );
+
+  app.patch('/tags/:id', (request) =>
+    editTag(services, request.login.ownerId, idOf(request), parse(tagEditSchema, request.body)),
+  );
+
+  app.delete('/tags/:id', async (request, reply) => {
+    await deleteTag(services, request.login.ownerId, idOf(request));
+    return reply.code(204).send();
+  });
+}

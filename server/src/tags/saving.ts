@@ -1,0 +1,162 @@
+import { randomBytes } from 'node:crypto';
+import { MODES } from '@qr-tag/core/model';
+import type { Tag } from '@qr-tag/core/model';
+import { mayAddTag } from '@qr-tag/core/plans';
+import type { NewTag, TagEdit } from '@qr-tag/core/schemas';
+import { SHORT_CODE_LENGTH, shortCodeFrom } from '@qr-tag/core/short-code';
+import { clearedChannels, saveContact, touchesContact } from '../account/contact';
+import { writeAsOwner } from '../account/owner-write';
+import { toPlan } from '../billing/plan';
+import type { Transaction } from '../db/database';
+import { rows } from '../db/query';
+import { toFlag } from '../db/tables';
+import type { Row } from '../db/tables';
+import { refusal } from '../errors';
+import { newId } from '../secrets';
+import type { Services } from '../services';
+import { cellsOfChannels, editGrid } from './grid';
+import { followedByPages } from './pages';
+import { findOwnedTag, readTag, tagPresenter } from './reading';
+
+/** Far past any person's belongings. It bounds the work of a change to all of an owner's tags. */
+const MAX_TAGS = 10_000;
+
+type Details = Pick<
+  Row<'tags'>,
+  'name' | 'itemType' | 'description' | 'mode' | 'privateMode' | 'lostMessage' | 'reward' | 'grid'
+>;
+
+const BLANK: Details = {
+  name: '',
+  itemType: 'other',
+  description: '',
+  mode: 'normal',
+  privateMode: 0,
+  lostMessage: '',
+  reward: '',
+  grid: 0,
+};
+
+function applyEdit(base: Details, edit: NewTag | TagEdit, owner: Row<'users'>): Details {
+  if (edit.privateMode && owner.planSource === 'none') {
+    throw refusal('plan_limit', 'Private Mode needs Premium.');
+  }
+  return {
+    name: edit.name ?? base.name,
+    itemType: edit.itemType ?? base.itemType,
+    description: edit.description ?? base.description,
+    mode: edit.mode ?? base.mode,
+    privateMode: toFlag(edit.privateMode ?? base.privateMode === 1),
+    lostMessage: edit.lostMessage ?? base.lostMessage,
+    reward: edit.reward ?? base.reward,
+    grid: editGrid(base.grid, edit.visibility) & ~cellsOfChannels(clearedChannels(edit.contact)),
+  };
+}
+
+async function issueShortCode(tx: Transaction): Promise<string> {
+  const [issued] = await rows(tx, (db) =>
+    db
+      .insertInto('issuedCodes')
+      .values({ shortCode: shortCodeFrom(randomBytes(SHORT_CODE_LENGTH)) })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('shortCode'),
+  );
+  return issued?.shortCode ?? issueShortCode(tx);
+}
+
+async function checkRoomForTag(tx: Transaction, owner: Row<'users'>, now: number): Promise<void> {
+  const [{ count } = { count: 0 }] = await rows(tx, (db) =>
+    db
+      .selectFrom('tags')
+      .select(db.fn.countAll<number>().as('count'))
+      .where('ownerId', '=', owner.id),
+  );
+  if (!mayAddTag(toPlan(owner, now).plan, count)) {
+    throw refusal('plan_limit', 'The free plan has one tag. Premium has as many as you need.');
+  }
+  if (count >= MAX_TAGS) throw refusal('conflict', `An account holds at most ${MAX_TAGS} tags.`);
+}
+
+export function createTag(
+  services: Services,
+  ownerId: string,
+  input: NewTag,
+): Promise<{ tag: Tag; repeated: boolean }> {
+  return writeAsOwner(services, ownerId, async (tx, owner, now) => {
+    const clientId = input.clientId ?? null;
+    const [first] = await rows(tx, (db) =>
+      db
+        .selectFrom('tags')
+        .select('id')
+        .where('ownerId', '=', ownerId)
+        .where('clientId', '=', clientId),
+    );
+    if (first) return { tag: await readTag(services, tx, ownerId, first.id), repeated: true };
+
+    await checkRoomForTag(tx, owner, now);
+    const row = {
+      ...applyEdit(BLANK, input, owner),
+      id: newId(),
+      ownerId,
+      clientId,
+      shortCode: await issueShortCode(tx),
+      version: 1,
+      firstSave: owner.saveCount,
+      lastSave: owner.saveCount,
+      createdAt: now,
+      updatedAt: now,
+    };
+    if (touchesContact(input.contact)) {
+      await followedByPages(tx, ownerId, null, () => saveContact(tx, ownerId, now, input.contact));
+    }
+    await rows(tx, (db) => db.insertInto('tags').values(row));
+    await rows(tx, (db) =>
+      db
+        .insertInto('tagOrigins')
+        .values({ url: services.settings.publicUrl })
+        .onConflict((conflict) => conflict.doNothing()),
+    );
+    tx.tell({ to: `owner:${ownerId}`, frame: { type: 'tag:changed', tagId: row.id } });
+    return { tag: await readTag(services, tx, ownerId, row.id), repeated: false };
+  });
+}
+
+function onlyHidesDetails({ version: _, visibility, ...rest }: TagEdit): boolean {
+  return (
+    Object.values(rest).every((value) => value === undefined) &&
+    MODES.every((mode) => visibility?.[mode]?.length === 0)
+  );
+}
+
+export function editTag(
+  services: Services,
+  ownerId: string,
+  id: string,
+  edit: TagEdit,
+): Promise<Tag> {
+  return writeAsOwner(services, ownerId, async (tx, owner, now) => {
+    const current = await findOwnedTag(tx, ownerId, id);
+    const { locked } = (await tagPresenter(services, tx, ownerId))(current);
+    if (locked && !onlyHidesDetails(edit)) {
+      throw refusal(
+        'plan_limit',
+        'This tag is locked. Upgrade, or delete your other tags, to edit it.',
+      );
+    }
+    if (edit.version !== current.version) {
+      throw refusal('stale_edit', 'This tag was changed elsewhere since you opened it.');
+    }
+    const change = {
+      ...applyEdit(current, edit, owner),
+      version: current.version + 1,
+      lastSave: locked ? current.lastSave : owner.saveCount,
+      updatedAt: now,
+    };
+    await followedByPages(tx, ownerId, touchesContact(edit.contact) ? null : id, async () => {
+      await rows(tx, (db) => db.updateTable('tags').set(change).where('id', '=', id));
+      await saveContact(tx, ownerId, now, edit.contact);
+    });
+    tx.tell({ to: `owner:${ownerId}`, frame: { type: 'tag:changed', tagId: id } });
+    return readTag(services, tx, ownerId, id);
+  });
+}
