@@ -1,4 +1,15 @@
 import { defineConfig } from 'vitest/config';
+import { postgresPrograms } from './server/test/support/postgres.ts';
+
+const onEngine = (engine: string) => ({
+  extends: true as const,
+  test: {
+    name: engine,
+    env: { TEST_ENGINE: engine },
+    include: ['server/test/*.test.ts', `server/test/${engine}/*.test.ts`],
+    globalSetup: engine === 'postgres' ? 'server/test/support/postgres-setup.ts' : [],
+  },
+});
 
 export default defineConfig({
   test: {
@@ -14,6 +25,8 @@ export default defineConfig({
           include: ['{core,finder,scripts}/**/*.test.ts', 'server/src/**/*.test.ts'],
         },
       },
+      onEngine('sqlite'),
+      ...(postgresPrograms ? [onEngine('postgres')] : []),
     ],
   },
 });
