@@ -7,6 +7,7 @@ import type { Html } from './html';
 import { iconSheet } from './icons';
 import { LANGUAGE_CODES, LANGUAGES } from './languages';
 import type { Language } from './languages';
+import { icon } from './templates/parts';
 import type { Visit } from './visit';
 
 export const SCRIPT_ROUTE = '/finder';
@@ -65,7 +66,7 @@ export function closing(language: Language, scripted: boolean): string {
   const footer = html`<footer class="hint">
     ${scripted && html`<p>${words.cityNote}</p>`}
     <details>
-      <summary aria-label="${words.language}: ${name}">${name}</summary>
+      <summary aria-label="${words.language}: ${name}">${icon('globe')}${name}</summary>
       <nav aria-label="${words.language}">${choices}</nav>
     </details>
   </footer>`;

@@ -10,6 +10,7 @@ import {
   mdiPhone,
   mdiSend,
   mdiTagOutline,
+  mdiWeb,
   mdiWhatsapp,
 } from '@mdi/js';
 import { html } from './html';
@@ -26,7 +27,7 @@ const TAG_AND_CHAT = {
   next: mdiChevronRight,
   back: mdiChevronLeft,
 };
-const EVERYWHERE = { send: mdiSend, label: mdiTagOutline };
+const EVERYWHERE = { send: mdiSend, label: mdiTagOutline, globe: mdiWeb };
 const NOTICES = { clock: mdiClockOutline, cloud: mdiCloudOffOutline };
 
 export type IconName = keyof (typeof TAG_AND_CHAT & typeof EVERYWHERE & typeof NOTICES);

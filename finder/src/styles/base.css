@@ -146,6 +146,7 @@ textarea {
 .hint {
   font-size: 0.875rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 .primary,
@@ -171,7 +172,8 @@ summary {
 }
 
 .primary svg,
-.plea svg {
+.plea svg,
+summary svg {
   margin-inline-end: 8px;
 }
 

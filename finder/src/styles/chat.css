@@ -104,7 +104,7 @@ header bdi {
   font-weight: 600;
 }
 
-#guidance:not(:empty),
+.begun #guidance:not(:empty),
 #ending:not(:empty) {
   padding: 14px 18px;
   border: 1px solid var(--line);
@@ -116,6 +116,12 @@ header bdi {
 #guidance:not(:empty) {
   margin-top: 16px;
   font-size: 0.9375rem;
+  text-align: center;
+}
+
+.blank #guidance:not(:empty) {
+  font-size: 1.125rem;
+  font-weight: 600;
 }
 
 #ending:not(:empty) {
@@ -135,13 +141,16 @@ header bdi {
 
 #shortcuts .chip {
   flex: none;
-  max-width: 96%;
 }
 
 /* Before the first message there is room to show every quick reply at once. */
-@media (min-height: 32em) {
+@media (min-height: 38em) {
   .blank #shortcuts {
     flex-wrap: wrap;
+  }
+
+  .blank #shortcuts .chip {
+    max-width: 96%;
   }
 }
 

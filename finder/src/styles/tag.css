@@ -1,3 +1,13 @@
+h1.long {
+  font-size: 1.375rem;
+}
+
+/* The longest texts must not push the button off a small screen. */
+#open {
+  position: sticky;
+  bottom: 12px;
+}
+
 #tag .hint {
   margin: 10px 0 22px;
 }
@@ -83,7 +93,8 @@
 
 #notice h1 {
   margin: 18px 0 12px;
-  font-size: 1.5rem;
+  font-size: 1.375rem;
+  text-wrap: balance;
 }
 
 #notice > .primary,

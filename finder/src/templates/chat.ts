@@ -1,4 +1,5 @@
 import { QUICK_REPLIES } from '@qr-tag/core/quick-replies';
+import type { QuickReply } from '@qr-tag/core/quick-replies';
 import type { MessageDraft } from '@qr-tag/core/wire';
 import { html } from '../html';
 import type { Html } from '../html';
@@ -36,8 +37,11 @@ function guidance(words: Words, { chat, transcript }: ChatVisit, { live }: ChatC
 
 function shortcuts(words: Words, { chat, transcript }: ChatVisit, { live }: ChatContext): Html[] {
   const written: MessageDraft[] = [...transcript.messages, ...(live?.unsent ?? [])];
+  // Any message already says that the item was found.
+  const isSaid = (reply: QuickReply): boolean =>
+    written.some(({ quickReply }) => reply === 'foundIt' || quickReply === reply);
   const buttons = QUICK_REPLIES.finder
-    .filter((reply) => chat.status === 'open' && !written.some((each) => each.quickReply === reply))
+    .filter((reply) => chat.status === 'open' && !isSaid(reply))
     .map((reply) => quickReplyButton(words, reply));
   if (live) return buttons;
   const refresh = html`<button id="refresh" class="chip" name="refresh" value="1">

@@ -30,7 +30,7 @@ function waitingReply(words: Words, code: string, unread: number): Html {
 export function tagScreen(words: Words, { code, page, chat, problem }: Visit): Html {
   return html`<main id="tag">
     <p class="muted">${words.thanks}</p>
-    <h1 tabindex="-1"><bdi>${page.name}</bdi></h1>
+    <h1 tabindex="-1" class="${page.name.length > 30 && 'long'}"><bdi>${page.name}</bdi></h1>
     <div id="news" aria-live="polite">
       ${chat && chat.unread > 0 && waitingReply(words, code, chat.unread)}
       ${page.lost && lostNotice(words, page.lost)}
