@@ -70,4 +70,5 @@ export const tagsApi = api.injectEndpoints({
 export const { useSyncTagsQuery, useEditTagMutation, useDeleteTagMutation } = tagsApi;
 
 /** Dispatch it when a tag may have changed: an edit elsewhere, a scan, a message, a read chat. */
-export const refreshTag = (id: string) => tagsApi.endpoints.rereadTag.initiate(id);
+export const refreshTag = (id: string) =>
+  tagsApi.endpoints.rereadTag.initiate(id, { track: false });

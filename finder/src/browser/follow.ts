@@ -7,7 +7,7 @@ import type { Thread } from '@qr-tag/core/chat/thread';
 import { DEFAULT_TIMING } from '@qr-tag/core/chat/timing';
 import type { FinderPage } from '@qr-tag/core/model';
 import type { FinderChat } from '@qr-tag/core/wire';
-import { uuidFrom } from '../uuid';
+import { uuidFrom } from '@qr-tag/core/uuid';
 import { tagPath } from '../visit';
 import type { HeldChat, TagState, Visit } from '../visit';
 import { httpAs } from './http';

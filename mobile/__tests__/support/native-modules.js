@@ -19,7 +19,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
 }));
 
 jest.mock('expo-secure-store', () => {

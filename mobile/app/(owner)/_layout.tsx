@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import { LiveUpdates } from '@/components/alerts/LiveUpdates';
 import { ScreenStack } from '@/components/layout/ScreenStack';
 import { useOwnerData } from '@/hooks/useOwnerData';
 import { useAppSelector } from '@/store/hooks';
@@ -13,5 +14,10 @@ export default function OwnerLayout() {
 
 function OwnerScreens() {
   useOwnerData();
-  return <ScreenStack />;
+  return (
+    <>
+      <ScreenStack />
+      <LiveUpdates />
+    </>
+  );
 }

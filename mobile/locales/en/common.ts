@@ -15,6 +15,8 @@ export const common = {
   unknownCity: 'Unknown city',
   time: {
     now: 'just now',
+    today: 'Today',
+    yesterday: 'Yesterday',
     minutes: '%{count} min ago',
     hours: { one: '1 hour ago', other: '%{count} hours ago' },
     days: { one: '1 day ago', other: '%{count} days ago' },

@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/text/Text';
+import { paletteStyles } from '@/hooks/usePalette';
+import { t } from '@/locales';
+
+interface BubbleProps {
+  body: string;
+  mine: boolean;
+  failed?: boolean;
+  day?: string;
+  caption?: string;
+  children?: ReactNode;
+}
+
+/** The body is plain text: a link in it can be copied, but not followed by a tap. */
+export const Bubble = memo(function Bubble(props: BubbleProps) {
+  const { body, mine, failed, day, caption } = props;
+  const styles = useStyles();
+  const speaker = t(mine ? 'chats.fromYou' : 'chats.fromFinder');
+  return (
+    <View style={mine ? styles.right : styles.left}>
+      {day && (
+        <Text variant="badge" color="muted" centered style={styles.day}>
+          {day}
+        </Text>
+      )}
+      <View
+        accessible
+        role="article"
+        aria-label={`${speaker}: ${body}`}
+        style={[styles.bubble, mine && styles.mine, failed && styles.failed]}
+      >
+        <Text selectable color={mine && !failed ? 'onAccent' : 'text'} style={styles.body}>
+          {body}
+        </Text>
+      </View>
+      {caption && (
+        <Text
+          role={failed ? 'alert' : undefined}
+          variant="label"
+          color={failed ? 'error' : 'muted'}
+          style={[styles.caption, mine && styles.myCaption]}
+        >
+          {caption}
+        </Text>
+      )}
+      {props.children}
+    </View>
+  );
+});
+
+const useStyles = paletteStyles((palette) => ({
+  left: { alignItems: 'flex-start', paddingBottom: 3 },
+  right: { alignItems: 'flex-end', paddingBottom: 3 },
+  day: { alignSelf: 'stretch', paddingVertical: 10 },
+  bubble: {
+    maxWidth: '84%',
+    // Stacked accents would otherwise draw over the messages around them.
+    overflow: 'hidden',
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.raised,
+  },
+  mine: { borderColor: palette.accent, backgroundColor: palette.accent },
+  failed: { borderColor: palette.error, backgroundColor: palette.errorSurface },
+  body: { textAlign: 'auto' },
+  caption: { maxWidth: '100%', paddingHorizontal: 6, paddingTop: 3, paddingBottom: 6 },
+  myCaption: { textAlign: 'right' },
+}));

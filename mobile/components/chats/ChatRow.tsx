@@ -1,0 +1,104 @@
+import type { Chat } from '@qr-tag/core/model';
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '@/components/buttons/Touchable';
+import { IconDisc } from '@/components/text/IconDisc';
+import { Text } from '@/components/text/Text';
+import { ITEM_ICONS } from '@/constants/items';
+import { GRADIENTS, ON_CARD, SIZE } from '@/constants/theme';
+import { paletteStyles } from '@/hooks/usePalette';
+import { t } from '@/locales';
+import { timeOrDay } from '@/utils/dates';
+
+interface ChatRowProps {
+  chat: Chat;
+  /** What the owner typed here and has not sent. */
+  draft: string;
+  hasFailed: boolean;
+}
+
+function previewOf({ chat: { lastMessage, unread }, draft, hasFailed }: ChatRowProps): string {
+  if (hasFailed) return t('chats.list.notSent');
+  if (draft.trim() && unread === 0) return t('chats.list.draft', { body: draft });
+  if (!lastMessage) return t('chats.list.noMessages');
+  const { sender, body } = lastMessage;
+  return sender === 'owner' ? t('chats.list.yours', { body }) : body;
+}
+
+export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
+  const { id, alias, tagName, itemType, status, unread, lastMessageAt } = props.chat;
+  const styles = useStyles();
+  const router = useRouter();
+  const preview = previewOf(props).replace(/\s+/g, ' ');
+  const time = timeOrDay(lastMessageAt);
+  const ended = status !== 'open' && t(`chats.status.${status}`);
+  const spoken = [alias, tagName, ended, unread > 0 && t('chats.list.unread', { count: unread })];
+  return (
+    <Touchable
+      aria-label={[...spoken, preview, time].filter(Boolean).join(', ')}
+      onPress={() => router.push(`/chats/${id}`)}
+      style={styles.row}
+    >
+      <IconDisc
+        name={ITEM_ICONS[itemType]}
+        size={44}
+        fill={GRADIENTS[itemType][1]}
+        tint={ON_CARD.white}
+      />
+      <View style={styles.texts}>
+        <View style={[styles.line, styles.wrapping]}>
+          <Text variant="strong" style={styles.alias}>
+            {alias}
+          </Text>
+          <Text variant="label" color={unread > 0 ? 'accentText' : 'muted'}>
+            {ended ? `${ended} · ${time}` : time}
+          </Text>
+        </View>
+        <Text variant="label" color="muted" numberOfLines={1}>
+          {tagName}
+        </Text>
+        <View style={styles.line}>
+          <Text
+            variant="small"
+            color={props.hasFailed ? 'error' : unread > 0 ? 'text' : 'muted'}
+            numberOfLines={1}
+            style={styles.preview}
+          >
+            {preview}
+          </Text>
+          {unread > 0 && (
+            <View style={styles.count}>
+              <Text variant="badge" color="onAccent" centered>
+                {unread > 99 ? '99+' : unread}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = paletteStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SIZE.margin,
+    paddingVertical: 12,
+    outlineOffset: -2,
+  },
+  texts: { flex: 1, gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+  wrapping: { flexWrap: 'wrap' },
+  alias: { flexGrow: 1 },
+  preview: { flex: 1 },
+  count: {
+    minWidth: 20,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: SIZE.pill,
+    backgroundColor: palette.accent,
+  },
+}));

@@ -1,0 +1,15 @@
+import type { Tag } from '@qr-tag/core/model';
+import { useState } from 'react';
+import { Row } from '@/components/rows/Row';
+import { t } from '@/locales';
+import { LabelSheet } from './LabelSheet';
+
+export function LabelRow({ tag }: { tag: Tag }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Row icon="printer" label={t('labels.title')} onPress={() => setOpen(true)} />
+      {open && <LabelSheet tag={tag} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

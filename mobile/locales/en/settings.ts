@@ -1,0 +1,36 @@
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  alias: 'Alias',
+  aliasAside: 'finders never see it',
+  aliasPlaceholder: 'What to call you',
+  saveAlias: 'Save alias',
+  aliasSaved: 'Alias saved',
+  signedInAs: 'Signed in as',
+  alerts: 'Alerts',
+  alertsNote:
+    'Notifications come only while the app is running. An alert that you do not see within seconds is sent by email.',
+  notifications: 'Notifications',
+  permission: { granted: 'On', denied: 'Off', undetermined: 'Off', unavailable: 'Unavailable' },
+  advice: {
+    turnOn: 'Tap to turn on',
+    system: 'Change in system settings',
+    browser: 'Allow them in your browser’s settings for this site, beside the address bar.',
+    unavailable: 'This browser shows none here. They need an HTTPS address.',
+  },
+  emailAlerts: 'Email alerts',
+  noEmail: 'Your sign-in gave no verified email address.',
+  credits: 'City data',
+  geoNames: 'City names from GeoNames',
+  licence: 'Both are used under CC BY 4.0.',
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    body: 'Your tags keep working. This device forgets them, and any message that you have not sent.',
+  },
+  deleteAccount: {
+    label: 'Delete account',
+    title: 'Delete your account?',
+    body: 'Your tags, scans, chats and contact details are deleted for good. Every printed label stops working.',
+  },
+};
