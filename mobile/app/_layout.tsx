@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ScreenStack } from '@/components/layout/ScreenStack';
 import { StoreProvider } from '@/context/StoreProvider';
 import { ToastProvider } from '@/context/ToastProvider';
+import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
 import { useReadyToDraw } from '@/services/display/fonts';
 
 export default function RootLayout() {
@@ -14,10 +15,15 @@ export default function RootLayout() {
         <StoreProvider>
           <ToastProvider>
             <StatusBar style="auto" />
-            <ScreenStack />
+            <Screens />
           </ToastProvider>
         </StoreProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
+}
+
+function Screens() {
+  useSessionUpkeep();
+  return <ScreenStack />;
 }

@@ -3,6 +3,7 @@ import type { NewTag, TagEdit } from '@qr-tag/core/schemas';
 import type { TagList } from '@qr-tag/core/wire';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { failureOf } from '@/services/api/failure';
+import { readCache, writeCache } from '@/services/storage/cache';
 import { api } from './api';
 import { listCompleted, tagRemoved, tagsReceived } from './tags';
 
@@ -13,11 +14,15 @@ interface Lifecycle {
   queryFulfilled: Promise<{ data: Tag }>;
 }
 
-/** Stores the tag that a request answers with, or drops the one that the server no longer has. */
-async function storeAnswer({ dispatch, queryFulfilled }: Lifecycle, id?: string): Promise<void> {
-  const turn = ++lastTurn;
+/**
+ * Stores the tag that a request answers with, or drops the one that the server no longer has.
+ * A write takes its turn when it is answered: reads asked until then may have missed it.
+ */
+async function storeAnswer(lifecycle: Lifecycle, id?: string, readTurn?: number): Promise<void> {
+  const { dispatch, queryFulfilled } = lifecycle;
   try {
-    dispatch(tagsReceived({ tags: [(await queryFulfilled).data], turn }));
+    const { data } = await queryFulfilled;
+    dispatch(tagsReceived({ tags: [data], turn: readTurn ?? ++lastTurn }));
   } catch (rejection) {
     const { code } = failureOf((rejection as { error: unknown }).error);
     if (id && code === 'not_found') dispatch(tagRemoved(id));
@@ -49,7 +54,7 @@ export const tagsApi = api.injectEndpoints({
     // A query would join a request already under way, which may predate the change.
     rereadTag: build.mutation<Tag, string>({
       query: tagPath,
-      onQueryStarted: (id, lifecycle) => storeAnswer(lifecycle, id),
+      onQueryStarted: (id, lifecycle) => storeAnswer(lifecycle, id, ++lastTurn),
     }),
     createTag: build.mutation<Tag, NewTag>({
       query: (data) => ({ url: '/tags', method: 'POST', data }),
@@ -64,10 +69,28 @@ export const tagsApi = api.injectEndpoints({
       // Deleting one tag can unlock another.
       invalidatesTags: ['Tag', 'Chat'],
     }),
+    /** The server's QR as a data URI. It never changes for a URL, so it is fetched once. */
+    getQrImage: build.query<string, Pick<Tag, 'id' | 'url'>>({
+      async queryFn({ id, url }, _store, _options, request) {
+        const kept = readCache<string>(`qr:${url}`);
+        if (kept) return { data: kept };
+        const { data, error } = await request({
+          url: `${tagPath(id)}/qr.png`,
+          params: { bare: true },
+          responseType: 'arraybuffer',
+        });
+        if (error) return { error };
+        const bytes = String.fromCharCode(...new Uint8Array(data as ArrayBuffer));
+        const uri = `data:image/png;base64,${btoa(bytes)}`;
+        writeCache(`qr:${url}`, uri);
+        return { data: uri };
+      },
+    }),
   }),
 });
 
-export const { useSyncTagsQuery, useEditTagMutation, useDeleteTagMutation } = tagsApi;
+export const { useSyncTagsQuery, useEditTagMutation, useDeleteTagMutation, useGetQrImageQuery } =
+  tagsApi;
 
 /** Dispatch it when a tag may have changed: an edit elsewhere, a scan, a message, a read chat. */
 export const refreshTag = (id: string) =>

@@ -16,11 +16,9 @@ const DELETED = Number.MAX_SAFE_INTEGER;
 function keepNewer(state: TagsState, tag: Tag, turn: number): void {
   const known = state.byId[tag.id];
   const knownTurn = state.turns[tag.id] ?? 0;
-  const isNewer =
-    known && known.version !== tag.version ? tag.version > known.version : turn >= knownTurn;
-  // A database restored from a backup counts versions from further back.
-  if (!isNewer && turn <= knownTurn) return;
-  state.turns[tag.id] = turn;
+  const hasLaterVersion = known !== undefined && tag.version > known.version;
+  if (turn < knownTurn && !hasLaterVersion) return;
+  state.turns[tag.id] = Math.max(turn, knownTurn);
   // An unchanged tag keeps its identity, so its card is not drawn again.
   if (JSON.stringify(known) !== JSON.stringify(tag)) state.byId[tag.id] = tag;
 }

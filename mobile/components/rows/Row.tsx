@@ -12,6 +12,8 @@ interface RowProps {
   caption?: string;
   /** Small text under the label. */
   detail?: string;
+  /** Small text under the detail, not to be missed. */
+  emphasis?: string;
   /** Small text on the right. */
   value?: string;
   icon?: IconName;
@@ -46,6 +48,7 @@ export function Row(props: RowProps) {
           <SmallText text={caption} />
           <Text color={color}>{label}</Text>
           <SmallText text={detail} />
+          {props.emphasis ? <Text variant="badge">{props.emphasis}</Text> : null}
         </View>
         <SmallText text={value} />
       </View>

@@ -12,6 +12,8 @@ export const common = {
   serverFault: 'The server could not do that. Try again.',
   loadFailed: 'Could not load this',
   counter: '%{length}/%{max}',
+  list: '%{most} and %{last}',
+  quoted: '“%{text}”',
   unknownCity: 'Unknown city',
   time: {
     now: 'just now',

@@ -1,7 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import type { TextStyle } from 'react-native';
 
-export function textSize(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+export function textSize(fontFamily: string, fontSize: number, lineHeight: number) {
   return { fontFamily, fontSize, lineHeight };
 }
 

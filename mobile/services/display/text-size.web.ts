@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import type { TextStyle } from 'react-native';
 
 const ROOT_SIZE = 16;
 
 // Pixels ignore the browser's text size. The web renderer takes CSS lengths; its types don't.
 const rem = (pixels: number): number => `${pixels / ROOT_SIZE}rem` as unknown as number;
 
-export function textSize(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+export function textSize(fontFamily: string, fontSize: number, lineHeight: number) {
   return {
     fontFamily: `${fontFamily}, system-ui, sans-serif`,
     fontSize: rem(fontSize),

@@ -1,0 +1,15 @@
+import { PermissionBanner } from '@/components/alerts/PermissionBanner';
+import { Screen } from '@/components/layout/Screen';
+import { LapseBanner } from '@/components/plan/LapseBanner';
+import { TagList } from '@/components/tags/TagList';
+
+export default function TagListScreen() {
+  return (
+    <Screen back={false} scroll={false}>
+      <TagList>
+        <LapseBanner />
+        <PermissionBanner />
+      </TagList>
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { TagEditor } from '@/components/forms/TagEditor';
+import { WithContact } from '@/components/tags/WithContact';
+import { WithTag } from '@/components/tags/WithTag';
+
+export default function EditTagScreen() {
+  return (
+    <WithContact>
+      {() => <WithTag>{(tag) => <TagEditor key={tag.id} tag={tag} />}</WithTag>}
+    </WithContact>
+  );
+}

@@ -1,0 +1,6 @@
+import { TagEditor } from '@/components/forms/TagEditor';
+import { WithContact } from '@/components/tags/WithContact';
+
+export default function NewTagScreen() {
+  return <WithContact>{() => <TagEditor tag={null} />}</WithContact>;
+}

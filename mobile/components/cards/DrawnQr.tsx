@@ -1,0 +1,13 @@
+import { memo, useDeferredValue } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+/** Encoding takes a few milliseconds, so it waits until the card around it has been painted. */
+export const DrawnQr = memo(function DrawnQr({ url, size }: { url: string; size: number }) {
+  const painted = useDeferredValue(true, false);
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      {painted && <QRCode value={url} size={size} ecl="H" />}
+    </View>
+  );
+});

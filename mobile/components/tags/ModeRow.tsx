@@ -1,0 +1,21 @@
+import type { Tag } from '@qr-tag/core/model';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Row } from '@/components/rows/Row';
+import { t } from '@/locales';
+import { ModeSheet } from './ModeSheet';
+
+export function ModeRow({ tag }: { tag: Tag }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Row
+        icon={tag.locked ? 'lock' : 'swap-horizontal'}
+        label={t('tags.detail.mode')}
+        value={t(`tags.mode.${tag.mode}`)}
+        onPress={() => (tag.locked ? router.navigate('/paywall') : setOpen(true))}
+      />
+      {open && !tag.locked && <ModeSheet tag={tag} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

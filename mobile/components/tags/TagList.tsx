@@ -1,0 +1,100 @@
+import { mayAddTag } from '@qr-tag/core/plans';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FLOATING_BUTTON_ROOM, FloatingButton } from '@/components/buttons/FloatingButton';
+import { CardFan } from '@/components/cards/CardFan';
+import { TagCard } from '@/components/cards/TagCard';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Skeleton } from '@/components/skeletons/Skeleton';
+import { SIZE } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { t } from '@/locales';
+import { failureOf } from '@/services/api/failure';
+import { selectUser } from '@/store/account';
+import { useAppSelector } from '@/store/hooks';
+import { selectTags, selectTagsComplete } from '@/store/tags';
+import { useSyncTagsQuery } from '@/store/tags-api';
+import { TagListHeader } from './TagListHeader';
+
+// A wider card stays as tall as this one.
+const PHONE_CARD_WIDTH = 380;
+
+/** `children` are banners about the tags. The empty list keeps to its one button. */
+export function TagList({ children }: { children?: ReactNode }) {
+  const tags = useAppSelector(selectTags);
+  const complete = useAppSelector(selectTagsComplete);
+  const plan = useAppSelector(selectUser)?.plan;
+  const online = useAppSelector((state) => state.api.config.online);
+  const { error, refetch } = useSyncTagsQuery();
+  const now = useNow();
+  const [pulled, setPulled] = useState(false);
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const { width } = useWindowDimensions();
+  const cardHeight = Math.min(width - 2 * SIZE.margin, PHONE_CARD_WIDTH) / SIZE.cardRatio;
+
+  const retry = (): void => void refetch();
+  const addTag = (): void =>
+    router.navigate(!plan || mayAddTag(plan, tags.length) ? '/tags/new' : '/paywall');
+  const failure = error && failureOf(error);
+  const offline = !online || failure?.code === 'offline';
+  const warning = offline ? t('tags.list.offline') : failure?.message;
+
+  const whileUnread = error ? (
+    <ErrorState error={error} onRetry={retry} />
+  ) : (
+    <Skeleton heights={[cardHeight, cardHeight]} />
+  );
+  const firstTag = (
+    <EmptyState
+      art={<CardFan />}
+      title={t('tags.list.emptyTitle')}
+      body={t('tags.list.emptyBody')}
+      action={{ label: t('tags.list.add'), icon: 'plus', onPress: addTag }}
+    />
+  );
+  return (
+    <View style={styles.fill}>
+      <Animated.FlatList
+        data={tags}
+        renderItem={({ item }) => <TagCard tag={item} now={now} minHeight={cardHeight} />}
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
+        windowSize={7}
+        refreshing={pulled}
+        onRefresh={() => {
+          setPulled(true);
+          void refetch().then(() => setPulled(false));
+        }}
+        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
+          useNativeDriver: Platform.OS !== 'web',
+        })}
+        scrollEventThrottle={16}
+        contentContainerStyle={[styles.content, tags.length > 0 && styles.aboveButton]}
+        ListEmptyComponent={complete ? firstTag : whileUnread}
+        ListHeaderComponent={
+          <TagListHeader scrolled={scrolled}>
+            {warning && (complete || tags.length > 0) ? (
+              <Banner
+                icon="cloud-off-outline"
+                text={warning}
+                actions={[{ label: t('common.retry'), onPress: retry }]}
+              />
+            ) : null}
+            {tags.length > 0 && children}
+          </TagListHeader>
+        }
+      />
+      {tags.length > 0 && <FloatingButton label={t('tags.list.add')} onPress={addTag} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SIZE.margin },
+  aboveButton: { paddingBottom: FLOATING_BUTTON_ROOM },
+});

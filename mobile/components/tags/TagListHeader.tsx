@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SIZE } from '@/constants/theme';
+import { t } from '@/locales';
+import { useAppSelector } from '@/store/hooks';
+import { selectTags } from '@/store/tags';
+
+interface TagListHeaderProps {
+  scrolled: Animated.Value;
+  children: ReactNode;
+}
+
+export function TagListHeader({ scrolled, children }: TagListHeaderProps) {
+  const count = useAppSelector((state) =>
+    selectTags(state).reduce((sum, tag) => sum + tag.unreadChats, 0),
+  );
+  const opacity = scrolled.interpolate({
+    inputRange: [12, 64],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
+  const actions = (
+    <>
+      <RoundButton
+        icon="message-text"
+        label={count > 0 ? t('tags.list.chatsUnread', { count }) : t('tags.list.chats')}
+        dot={count > 0}
+        onPress={() => router.navigate('/chats')}
+      />
+      <RoundButton
+        icon="cog"
+        label={t('tags.list.settings')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      <Animated.View style={[styles.title, { opacity }]}>
+        <ScreenHeader title={t('tags.list.title')} back={false} actions={actions} />
+      </Animated.View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingBottom: SIZE.gap },
+  title: { marginHorizontal: -SIZE.margin, marginBottom: -10 },
+});

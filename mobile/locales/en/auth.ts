@@ -1,0 +1,31 @@
+export const auth = {
+  tagline:
+    'A QR tag for your bag, keys or pet. Whoever finds it can reach you, and you choose what they see.',
+  email: 'Email',
+  emailPlaceholder: 'name@example.com',
+  send: 'Email me a link',
+  note: 'No password. Your first sign-in creates your account.',
+  terminal: 'This server sends no email. It prints your link in its terminal.',
+  sent: {
+    smtp: 'Check your email',
+    terminal: 'Check the terminal',
+    body: 'Open the sign-in link for %{email}. It works once, for 10 minutes.',
+    again: 'Send another link',
+    sentAgain: 'Another link is on its way.',
+    change: 'Use a different email',
+  },
+  verify: {
+    title: 'Finish signing in',
+    choose: 'The link works once, so choose where to use it.',
+    confirm: 'Sign in on this phone with the link you opened.',
+    browser: 'Continue in this browser',
+    app: 'Open in the phone app',
+    here: 'Sign in',
+    switching: 'You are signed in as %{email}. A link for another account signs that one out here.',
+    expired: 'This link no longer works',
+    expiredBody: 'A sign-in link works once, for 10 minutes.',
+    incomplete: 'This link is incomplete',
+    incompleteBody: 'Open the whole link from the email, or ask for a new one.',
+    newLink: 'Get a new link',
+  },
+};
