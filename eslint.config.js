@@ -69,6 +69,11 @@ export default defineConfig(
     rules: { 'import/no-restricted-paths': ['error', { basePath: root, zones }] },
   },
   {
+    // Playwright reads what a fixture needs from its first parameter, even when that is nothing.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['core/src/**/*.ts'],
     ignores: TESTS,
     rules: { 'import/no-nodejs-modules': 'error' },

@@ -27,7 +27,8 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== lockfile) {
   console.log('Installing packages…');
   const command = existsSync('node_modules') ? 'install --no-save' : 'ci';
   // Only the SQLite driver needs its install script, which runs beside the build to save time.
-  const options = '--ignore-scripts --no-global --include=dev --no-audit --no-fund --loglevel=error';
+  const options =
+    '--ignore-scripts --no-global --include=dev --no-audit --no-fund --loglevel=error';
   try {
     execSync(`npm ${command} ${options}`, { stdio: 'inherit' });
   } catch {

@@ -17,3 +17,18 @@ export function findChromium(): string | undefined {
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
   return [...onPath, chromium.executablePath()].find((file) => existsSync(file));
 }
+
+/** Reached over plain HTTP, this is no secure context, just like an address on a LAN. */
+export const LAN_HOST = 'tags.test';
+
+export const CHROMIUM_ARGUMENTS = [
+  // Names under .test and .example lead to this machine, and no other name leads anywhere.
+  '--host-resolver-rules=MAP *.test 127.0.0.1, MAP *.example 127.0.0.1, MAP * ~NOTFOUND, ' +
+    'EXCLUDE localhost, EXCLUDE 127.0.0.1',
+  '--no-proxy-server',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--disable-gpu',
+];

@@ -1,6 +1,7 @@
 import { build } from './incremental';
+import { SERVER_PARTS } from './parts';
 
-/** Vitest's global setup: the server reads these parts from dist/ also when run from source. */
+/** Vitest's global setup. Some tests run the built server, and its source reads dist/ too. */
 export default function buildServerParts(): Promise<void> {
-  return build(['finder', 'cities', 'labels']);
+  return build(SERVER_PARTS);
 }

@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { ROOT } from '../run';
 
 /** The root's `dependencies` are installed with the package; everything else is inlined. */

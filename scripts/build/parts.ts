@@ -45,3 +45,5 @@ export const PARTS = {
 
 export type PartName = keyof typeof PARTS;
 export const PART_NAMES = Object.keys(PARTS) as PartName[];
+/** All that the server needs, short of the owner's app, which is slow to build. */
+export const SERVER_PARTS = PART_NAMES.filter((name) => name !== 'app');
