@@ -39,7 +39,7 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
     chat: null,
     thread: null,
     cookiesRefused: false,
-    start: () => enter('chat'),
+    start: () => enter('chat', {}),
     resume: (finderToken) => enter('resume', { finderToken }),
     wake() {
       connection.wake();
@@ -122,7 +122,7 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
     else changed();
   }
 
-  async function enter(route: 'chat' | 'resume', body?: object): Promise<Failure | null> {
+  async function enter(route: 'chat' | 'resume', body: object): Promise<Failure | null> {
     const outcome = await ask<FinderChat>(http, 'POST', `${tagPath(code)}/${route}`, body);
     if ('value' in outcome) hold({ ...outcome.value, status: 'open', unread: 0 });
     void read();

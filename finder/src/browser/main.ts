@@ -6,8 +6,10 @@ import { draftField, fitToText } from './paint';
 /** The build makes one script per language. */
 declare const WORDS: Words;
 
-const first = JSON.parse(document.querySelector('#visit')?.textContent ?? '') as Visit;
-const page = openPage(WORDS, first);
+const handover = document.querySelector('#visit') as HTMLScriptElement;
+// It must not keep a detail in the document after the owner has hidden it.
+handover.remove();
+const page = openPage(WORDS, JSON.parse(handover.text) as Visit);
 
 document.addEventListener('click', (event) => {
   const control = (event.target as Element).closest('a,button,summary');

@@ -1,4 +1,4 @@
-/** Both cookies are bound to one tag's path, so nothing a browser sends links two tags. */
+/** Every cookie is bound to one tag's path, so nothing a browser sends links two tags. */
 import { timingSafeEqual } from 'node:crypto';
 import { DAY, SECOND } from '@qr-tag/core/limits';
 import type { FastifyReply } from 'fastify';
@@ -40,7 +40,7 @@ export function setTagCookie(
   { settings }: Services,
   reply: FastifyReply,
   shortCode: string,
-  name: 'visit' | 'chat',
+  name: 'visit' | 'chat' | 'lang',
   value: string,
 ): void {
   reply.setCookie(name, value, {

@@ -1,28 +1,51 @@
 import cookie from '@fastify/cookie';
-import { readShortCode } from '@qr-tag/core/short-code';
-import type { FastifyInstance } from 'fastify';
-import { isPersonLooking } from '../scans/robots';
+import formBody from '@fastify/formbody';
+import { chatPath, tagPath } from '@qr-tag/finder/visit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { refusal } from '../errors';
+import { sendRefusal } from '../http/failures';
 import type { Services } from '../services';
-import { countScan, openVisit, startOrResumeChat } from './visit';
+import { readManifest, scriptRoute } from './assets';
+import { chatRoutes, formField } from './chat-routes';
+import { codeOf, refusalFor } from './context';
+import { isCrossSite } from './cross-site';
+import { wantsPage } from './negotiation';
+import { refusedContent } from './screens';
+import { pageSender } from './sending';
+import { tagRoutes, typedCodeRoute } from './tag-routes';
 
-interface ByCode {
-  Params: { shortCode: string };
+/** Where "Retry" leads, and the message that was lost on its way, if any. */
+function wayBack(request: FastifyRequest): Parameters<typeof refusedContent>[2] {
+  const code = codeOf(request);
+  if (!code) return { retryPath: '/', unsent: null };
+  const draft = { text: formField(request, 'body'), formId: formField(request, 'formId') };
+  const retryPath = request.routeOptions.url === '/t/:shortCode' ? tagPath(code) : chatPath(code);
+  return { retryPath, unsent: draft.text ? { code, draft } : null };
 }
 
 export async function finderRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  const { publicUrl } = services.settings;
+  const manifest = readManifest();
+  const finder = { services, sendPage: pageSender(manifest, publicUrl) };
   await app.register(cookie);
+  await app.register(formBody);
 
-  app.get<ByCode>('/t/:shortCode', async (request, reply) => {
-    const shortCode = readShortCode(request.params.shortCode);
-    if (shortCode && shortCode !== request.params.shortCode)
-      return reply.redirect(`/t/${shortCode}`);
-    const visit = await openVisit(services, request, shortCode);
-    if (isPersonLooking(request.raw)) await countScan(services, reply, visit);
-    return visit.tag.page;
+  // Before the body is read, so that another site's text is never offered as a draft.
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('referrer-policy', 'no-referrer').header('x-robots-tag', 'noindex');
+    if (request.method !== 'POST' || !isCrossSite(request, publicUrl)) return done();
+    done(refusal('forbidden', 'Another site cannot post this form.'));
   });
 
-  app.post<ByCode>('/t/:shortCode/chat', async (request, reply) => {
-    const visit = await openVisit(services, request, readShortCode(request.params.shortCode));
-    return startOrResumeChat(services, reply, visit);
+  app.setErrorHandler((error, request, reply) => {
+    const refused = refusalFor(services, request, error);
+    if (!wantsPage(request)) return sendRefusal(reply, refused);
+    const way = wayBack(request);
+    return finder.sendPage(reply, (words) => refusedContent(words, refused.problem, way), refused);
   });
+
+  scriptRoute(app, manifest);
+  typedCodeRoute(app, finder);
+  tagRoutes(app, finder);
+  chatRoutes(app, finder);
 }

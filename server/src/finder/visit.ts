@@ -56,14 +56,22 @@ export async function countScan(
   } catch (error) {
     services.log.failure('Recording a scan', error);
   }
-  const visit = { secret: cookie?.secret ?? randomUUID(), scannedAt };
-  setTagCookie(
-    services,
-    reply,
-    tag.shortCode,
-    'visit',
-    visitCookie(services, tag.shortCode, visit),
-  );
+  setVisitCookie(services, reply, tag, { secret: cookie?.secret ?? randomUUID(), scannedAt });
+}
+
+function setVisitCookie(
+  services: Services,
+  reply: FastifyReply,
+  { shortCode }: PublicTag,
+  visit: VisitCookie,
+): void {
+  setTagCookie(services, reply, shortCode, 'visit', visitCookie(services, shortCode, visit));
+}
+
+/** For a page that counts no scan. */
+export function rememberBrowser(services: Services, reply: FastifyReply, visit: Visit): void {
+  if (visit.cookie) return;
+  setVisitCookie(services, reply, visit.tag, { secret: randomUUID(), scannedAt: 0 });
 }
 
 export async function startOrResumeChat(
