@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { allPages, inParallel, tally } from './support/counting';
+import { useTestServer } from './support/test-server';
+
+const server = useTestServer();
+const PHONE = '+351912345678';
+const showingPhone = {
+  mode: 'lost',
+  visibility: { lost: ['phone'] },
+  contact: { phone: '+351 912 345 678' },
+};
+
+test('a new tag has every cell off and nothing prefilled', async () => {
+  const { owner, tag } = await server.ownerWithTag();
+  expect(tag).toMatchObject({
+    mode: 'normal',
+    version: 1,
+    active: true,
+    locked: false,
+    visibility: { normal: [], traveling: [], lost: [] },
+  });
+  expect(tag.shortCode).toMatch(/^[0-9A-HJKMNP-TV-Z]{8}$/);
+  expect(tag.url).toBe(`${server.services.settings.publicUrl}/t/${tag.shortCode}`);
+  expect((await owner.get('/me/contact')).body).toEqual({
+    phone: null,
+    email: null,
+    whatsapp: null,
+    address: null,
+  });
+});
+
+test('an edit shows at once, and changes neither the code nor a byte of the label', async () => {
+  const { owner, tag } = await server.ownerWithTag();
+  const labels = () =>
+    Promise.all(
+      ['png', 'pdf'].map(async (type) => (await owner.get(`/tags/${tag.id}/qr.${type}`)).bytes),
+    );
+  const before = await labels();
+  const edited = await owner.editTag(tag.id, { ...showingPhone, name: 'Red bag', reward: '€50' });
+  expect(edited).toMatchObject({ shortCode: tag.shortCode, url: tag.url, version: 2 });
+  expect(before.map((bytes) => bytes.toString('latin1', 1, 4))).toEqual(['PNG', 'PDF']);
+  expect(Buffer.concat(await labels()).equals(Buffer.concat(before))).toBe(true);
+  expect((await server.finder(tag).scan()).body).toEqual({
+    name: 'Red bag',
+    lost: { message: '', reward: '€50' },
+    contact: { phone: PHONE },
+  });
+});
+
+test('of parallel edits to one version only one is kept, and a stale one saves no contact', async () => {
+  const { owner, tag } = await server.ownerWithTag();
+  const edit = (fields) => owner.patch(`/tags/${tag.id}`, { version: 1, ...fields });
+  expect(tally(await inParallel(5, (n) => edit({ name: `Bag ${n}` })))).toEqual({ 200: 1, 409: 4 });
+  expect((await edit(showingPhone)).body.error.code).toBe('stale_edit');
+  expect((await owner.get('/me/contact')).body.phone).toBeNull();
+});
+
+test('a retried request makes one tag', async () => {
+  const owner = await server.signIn();
+  const clientId = randomUUID();
+  const answers = await inParallel(5, () => owner.post('/tags', { name: 'Keys', clientId }));
+  expect(tally(answers)).toEqual({ 201: 1, 200: 4 });
+  expect((await owner.get('/tags')).body.tags).toHaveLength(1);
+});
+
+test('the server refuses Traveling’s phone and address, and a national number', async () => {
+  const { owner, tag } = await server.ownerWithTag();
+  for (const channel of ['phone', 'address']) {
+    const { body } = await owner.patch(`/tags/${tag.id}`, {
+      version: 1,
+      visibility: { traveling: [channel] },
+    });
+    expect(body.error.fields).toHaveProperty(['visibility.traveling']);
+  }
+  expect(
+    (await owner.patch('/me/contact', { phone: '912 345 678' })).body.error.fields.phone,
+  ).toMatch(/country code/);
+});
+
+test('clearing a value unticks it everywhere, so a later value stays hidden', async () => {
+  const { owner, tag } = await server.ownerWithTag(showingPhone, { premium: true });
+  const other = await owner.createTag({ visibility: { normal: ['phone', 'email'] } });
+  const edited = await owner.editTag(other.id, {
+    visibility: { lost: ['phone'] },
+    contact: { phone: null },
+  });
+  expect(edited.visibility).toEqual({ normal: ['email'], traveling: [], lost: [] });
+  await owner.patch('/me/contact', { phone: '+14155552671' });
+  expect((await server.finder(tag).scan()).body.contact).toEqual({});
+  expect(
+    (await owner.patch(`/tags/${tag.id}`, { version: tag.version, visibility: tag.visibility }))
+      .status,
+  ).toBe(409);
+});
+
+test('an open page follows edits, contact changes and deletion, but not a switch to Traveling', async () => {
+  const { owner, tag } = await server.ownerWithTag();
+  const page = await server.finder(tag).watch();
+  await owner.editTag(tag.id, { mode: 'traveling', description: 'Mine' });
+  await owner.editTag(tag.id, showingPhone);
+  await owner.patch('/me/contact', { phone: '+14155552671' });
+  await owner.editTag(tag.id, { visibility: { lost: [] } });
+  await owner.delete(`/tags/${tag.id}`);
+  expect(await page.closed).toBe(4401);
+  expect(page.ofType('page:changed').map((frame) => frame.page?.contact)).toEqual([
+    { phone: PHONE },
+    { phone: '+14155552671' },
+    {},
+    undefined,
+  ]);
+});
+
+test('tags come in pages, newest first', async () => {
+  const owner = await server.signIn();
+  await owner.buy();
+  for (let n = 1; n <= 55; n++) await owner.createTag({ name: `Tag ${n}` });
+  const pages = await allPages(owner, '/tags', 'tags');
+  expect(pages.map((page) => page.length)).toEqual([50, 5]);
+  expect(pages.flat().map(({ name }) => name)).toEqual(
+    Array.from({ length: 55 }, (_, n) => `Tag ${55 - n}`),
+  );
+});
