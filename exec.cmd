@@ -1,0 +1,2 @@
+@rem npm scripts say "exec" so that a signal to npm reaches the server. Windows lacks that word.
+@%*
