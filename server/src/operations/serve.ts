@@ -6,8 +6,7 @@ import { StartupError } from '../errors';
 import { openServices } from '../services';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-
-const LONGEST_DRAIN = 20_000;
+import { drainOnSignal } from './drain';
 
 /** Settings that let a phone on the same network reach this machine. */
 export function onLan(env: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
@@ -34,17 +33,7 @@ export async function serve(settings: Settings): Promise<void> {
     throw new StartupError(`Port ${settings.port} is in use. Set PORT to another.`);
   });
   app.jobs.start();
-
-  let stopping = false;
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.on(signal, () => {
-      // npm passes on a Ctrl+C that the terminal has already sent.
-      if (stopping) return;
-      stopping = true;
-      setTimeout(() => app.server.closeAllConnections(), LONGEST_DRAIN).unref();
-      void app.close();
-    });
-  }
+  drainOnSignal(app, services.log);
 
   console.log(`QR Luggage Tag is ready. Open ${settings.publicUrl}/app to make a tag.`);
   if (!settings.smtpUrl) console.log('Mail, sign-in links included, is printed here.');

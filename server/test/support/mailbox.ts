@@ -11,7 +11,7 @@ export interface ReceivedMail {
 }
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailbox() {
+export async function startMailbox(options = {}) {
   const port = await freePort();
   const mails: ReceivedMail[] = [];
   const taken = new Set<ReceivedMail>();
@@ -24,10 +24,14 @@ export async function startMailbox() {
       disableReverseLookup: true,
       closeTimeout: 1,
       async onData(stream, { envelope }, done) {
-        const { subject = '', text = '' } = await simpleParser(stream);
+        // A server that is killed leaves its mail unfinished.
+        const mail = await simpleParser(stream).catch(() => null);
+        if (!mail) return done(new Error('The mail was cut off.'));
+        const { subject = '', text = '' } = mail;
         mails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
         done();
       },
+      ...options,
     });
     // A server that is killed resets its connections.
     server.on('error', () => {});
