@@ -94,13 +94,13 @@ export function useTagForm(tag: Tag | null) {
     () => readTagForm(values, savedContact),
     [values, savedContact],
   );
-  const detailsEdited = !sameDetails(base ?? BLANK_TAG, values);
-  const contactEdited =
+  const edited =
+    !sameDetails(base ?? BLANK_TAG, values) ||
     Object.keys(changedContact(savedContact, draft.contact)).length > 0 ||
     Object.keys(errors).some((path) => path.startsWith('contact.'));
 
   // An untouched form follows the tag. An edited one keeps its version, so the server can refuse it.
-  const mayFollow = !detailsEdited && !isSubmitting && inDoubt.length === 0;
+  const mayFollow = !edited && !isSubmitting && inDoubt.length === 0;
   const followed = mayFollow && tag && tag.version > (base?.version ?? 0) ? tag : null;
   useEffect(() => {
     if (!followed) return;
@@ -124,7 +124,7 @@ export function useTagForm(tag: Tag | null) {
     errors,
     /** Errors are shown from the first try at saving. */
     tried: submitCount > 0,
-    edited: detailsEdited || contactEdited,
+    edited,
     saving: isSubmitting,
     failure,
     changedElsewhere,

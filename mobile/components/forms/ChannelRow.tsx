@@ -76,7 +76,7 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps) {
           {width >= ROOM_FOR_ICONS && <Icon name={CHANNEL_ICONS[channel]} />}
           <View style={styles.beside}>
             <Text>{t(`tags.channel.${channel}`)}</Text>
-            <Text variant="label" color={shown ? 'muted' : 'accentText'} numberOfLines={1}>
+            <Text variant="label" color={shown ? 'muted' : 'accentText'} numberOfLines={2}>
               {shown ?? t(`editor.contact.add.${channel}`)}
             </Text>
           </View>

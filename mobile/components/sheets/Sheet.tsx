@@ -35,6 +35,9 @@ export function Sheet({ title, onClose, holdOpen, children }: SheetProps) {
         handleComponent={Handle}
         backgroundComponent={Background}
         animationConfigs={SLIDE}
+        // Room for dragging past the top would be overflow, which a browser scrolls on focus.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={!holdOpen}
         keyboardBlurBehavior="restore"
         topInset={top + 24}

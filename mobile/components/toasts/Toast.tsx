@@ -20,7 +20,7 @@ export function Toast({ content, onDone }: { content: ToastContent | null; onDon
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const message = content && (
-    <View style={styles.toast}>
+    <View style={[styles.toast, !content.onPress && styles.passive]}>
       <Icon name={content.icon ?? 'check-circle'} color="onSelected" />
       <Text variant="small" color="onSelected" style={styles.text}>
         {content.text}
@@ -59,5 +59,6 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.selected,
     boxShadow: SHADOW,
   },
+  passive: { pointerEvents: 'none' },
   text: { flex: 1 },
 }));
