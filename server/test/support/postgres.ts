@@ -18,7 +18,7 @@ export const postgresPrograms = [
 /** PostgreSQL refuses to run as root. */
 function unprivileged() {
   if (process.getuid?.() !== 0) return {};
-  const id = (flag) => Number(execFileSync('id', [flag, 'nobody']));
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };
 }
 
@@ -27,7 +27,7 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'qr-tag-postgres-'));
   const user = unprivileged();
   if (user.uid) chownSync(folder, user.uid, user.gid);
-  const run = (program, ...args) =>
+  const run = (program: string, ...args: string[]) =>
     promisify(execFile)(join(postgresPrograms!, program), ['-D', 'data', ...args], {
       ...user,
       cwd: folder,

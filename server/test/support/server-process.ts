@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -25,13 +25,13 @@ export async function startServerProcess(
     TRUST_PROXY: '127.0.0.1',
     ...(typeof settings === 'function' ? settings(port) : settings),
   };
-  let child;
-  let exited;
+  let child: ChildProcessWithoutNullStreams;
+  let exited: Promise<(number | null)[]>;
   let output = '';
 
   async function start() {
     const earlier = output.length;
-    child = spawn(command[0], command.slice(1), { env });
+    child = spawn(command[0]!, command.slice(1), { env });
     exited = once(child, 'close');
     for (const stream of [child.stdout, child.stderr])
       stream.on('data', (text) => (output += text));
@@ -45,7 +45,7 @@ export async function startServerProcess(
   /** Resolves with the exit code, which is null after SIGKILL. */
   async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     child.kill(signal);
-    return (await exited)[0];
+    return (await exited)[0] ?? null;
   }
 
   await start();
@@ -53,7 +53,7 @@ export async function startServerProcess(
     url: `http://127.0.0.1:${port}`,
     port,
     env,
-    pid: (): number => child.pid,
+    pid: (): number => child.pid!,
     output: () => output,
     start,
     stop,
