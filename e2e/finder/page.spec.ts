@@ -141,18 +141,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
     await page.getByText('Read the reply').click();
     await privateLink(page);
-    await draft(page).fill('Desk 4');
-    await owner.patch(`/chats/${chatId}`, { status: 'closed' });
-    await expect(button(page, 'Start a new chat')).toBeVisible();
-    await button(page, 'Send').click();
-    await expect(button(page, 'Retry')).toBeVisible();
-    await expectAccessible(page);
-    await owner.patch(`/chats/${chatId}`, { status: 'open' });
-    await expect(draft(page)).toBeVisible();
     await context.setOffline(true);
     await expect(page.getByText('Reconnecting…')).toBeVisible();
+    await write(page, 'Desk 4');
+    await expect(button(page, 'Retry')).toBeVisible();
     await expectAccessible(page);
     await context.setOffline(false);
+    await owner.patch(`/chats/${chatId}`, { status: 'closed' });
+    await expect(button(page, 'Start a new chat')).toBeVisible();
+    await expectAccessible(page);
 
     for (const path of ['/?code=7K2M', '/t/00000000']) {
       await page.goto(path);

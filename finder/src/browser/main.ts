@@ -1,7 +1,7 @@
 import type { Words } from '../languages/en';
 import type { Visit } from '../visit';
 import { openPage } from './page';
-import { draftField, fitToText } from './paint';
+import { draftField, fitAboveKeyboard, fitToText } from './paint';
 
 /** The build makes one script per language. */
 declare const WORDS: Words;
@@ -38,6 +38,7 @@ document.addEventListener('keydown', (event) => {
 });
 
 document.addEventListener('visibilitychange', page.wake);
+window.visualViewport?.addEventListener('resize', fitAboveKeyboard);
 addEventListener('online', page.wake);
 addEventListener('offline', page.wake);
 addEventListener('popstate', page.followAddress);

@@ -23,6 +23,9 @@ export interface Page {
   fragment(): string;
 }
 
+/** Apps add short fragments of their own to links, and a pasted link may end in punctuation. */
+const linkSecret = (): string => /^#([\w-]{8,})/.exec(location.hash)?.[1] ?? '';
+
 export function openPage(words: Words, first: Visit): Page {
   const { code } = first;
   const followed = follow(first, render);
@@ -110,7 +113,8 @@ export function openPage(words: Words, first: Visit): Page {
 
   function open(): unknown {
     if (followed.chat) return go(true, 'pushState');
-    return location.hash ? resume(location.hash.slice(1)) : start();
+    const secret = linkSecret();
+    return secret ? resume(secret) : start();
   }
 
   async function send(): Promise<void> {
@@ -125,10 +129,13 @@ export function openPage(words: Words, first: Visit): Page {
     const draft = thread.state().unsent.slice(-1)[0];
     showNewest();
     const failure = await delivery;
-    // Waiting out the limit is a chance to say it all in one message.
-    if (failure?.code === 'rate_limited' && draft && tab.text === '') {
+    const isRefused = failure?.code === 'rate_limited' || failure?.code === 'chat_ended';
+    // Back in the field, the text can grow during the wait or go to a new chat.
+    if (isRefused && draft && tab.text === '') {
       tab.text = typed;
-      tab.problem = failureText(words, failure, 'tooManyMessages');
+      if (failure.code === 'rate_limited') {
+        tab.problem = failureText(words, failure, 'tooManyMessages');
+      }
       thread.discard(draft.clientId);
     }
   }
@@ -140,7 +147,7 @@ export function openPage(words: Words, first: Visit): Page {
   }
 
   function followAddress(): void {
-    const secret = location.hash.slice(1);
+    const secret = linkSecret();
     if (secret && secret !== followed.chat?.finderToken) return void resume(secret);
     go(
       followed.chat !== null && (secret !== '' || location.pathname === chatPath(code)),
@@ -148,7 +155,7 @@ export function openPage(words: Words, first: Visit): Page {
     );
   }
 
-  if (location.hash) followAddress();
+  if (linkSecret()) followAddress();
   else history.replaceState(null, '', address());
   render();
 

@@ -40,3 +40,10 @@ export function copyPrivateLink(): boolean {
 export function markBusy(isBusy: boolean): void {
   document.body.setAttribute('aria-busy', String(isBusy));
 }
+
+/** An iPhone lays its keyboard over the page, which would push the messages out of sight. */
+export function fitAboveKeyboard(this: VisualViewport): void {
+  const isTyping = document.activeElement === draftField() && this.scale === 1;
+  document.body.style.maxHeight = isTyping ? `${this.height}px` : '';
+  if (isTyping) scrollTo(0, 0);
+}

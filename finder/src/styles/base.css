@@ -101,6 +101,11 @@ summary:active,
   outline-offset: 1px;
 }
 
+input:focus,
+textarea:focus {
+  outline-offset: -1px;
+}
+
 h1:focus {
   outline: 0;
 }
@@ -186,6 +191,7 @@ summary svg {
 
 .round svg {
   margin: 0;
+  font-size: 18px;
 }
 
 a.round,
@@ -221,7 +227,21 @@ summary::-webkit-details-marker {
 }
 
 footer {
+  position: relative;
   padding: 14px 14px 8px;
+}
+
+/* The switch ends the page, so its list opens upward, where it is seen without scrolling. */
+[open] > nav {
+  position: absolute;
+  right: 14px;
+  bottom: 50px;
+  left: 14px;
+  padding: 10px;
+  border: 1px solid var(--line);
+  border-radius: 16px;
+  background: var(--raised);
+  box-shadow: 0 4px 24px #0003;
 }
 
 #problem:not(:empty) {

@@ -58,6 +58,11 @@ header bdi {
   padding: 4px 14px 8px;
 }
 
+/* Earlier messages come in below this, and the reader's place is with the later ones. */
+#scroller .hint {
+  overflow-anchor: none;
+}
+
 #private[open] p {
   margin: 6px 0 12px;
 }
@@ -144,7 +149,7 @@ header bdi {
 }
 
 /* Before the first message there is room to show every quick reply at once. */
-@media (min-height: 38em) {
+@media (min-height: 32em) {
   .blank #shortcuts {
     flex-wrap: wrap;
   }
@@ -167,8 +172,11 @@ header bdi {
 
 #draft {
   max-height: 8em;
-  margin-inline-end: 8px;
   resize: none;
+}
+
+#entry button {
+  margin-inline-start: 8px;
 }
 
 /* An empty field has no direction of its own, and its placeholder is in the page's. */
