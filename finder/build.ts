@@ -31,6 +31,7 @@ const program = bundle('src/browser/main.ts', {
   target: 'es2018',
   format: 'iife',
   drop: ['console'],
+  define: { globalThis: 'self' },
   inject: [pathOf('src/browser/event-target.ts')],
   // The socket library's private names.
   mangleProps: /^_/,

@@ -142,3 +142,21 @@ test('offline, the button says so and works on the next tap', async ({ page, con
   await button(page, 'Message the owner').click();
   await say(page, 'Found it');
 });
+
+test('the chat runs without the newer built-ins that old phones lack', async ({ page, owner }) => {
+  await page.addInitScript(`
+    window.EventTarget = function () { throw new TypeError('Illegal constructor'); };
+    delete Array.prototype.at;
+    delete String.prototype.replaceAll;
+    delete Object.hasOwn;
+    delete Object.fromEntries;
+    delete Intl.RelativeTimeFormat;
+    delete Element.prototype.replaceChildren;
+    delete window.AbortController;
+    delete window.visualViewport;
+    delete window.globalThis;
+  `);
+  const { chatId } = await beginChat(page, owner);
+  await owner.say(chatId, 'Thank you');
+  await expect(bubbles(page)).toHaveText(['Found it at gate 12', 'Thank you']);
+});
