@@ -6,6 +6,8 @@ import { StoreProvider } from '@/context/StoreProvider';
 import { ToastProvider } from '@/context/ToastProvider';
 import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
 import { useReadyToDraw } from '@/services/display/fonts';
+// Loaded here so that it hears the browser's Back button before the router does.
+import '@/services/navigation/browser-exit';
 
 export default function RootLayout() {
   if (!useReadyToDraw()) return null;

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { holdBrowserExit } from '@/services/navigation/browser-exit';
 
 interface LeaveGuard {
   /** Set while the owner is being asked. */
@@ -28,11 +28,12 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   });
 
   useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
-    const askFirst = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', askFirst);
-    return () => window.removeEventListener('beforeunload', askFirst);
-  }, [unsaved]);
+    if (!unsaved) return;
+    return holdBrowserExit({
+      isHolding: () => navigation.isFocused() && !released.current,
+      onBack: () => navigation.goBack(),
+    });
+  }, [unsaved, navigation]);
 
   const release = useCallback(() => {
     released.current = true;
