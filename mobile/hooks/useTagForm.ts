@@ -94,6 +94,7 @@ export function useTagForm(tag: Tag | null) {
     () => readTagForm(values, savedContact),
     [values, savedContact],
   );
+  const contact = useMemo(() => ({ ...savedContact, ...draft.contact }), [savedContact, draft]);
   const edited =
     !sameDetails(base ?? BLANK_TAG, values) ||
     Object.keys(changedContact(savedContact, draft.contact)).length > 0 ||
@@ -120,7 +121,7 @@ export function useTagForm(tag: Tag | null) {
     values,
     savedContact,
     /** The contact details as Save would leave them. A half-typed value counts as none. */
-    contact: { ...savedContact, ...draft.contact },
+    contact,
     errors,
     /** Errors are shown from the first try at saving. */
     tried: submitCount > 0,

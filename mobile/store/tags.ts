@@ -46,7 +46,9 @@ export const tags = createSlice({
   selectors: {
     selectTag: (state, id: string): Tag | undefined => state.byId[id],
     selectTags: createSelector([(state: TagsState) => state.byId], (byId) =>
-      Object.values(byId).sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+      Object.values(byId).sort(
+        (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt),
+      ),
     ),
     selectTagsComplete: (state) => state.complete,
   },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
 import type { IconName } from '@/components/text/Icon';
@@ -16,7 +17,7 @@ interface CardBadgeProps {
   tone?: keyof typeof TONES;
 }
 
-export function CardBadge({ icon, label, tone = 'plain' }: CardBadgeProps) {
+export const CardBadge = memo(function CardBadge({ icon, label, tone = 'plain' }: CardBadgeProps) {
   const { fill, ink } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
@@ -26,7 +27,7 @@ export function CardBadge({ icon, label, tone = 'plain' }: CardBadgeProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

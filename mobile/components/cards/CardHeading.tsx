@@ -1,4 +1,5 @@
 import type { TagDetails } from '@qr-tag/core/model';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { MODE_ICONS } from '@/constants/items';
@@ -13,7 +14,12 @@ interface CardHeadingProps extends Pick<TagDetails, 'name' | 'itemType' | 'mode'
   lines?: number;
 }
 
-export function CardHeading({ name, itemType, mode, lines }: CardHeadingProps) {
+export const CardHeading = memo(function CardHeading({
+  name,
+  itemType,
+  mode,
+  lines,
+}: CardHeadingProps) {
   const largeText = useLargeText();
   return (
     <View style={[styles.heading, largeText && styles.wrapped]}>
@@ -38,7 +44,7 @@ export function CardHeading({ name, itemType, mode, lines }: CardHeadingProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -1,4 +1,5 @@
 import type { ItemType } from '@qr-tag/core/model';
+import { memo } from 'react';
 import { IconDisc } from '@/components/text/IconDisc';
 import { ITEM_ICONS } from '@/constants/items';
 import { GRADIENTS, ON_CARD } from '@/constants/theme';
@@ -10,7 +11,7 @@ interface ItemDiscProps {
   filled?: boolean;
 }
 
-export function ItemDisc({ itemType, size, filled }: ItemDiscProps) {
+export const ItemDisc = memo(function ItemDisc({ itemType, size, filled }: ItemDiscProps) {
   const [dark, bright] = GRADIENTS[itemType];
   return (
     <IconDisc
@@ -20,4 +21,4 @@ export function ItemDisc({ itemType, size, filled }: ItemDiscProps) {
       tint={filled ? ON_CARD.white : dark}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { MODES } from '@qr-tag/core/model';
-import type { Channel, Mode, Visibility } from '@qr-tag/core/model';
+import type { Channel, Mode } from '@qr-tag/core/model';
 import { isCellLocked } from '@qr-tag/core/visibility';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,21 +9,22 @@ import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { t } from '@/locales';
-import { isEverTicked, isTicked } from '@/utils/tag-changes';
 
 export const CELL_WIDTH = 58;
 export const CELLS_INSET = 8;
 
 interface ChannelCellsProps {
   channel: Channel;
-  visibility: Visibility;
+  shownIn: Record<Mode, boolean>;
   onChange: (mode: Mode, ticked: boolean) => void;
 }
 
 /** A channel's three switches. Showing the address is confirmed the first time. */
-export function ChannelCells({ channel, visibility, onChange }: ChannelCellsProps) {
+export function ChannelCells({ channel, shownIn, onChange }: ChannelCellsProps) {
   const largeText = useLargeText();
-  const [agreed, setAgreed] = useState(channel !== 'address' || isEverTicked(visibility, channel));
+  const [agreed, setAgreed] = useState(
+    channel !== 'address' || MODES.some((mode) => shownIn[mode]),
+  );
   const [askingFor, setAskingFor] = useState<Mode | null>(null);
   return (
     <View style={largeText ? styles.list : styles.columns}>
@@ -42,7 +43,7 @@ export function ChannelCells({ channel, visibility, onChange }: ChannelCellsProp
                 channel: t(`tags.channelInText.${channel}`),
                 mode: modeName,
               })}
-              value={isTicked(visibility, { mode, channel })}
+              value={shownIn[mode]}
               locked={locked}
               hint={locked ? t('editor.grid.lockedReason') : undefined}
               onChange={(ticked) =>

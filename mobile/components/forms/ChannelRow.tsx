@@ -1,4 +1,4 @@
-import type { Channel, Mode, Visibility } from '@qr-tag/core/model';
+import type { Channel, Mode } from '@qr-tag/core/model';
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
@@ -15,10 +15,10 @@ import { ChannelCells } from './ChannelCells';
 import { ContactField } from './ContactField';
 import { OtherTagsNote } from './OtherTagsNote';
 
-interface ChannelRowProps {
+/** Its cells come as one flag for each mode, so that a switch redraws only its own row. */
+interface ChannelRowProps extends Record<Mode, boolean> {
   channel: Channel;
   tagId?: string;
-  visibility: Visibility;
   /** The account's value, what the owner has typed in its place, and what Save would store. */
   saved: string | null;
   typed?: string;
@@ -32,7 +32,7 @@ interface ChannelRowProps {
 const ROOM_FOR_ICONS = 360;
 
 export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps) {
-  const { channel, visibility, saved, typed, value, error, change } = props;
+  const { channel, saved, typed, value, error, change } = props;
   const largeText = useLargeText();
   const { width } = useWindowDimensions();
   const [open, setOpen] = useState(false);
@@ -81,7 +81,7 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps) {
             </Text>
           </View>
         </Touchable>
-        <ChannelCells channel={channel} visibility={visibility} onChange={tick} />
+        <ChannelCells channel={channel} shownIn={props} onChange={tick} />
       </View>
       {open && (
         <ContactField

@@ -1,6 +1,6 @@
 import { MODES } from '@qr-tag/core/model';
 import type { Mode } from '@qr-tag/core/model';
-import { useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { Segments } from '@/components/inputs/Segments';
 import { Section } from '@/components/layout/Section';
 import { FinderPreview } from '@/components/tags/FinderPreview';
@@ -10,28 +10,33 @@ import { previewOf } from '@/utils/tag-form';
 
 const modeName = (mode: Mode): string => t(`tags.mode.${mode}`);
 
-/** Opens on the tag's mode and follows it, but can look at the others without changing it. */
+const ModeSegments = memo(Segments<Mode>);
+
+/** Opens on the tag's mode, and can look at the others without changing it. */
 export function LivePreview({ form: { values, contact } }: { form: TagForm }) {
-  const [look, setLook] = useState({ from: values.mode, at: values.mode });
-  if (look.from !== values.mode) setLook({ from: values.mode, at: values.mode });
+  const [lookedAt, lookAt] = useState(values.mode);
+  // The key or switch is painted first, and the preview right after it.
+  const page = useDeferredValue(
+    useMemo(() => previewOf({ ...values, mode: lookedAt }, contact), [values, lookedAt, contact]),
+  );
   const title = t('tags.preview.title');
   return (
     <Section
       title={title}
       note={
-        look.at === values.mode
+        lookedAt === values.mode
           ? undefined
           : t('tags.preview.otherMode', { mode: modeName(values.mode) })
       }
     >
-      <Segments
+      <ModeSegments
         label={title}
-        value={look.at}
+        value={lookedAt}
         options={MODES}
         nameOf={modeName}
-        onChange={(at) => setLook({ ...look, at })}
+        onChange={lookAt}
       />
-      <FinderPreview page={previewOf({ ...values, mode: look.at }, contact)} />
+      <FinderPreview page={page} />
     </Section>
   );
 }

@@ -69,7 +69,7 @@ export function TagEditor({ tag }: { tag: Tag | null }) {
       </Section>
       <VisibilityGrid form={form} tagId={tag?.id} />
       <PrivateModeRow value={values.privateMode} change={change} />
-      <LivePreview form={form} />
+      <LivePreview key={mode} form={form} />
       {tag && <DeleteTagRow tag={tag} onDeleted={guard.release} />}
       {guard.question && <DiscardDialog {...guard.question} />}
     </Screen>

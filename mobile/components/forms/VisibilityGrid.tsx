@@ -30,7 +30,9 @@ export function VisibilityGrid({ form, tagId }: { form: TagForm; tagId?: string 
             key={channel}
             channel={channel}
             tagId={tagId}
-            visibility={values.visibility}
+            normal={values.visibility.normal.includes(channel)}
+            traveling={values.visibility.traveling.includes(channel)}
+            lost={values.visibility.lost.includes(channel)}
             saved={savedContact[channel]}
             typed={values.contact[channel]}
             value={contact[channel]}

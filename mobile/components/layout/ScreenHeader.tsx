@@ -1,4 +1,5 @@
 import type { Href } from 'expo-router';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -17,7 +18,12 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, back = '/', actions }: ScreenHeaderProps) {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  subtitle,
+  back = '/',
+  actions,
+}: ScreenHeaderProps) {
   const goBack = useGoBack(back || '/');
   return (
     <View style={styles.header}>
@@ -37,7 +43,7 @@ export function ScreenHeader({ title, subtitle, back = '/', actions }: ScreenHea
       {actions}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

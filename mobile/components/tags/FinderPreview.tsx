@@ -11,7 +11,11 @@ import { t } from '@/locales';
 import { displayContact } from '@/utils/tag-form';
 
 /** A picture of the finder page. It is given only what a finder may learn. */
-export function FinderPreview({ page: { name, lost, contact } }: { page: FinderPage }) {
+export const FinderPreview = memo(function FinderPreview({
+  page: { name, lost, contact },
+}: {
+  page: FinderPage;
+}) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={t('tags.preview.label')} style={styles.page}>
@@ -48,7 +52,7 @@ export function FinderPreview({ page: { name, lost, contact } }: { page: FinderP
       })}
     </View>
   );
-}
+});
 
 const ContactLine = memo(function ContactLine(props: { channel: Channel; value: string }) {
   const styles = useStyles();

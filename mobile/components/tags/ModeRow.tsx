@@ -7,6 +7,7 @@ import { ModeSheet } from './ModeSheet';
 
 export function ModeRow({ tag }: { tag: Tag }) {
   const [open, setOpen] = useState(false);
+  if (open && tag.locked) setOpen(false);
   return (
     <>
       <Row
@@ -15,7 +16,7 @@ export function ModeRow({ tag }: { tag: Tag }) {
         value={t(`tags.mode.${tag.mode}`)}
         onPress={() => (tag.locked ? router.navigate('/paywall') : setOpen(true))}
       />
-      {open && !tag.locked && <ModeSheet tag={tag} onClose={() => setOpen(false)} />}
+      {open && <ModeSheet tag={tag} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { TYPE } from '@/constants/theme';
@@ -12,7 +13,7 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centered,
@@ -32,4 +33,4 @@ export function Text({
       ]}
     />
   );
-}
+});

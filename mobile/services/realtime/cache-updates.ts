@@ -8,6 +8,8 @@ import { refreshTag } from '@/store/tags-api';
 
 /** Events that come closer together than this share one read of what they changed. */
 const BURST = 250;
+/** Past this many changed tags, reading the list is cheaper than reading each. */
+const MOST_READ_SINGLY = 10;
 
 type Stale = 'Account' | 'Tag' | 'Scan' | 'Chat';
 
@@ -31,6 +33,10 @@ export function cacheUpdates({ dispatch, getState }: AppStore): CacheUpdates {
   function flush(): void {
     burst = undefined;
     if (kinds.size + tagIds.size + scannedTagIds.size === 0) return;
+    if (tagIds.size > MOST_READ_SINGLY) {
+      kinds.add('Tag');
+      tagIds.clear();
+    }
     const scans = [...scannedTagIds].map((id) => ({ type: 'Scan' as const, id }));
     dispatch(api.util.invalidateTags([...kinds, ...scans]));
     for (const id of tagIds) void dispatch(refreshTag(id));
