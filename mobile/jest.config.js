@@ -22,20 +22,30 @@ function phoneProject(platform) {
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
     testPathIgnorePatterns: ['/node_modules/', 'app-config'],
     resolver: '<rootDir>/__tests__/support/resolver.js',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...preset.moduleNameMapper },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // Its Node build reaches the test server without a phone's XMLHttpRequest.
+      '^axios$': require.resolve('axios'),
+      ...preset.moduleNameMapper,
+    },
     transform: { ...preset.transform, '\\.mjs$': preset.transform[scripts] },
     transformIgnorePatterns: [
       `/node_modules/(?!${PUBLISHED_AS_MODULES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-modules.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/__tests__/support/native-modules.js',
+      '<rootDir>/__tests__/support/phone-globals.js',
+    ],
   };
 }
 
 module.exports = {
   // The first render of a run also compiles React Native.
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/__tests__/support/start-server.mjs',
+  globalTeardown: '<rootDir>/__tests__/support/stop-server.mjs',
   projects: [
     phoneProject('ios'),
     phoneProject('android'),

@@ -48,7 +48,7 @@ export function cacheUpdates({ dispatch, getState }: AppStore): CacheUpdates {
     kinds.add('Account').add('Tag').add('Scan').add('Chat');
   }
 
-  /** Some events name only the chat, whose tag is then known from having opened it. */
+  /** Some events name only the chat. Unless it is open here, any unread count may have fallen. */
   function markChat(sessionId: string, tagId = tagOfChat(getState(), sessionId)): void {
     kinds.add('Chat');
     if (tagId) tagIds.add(tagId);
@@ -74,8 +74,6 @@ export function cacheUpdates({ dispatch, getState }: AppStore): CacheUpdates {
         dispatch(tagRemoved(frame.tagId));
         forgetRecentScans(frame.tagId);
         kinds.add('Chat');
-        // Deleting one tag can unlock another.
-        if (selectTags(getState()).some((tag) => tag.locked)) kinds.add('Tag');
         return;
       case 'scan:new':
         tagIds.add(frame.scan.tagId);

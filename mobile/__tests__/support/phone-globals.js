@@ -1,0 +1,5 @@
+// Jest runs on Node, whose globals would hide what a phone lacks. The socket itself is real.
+globalThis.Event = require('react-native/src/private/webapis/dom/events/Event').default;
+globalThis.EventTarget = require('react-native/src/private/webapis/dom/events/EventTarget').default;
+delete globalThis.MessageEvent;
+globalThis.WebSocket = require('ws').WebSocket;

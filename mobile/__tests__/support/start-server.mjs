@@ -1,0 +1,30 @@
+// Jest's global setup: one real server and mailbox for all screen tests.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { tsImport } from 'tsx/esm/api';
+
+const load = (path) => tsImport(`../../../${path}.ts`, import.meta.url);
+
+export default async function startServer() {
+  await (await load('scripts/build/incremental')).build(['finder', 'cities', 'labels', 'server']);
+  const { signIn } = await load('server/test/support/clients');
+  const mailbox = await (await load('server/test/support/mailbox')).startMailbox();
+  const { startServerProcess } = await load('server/test/support/server-process');
+  const server = await startServerProcess({ SMTP_URL: mailbox.url, MAIL_FROM: 'tags@example.com' });
+
+  // The mailbox lives in this process, so tests ask here for a signed-in owner.
+  const owners = createServer(async (_request, response) => {
+    const { token, user } = await signIn(server.url, mailbox);
+    response.writeHead(200, { 'content-type': 'application/json' });
+    response.end(JSON.stringify({ token, user }));
+  });
+  await once(owners.listen(0, '127.0.0.1'), 'listening');
+
+  process.env.EXPO_PUBLIC_API_URL = server.url;
+  process.env.NEW_OWNER_URL = `http://127.0.0.1:${owners.address().port}`;
+  globalThis.stopServer = async () => {
+    owners.close();
+    await server.dispose();
+    await mailbox.stop();
+  };
+}
