@@ -1,16 +1,20 @@
 import { configure } from '@testing-library/react-native';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, getMockContext, render } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { store as routerStore } from 'expo-router/build/global-state/router-store';
 import { AppState } from 'react-native';
 import { SERVER_URL } from '@/services/api/address';
 import { clearCache } from '@/services/storage/cache';
 import { writeToken } from '@/services/storage/token';
 import { finderClient, httpClient, ownerClient } from '../../../server/test/support/clients';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 5_000 });
 
 const appStateListeners = new Set<(state) => void>();
 
 beforeEach(() => {
+  // Updates come from a real socket at any moment, so they cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   clearCache();
   writeToken(null);
   AppState.currentState = 'active';
@@ -34,10 +38,8 @@ export async function newOwner() {
 
 export const finderOf = (tag) => finderClient(SERVER_URL, tag.shortCode);
 
-/** Starts the whole app at a path. Its timers are real, as the server's are. */
+/** Starts the whole app at a path. `renderRouter` would fake the timers, which a real server needs. */
 export function launch(path = '/') {
-  const app = renderRouter('./app', { initialUrl: path });
-  act(() => jest.runOnlyPendingTimers());
-  jest.useRealTimers();
-  return app;
+  const { unmount } = render(<ExpoRoot context={getMockContext('./app')} location={path} />);
+  return { unmount, getPathname: () => routerStore.getRouteInfo().pathname };
 }

@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+import { decodeQr, expect, LAN_HOST, test } from '../support/fixtures';
+import { button, expectAccessibleInBothSchemes } from './steps';
+
+async function openLabelSheet(page, tag) {
+  await page.goto(`/app/tags/${tag.id}`);
+  await button(page, 'Print or share QR').click();
+  await expect(button(page, /^Download PDF/)).toBeVisible();
+}
+
+async function download(page, format: string) {
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, new RegExp(`^Download ${format}`)).click(),
+  ]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
+
+test('the label downloads as PDF and PNG, under a warning about localhost', async ({
+  owner,
+  ownerPage: page,
+}) => {
+  const tag = await owner.createTag();
+  await openLabelSheet(page, tag);
+  await expect(page.getByText(/works only on the computer that runs the server/)).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
+
+  const pdf = await download(page, 'PDF');
+  expect(pdf.name).toBe(`tag-${tag.shortCode}.pdf`);
+  expect(pdf.bytes.toString('latin1')).toMatch(/^%PDF[^]*%%EOF\s*$/);
+  expect(await decodeQr((await download(page, 'PNG')).bytes)).toBe(tag.url);
+
+  await page.context().setOffline(true);
+  await button(page, /^Download PDF/).click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('Offline, try again');
+});
+
+for (const [hostName, warnings] of [
+  [LAN_HOST, [/works only on your local network/]],
+  ['tags.example', []],
+] as const) {
+  test.describe(`on ${hostName}`, () => {
+    test.use({ hostName });
+
+    test(`the sheet shows ${warnings.length} warnings`, async ({ owner, ownerPage: page }) => {
+      await openLabelSheet(page, await owner.createTag());
+      await expect(page.getByText(/A finder cannot open this tag/)).toHaveText([...warnings]);
+    });
+  });
+}
