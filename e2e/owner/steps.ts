@@ -66,7 +66,9 @@ export async function expectAccessibleInBothSchemes(page: Page) {
 
 /** For states that would take weeks or hours to reach within the limits. */
 export function inDatabase(server, change: (db: Database.Database) => void) {
-  const db = new Database(path.join(server.env.DATA_DIR, 'qr-luggage-tag.sqlite'), { fileMustExist: true });
+  const db = new Database(path.join(server.env.DATA_DIR, 'qr-luggage-tag.sqlite'), {
+    fileMustExist: true,
+  });
   db.transaction(change).immediate(db);
   db.close();
 }

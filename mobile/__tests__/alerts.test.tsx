@@ -1,6 +1,6 @@
-import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { ownerSocket } from '@/services/realtime/owner-socket';
 import { finderOf, launch, moveApp, newOwner } from './support/app';
 
@@ -50,10 +50,9 @@ test('in the background, a message notifies, and only the tap acknowledges it', 
 test('with notifications denied, the tag list links to the system settings', async () => {
   await connectedApp();
   Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   moveApp('active');
   fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
-  expect(openSettings).toHaveBeenCalled();
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test('a token revoked elsewhere signs this phone out and clears its notifications', async () => {

@@ -33,5 +33,5 @@ test("the server's label goes to the print sheet and the share sheet", async () 
     expect(shareAsync).toHaveBeenCalledWith(`${file}.png`, { mimeType: 'image/png' }),
   );
   const served = await owner.get(`/tags/${tag.id}/qr.png`);
-  expect(mockFiles.get(`${file}.png`).equals(served.bytes)).toBe(true);
+  expect(mockFiles.get(`${file}.png`).toString('hex')).toBe(served.bytes.toString('hex'));
 });

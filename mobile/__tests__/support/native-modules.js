@@ -56,3 +56,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+
+// Importing Moti touches React Native's deprecated SafeAreaView, which this app does not use.
+const { warn } = console;
+console.warn = (...args) => /^SafeAreaView has been deprecated/.test(args[0]) || warn(...args);

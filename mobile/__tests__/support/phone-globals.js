@@ -3,3 +3,9 @@ globalThis.Event = require('react-native/src/private/webapis/dom/events/Event').
 globalThis.EventTarget = require('react-native/src/private/webapis/dom/events/EventTarget').default;
 delete globalThis.MessageEvent;
 globalThis.WebSocket = require('ws').WebSocket;
+
+// On a phone, timers end with the app. Here the store's cache timers would keep Jest waiting.
+const timers = [];
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
+afterAll(() => timers.forEach(clearTimeout));

@@ -25,7 +25,7 @@ export interface MessageListHandle {
 }
 
 interface MessageListProps extends OpenThread {
-  /** Shown above the first message. */
+  /** Shown under the newest message, where it cannot be missed. */
   note: ReactNode;
   ref: Ref<MessageListHandle>;
 }
@@ -95,12 +95,8 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
         onScroll={({ nativeEvent }) => setAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST)}
         scrollEventThrottle={50}
         keyboardShouldPersistTaps="handled"
-        ListFooterComponent={
-          <View style={styles.beginning}>
-            {note}
-            {beginning}
-          </View>
-        }
+        ListHeaderComponent={note ? <View style={styles.note}>{note}</View> : null}
+        ListFooterComponent={beginning}
         contentContainerStyle={styles.content}
       />
       {!atLatest && (
@@ -126,6 +122,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZE.margin,
     paddingVertical: 4,
   },
-  beginning: { gap: SIZE.gap, paddingBottom: 4 },
+  note: { paddingVertical: 6 },
   jump: { position: 'absolute', right: SIZE.margin, bottom: 8 },
 });

@@ -45,6 +45,12 @@ export function Paywall() {
         busy={task.running === 'purchase'}
         onPress={() => task.run('purchase', () => billing.purchase(chosen).then(finish))}
       />
+      <PillButton
+        tone="link"
+        label={t('plan.restore')}
+        busy={task.running === 'restore'}
+        onPress={() => task.run('restore', () => billing.restore().then(finish))}
+      />
     </>
   );
   return (
@@ -70,12 +76,6 @@ export function Paywall() {
           })}
         </RowGroup>
       </Section>
-      <PillButton
-        tone="link"
-        label={t('plan.restore')}
-        busy={task.running === 'restore'}
-        onPress={() => task.run('restore', () => billing.restore().then(finish))}
-      />
     </Screen>
   );
 }
