@@ -8,6 +8,8 @@ export interface Part {
   build(directory: string): Promise<unknown>;
 }
 
+const CHECKPOINT_WORKER = 'server/src/db/checkpoint-worker.ts';
+
 // Each builder is imported on use, so that a start with nothing to build stays quick.
 export const PARTS = {
   finder: {
@@ -30,6 +32,11 @@ export const PARTS = {
       'scripts/build/{labels,bundle}.ts',
     ],
     build: async (directory) => (await import('./labels')).buildLabelWorker(directory),
+  },
+  checkpoints: {
+    title: "SQLite's background thread",
+    inputs: [CHECKPOINT_WORKER, 'package.json', 'scripts/build/bundle.ts'],
+    build: async (directory) => (await import('./bundle')).bundle(CHECKPOINT_WORKER, directory),
   },
   server: {
     title: 'the server',

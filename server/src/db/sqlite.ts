@@ -1,20 +1,15 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { unavailable } from '../errors';
-import type { LiveEvent } from '../realtime/events';
-import { MAX_WAITING_WRITES } from './database';
-import type { Database, EventSink, Executor, Transaction } from './database';
+import { packagePath } from '../paths';
+import type { CheckpointTask } from './checkpoint-worker';
+import type { Database, EventSink, Executor } from './database';
+import { withGroupCommit } from './group-commit';
 import { migrate } from './migrate';
 
-interface Write {
-  work(tx: Transaction): Promise<unknown>;
-  resolve(result: never): void;
-  reject(error: unknown): void;
-}
-
-const LARGEST_BATCH = 256;
 const STORAGE_FAULT = /^SQLITE_(?:FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/;
 
 export function sqliteFile(dataDir: string): string {
@@ -25,95 +20,78 @@ export async function openSqlite(dataDir: string, sink: EventSink): Promise<Data
   const file = sqliteFile(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   // SQLite would create the file readable by every user of the machine.
-  closeSync(openSync(file, 'a', 0o600));
-  const writer = new Sqlite(file);
-  writer.pragma('journal_mode = WAL');
+  const descriptor = openSync(file, 'a', 0o600);
+  const connection = new Sqlite(file);
+  // In this order, because closing any descriptor of a file drops the process's locks on it.
+  const close = (): void => {
+    connection.close();
+    closeSync(descriptor);
+  };
+  connection.pragma('journal_mode = WAL');
   // WAL's default of NORMAL can lose an acknowledged write in a power cut.
-  writer.pragma('synchronous = FULL');
-  writer.pragma('secure_delete = ON');
-  writer.pragma('temp_store = MEMORY');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('secure_delete = ON');
+  connection.pragma('temp_store = MEMORY');
+  connection.pragma('cache_size = -64000');
+  connection.pragma('wal_autocheckpoint = 16000');
   try {
     // Kysely opens no transaction for SQLite, and half a migration would never start again.
-    writer.exec('begin immediate');
-    await migrate(new SqliteDialect({ database: writer }), 'sqlite');
-    writer.exec('commit');
+    connection.exec('begin immediate');
+    await migrate(new SqliteDialect({ database: connection }), 'sqlite');
+    connection.exec('commit');
   } catch (error) {
-    writer.close();
+    close();
     throw error;
   }
-  const reader = new Sqlite(file, { readonly: true });
-  const execute = executorOf(writer);
-
-  const waiting: Write[] = [];
-  let draining: Promise<void> | null = null;
-
-  /** Writes that wait together share one sync to disk. A savepoint each keeps them apart. */
-  async function commitTogether(batch: Write[]): Promise<void> {
-    const afterCommit: (() => void)[] = [];
-    try {
-      execute('begin immediate', []);
-      for (const write of batch) {
-        const events: LiveEvent[] = [];
-        execute('savepoint write', []);
-        try {
-          const tell = (event: LiveEvent): void => void events.push(event);
-          const result = await write.work({ engine: 'sqlite', execute, tell });
-          afterCommit.push(() => {
-            for (const event of events) sink.deliver(event);
-            write.resolve(result as never);
-          });
-        } catch (error) {
-          // A full disk makes SQLite abandon the whole transaction.
-          if (!writer.inTransaction) throw error;
-          execute('rollback to write', []);
-          afterCommit.push(() => write.reject(error));
-        }
-        execute('release write', []);
-      }
-      execute('commit', []);
-    } catch (error) {
-      for (const write of batch) write.reject(error);
-      if (writer.inTransaction) execute('rollback', []);
-      return;
-    }
-    for (const finish of afterCommit) finish();
-  }
-
-  async function drain(): Promise<void> {
-    while (waiting.length > 0) {
-      // Lets every request that has already arrived join this batch.
-      await new Promise(setImmediate);
-      await commitTogether(waiting.splice(0, LARGEST_BATCH));
-    }
-    draining = null;
-  }
-
-  return {
-    engine: 'sqlite',
-    execute: executorOf(reader),
-    write: (work) =>
-      new Promise((resolve, reject) => {
-        if (waiting.length >= MAX_WAITING_WRITES) throw unavailable('The server is busy.');
-        waiting.push({ work, resolve, reject });
-        draining ??= drain();
-      }),
-    async close() {
-      await draining;
-      reader.close();
-      writer.close();
+  const stopCheckpoints = startCheckpoints({ file, descriptor });
+  return withGroupCommit(
+    {
+      execute: executorOf(connection),
+      inTransaction: () => connection.inTransaction,
+      close: () => stopCheckpoints().then(close),
     },
+    sink,
+  );
+}
+
+function startCheckpoints(workerData: CheckpointTask): () => Promise<unknown> {
+  const worker = new Worker(packagePath('dist', 'checkpoints', 'checkpoint-worker.js'), {
+    workerData,
+  });
+  // Without the thread the writer checkpoints by itself, only more slowly.
+  worker.on('error', () => undefined);
+  const exited = new Promise((resolve) => worker.once('exit', resolve));
+  return () => {
+    worker.postMessage('stop');
+    return exited;
   };
 }
 
 function executorOf(connection: Sqlite.Database): Executor['execute'] {
-  const statements = new Map<string, Sqlite.Statement>();
+  const prepared = new Map<string, (parameters: readonly unknown[]) => unknown[]>();
+
+  function prepare(sql: string): (parameters: readonly unknown[]) => unknown[] {
+    const statement = connection.prepare<[readonly unknown[]], unknown[]>(sql);
+    if (!statement.reader) return (parameters) => (statement.run(parameters), []);
+    // Building rows here is about twice as fast as letting the driver do it.
+    const names = statement
+      .raw()
+      .columns()
+      .map(({ name }) => name);
+    const blank = Object.fromEntries(names.map((name) => [name, null]));
+    const toRow = (values: unknown[]): object => {
+      const row: Record<string, unknown> = { ...blank };
+      names.forEach((name, column) => (row[name] = values[column]));
+      return row;
+    };
+    return (parameters) => statement.all(parameters).map(toRow);
+  }
+
   return (sql, parameters) => {
     try {
-      let statement = statements.get(sql);
-      if (!statement) statements.set(sql, (statement = connection.prepare(sql)));
-      if (statement.reader) return statement.all(parameters);
-      statement.run(parameters);
-      return [];
+      let run = prepared.get(sql);
+      if (!run) prepared.set(sql, (run = prepare(sql)));
+      return run(parameters);
     } catch (error) {
       if (!(error instanceof Sqlite.SqliteError && STORAGE_FAULT.test(error.code))) throw error;
       throw unavailable('The server cannot use its storage. Its disk may be full.', error);
