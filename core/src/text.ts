@@ -1,3 +1,5 @@
+import { MAX_LENGTH } from './limits';
+
 export type TextFault = 'empty' | 'control' | 'invisible' | 'tooLong';
 
 // With the `u` flag, Cs matches only half of a surrogate pair, which no database can store.
@@ -5,8 +7,15 @@ const CONTROL = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 // U+2800, the blank braille cell, draws nothing although Unicode calls it a symbol.
 const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/u;
 
+/** No normal form of longer text fits any field, and thousands of accents take long to sort. */
+const LONGEST_NORMALIZED = 4 * MAX_LENGTH.body;
+
+function normalize(text: string, form: 'NFC' | 'NFKC'): string {
+  return text.length > LONGEST_NORMALIZED ? text : text.normalize(form);
+}
+
 export function cleanText(typed: string): string {
-  return typed.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  return normalize(typed.replace(/\r\n?/g, '\n').trim(), 'NFC');
 }
 
 /** The length that limits and counters use: code points of the text as it will be stored. */
@@ -24,8 +33,7 @@ export function textFault(typed: string, maxLength: number): TextFault | null {
 
 /** Copying from a contacts or chat app brings direction marks and full-width forms along. */
 export function plainCharacters(pasted: string): string {
-  return pasted
-    .normalize('NFKC')
+  return normalize(pasted, 'NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim();
 }

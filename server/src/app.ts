@@ -31,6 +31,9 @@ declare module 'fastify' {
   }
 }
 
+/** Sockets included. */
+const MAX_CONNECTIONS = 60_000;
+
 const OWNER_ROUTES = [
   loginRoutes,
   accountRoutes,
@@ -51,10 +54,13 @@ export function buildApp(services: Services): FastifyInstance {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
+    // A client that stops reading its answer would otherwise keep its connection for ever.
+    connectionTimeout: 60_000,
     return503OnClosing: false,
     frameworkErrors: answerError,
     clientErrorHandler: refuseUnreadable,
   });
+  app.server.maxConnections = MAX_CONNECTIONS;
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));
   acceptJsonBodies(app);

@@ -7,6 +7,9 @@ export interface Log {
   failure(during: string, error: unknown): void;
 }
 
+/** `responseCode` is the number of a mail server's answer. */
+type Failure = NodeJS.ErrnoException & { responseCode?: number };
+
 const REPEAT_PAUSE = 10_000;
 
 /**
@@ -20,14 +23,18 @@ export function createLog(print: Print): Log {
     warn,
     failure(during, error) {
       const known = error instanceof Refusal;
-      const cause = (known ? (error.cause ?? error) : error) as NodeJS.ErrnoException;
-      const kind = [known && error.message, cause.name, cause.code].filter(Boolean).join(' ');
-      const line = `${during} failed: ${kind}`;
+      const cause = (known ? (error.cause ?? error) : error) as Failure;
+      const kind = [known && error.message, cause.name, cause.code, cause.responseCode];
+      const line = `${during} failed: ${kind.filter(Boolean).join(' ')}`;
       // An outage fails every request in the same way, and must not fill the disk with it.
       if (Date.now() - (lastPrinted.get(line) ?? 0) < REPEAT_PAUSE) return;
       lastPrinted.set(line, Date.now());
-      const frames = known ? [] : (cause.stack?.match(/^ {4}at .+:\d+:\d+\)?$/gm) ?? []);
-      warn([line, ...frames].join('\n'));
+      warn([line, ...(known ? [] : framesOf(cause))].join('\n'));
     },
   };
+}
+
+/** The stack begins with the message, in which a user's text can pass for a frame. */
+function framesOf({ stack = '', message }: Error): string[] {
+  return stack.replace(message, '').match(/^ {4}at .+:\d+:\d+\)?$/gm) ?? [];
 }

@@ -1,3 +1,4 @@
+import { reachOf } from '@qr-tag/core/reach';
 import { createTransport } from 'nodemailer';
 import { unavailable } from '../errors';
 import type { Print } from '../log';
@@ -17,6 +18,23 @@ export interface Mailer {
 }
 
 export const MAIL_CONNECTIONS = 8;
+/** Each holds a request open, and a stalled mail server would let them pile up. */
+export const MAX_WAITING_MAILS = 200;
+
+export function transportOptions(smtpUrl: string) {
+  return {
+    url: smtpUrl,
+    // A sign-in link is as good as a password, and STARTTLS is easy to strip on the way.
+    requireTLS: reachOf(smtpUrl) === 'public',
+    pool: true,
+    maxConnections: MAIL_CONNECTIONS,
+    // Callers retry by their own rules; a hidden second attempt could send one mail twice.
+    maxRequeues: 0,
+    connectionTimeout: 5000,
+    greetingTimeout: 5000,
+    socketTimeout: 15_000,
+  };
+}
 
 export function openMailer({ smtpUrl, mailFrom }: Settings, print: Print): Mailer {
   if (!smtpUrl) {
@@ -26,19 +44,13 @@ export function openMailer({ smtpUrl, mailFrom }: Settings, print: Print): Maile
       close: () => undefined,
     };
   }
-  const transport = createTransport({
-    url: smtpUrl,
-    pool: true,
-    maxConnections: MAIL_CONNECTIONS,
-    // Callers retry by their own rules; a hidden second attempt could send one mail twice.
-    maxRequeues: 0,
-    connectionTimeout: 5000,
-    greetingTimeout: 5000,
-    socketTimeout: 15_000,
-  });
+  const transport = createTransport(transportOptions(smtpUrl));
+  let waiting = 0;
   let failing = false;
   return {
     async send({ to, subject, text }) {
+      if (waiting >= MAX_WAITING_MAILS) throw unavailable('Too much mail is waiting.');
+      waiting++;
       try {
         await transport.sendMail({
           from: mailFrom,
@@ -50,8 +62,10 @@ export function openMailer({ smtpUrl, mailFrom }: Settings, print: Print): Maile
         failing = false;
       } catch (error) {
         // A refused recipient says nothing against the server.
-        failing = (error as NodeJS.ErrnoException).code !== 'EENVELOPE';
+        failing = (error as { command?: string }).command !== 'RCPT TO';
         throw unavailable('The mail could not be sent.', error);
+      } finally {
+        waiting--;
       }
     },
     isFailing: () => failing,

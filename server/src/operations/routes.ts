@@ -1,4 +1,4 @@
-import { MINUTE } from '@qr-tag/core/limits';
+import { MINUTE, SECOND } from '@qr-tag/core/limits';
 import type { ServerInfo } from '@qr-tag/core/wire';
 import type { FastifyInstance } from 'fastify';
 import { unavailable } from '../errors';
@@ -7,18 +7,26 @@ import type { Services } from '../services';
 
 const PROBE = { scope: 'health', key: '' };
 const ALWAYS = { max: 2 ** 31 - 1, window: MINUTE };
+const PATIENCE = 5 * SECOND;
+
+function withinPatience(probe: Promise<unknown>): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(unavailable('The database is too slow.')), PATIENCE);
+    void probe.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
 
 export function statusRoutes(app: FastifyInstance, services: Services): void {
   const { db, hub, mailer, settings } = services;
   let probe: Promise<unknown> | null = null;
 
   app.get('/health', async () => {
+    if (!hub.connected) throw unavailable('The server hears no events from its database.');
     // Only a real write shows a full disk or a read-only database. Parallel checks share one.
     probe ??= db
       .write((tx) => spend(tx, PROBE, ALWAYS, services.now()))
       .finally(() => (probe = null));
-    await probe;
-    if (!hub.connected) throw unavailable('The server hears no events from its database.');
+    await withinPatience(probe);
     // Tags and chats work without mail, so its failure is reported but is no reason for a 503.
     return { status: 'ok', mail: mailer.isFailing() ? 'failing' : 'ok' };
   });

@@ -36,6 +36,10 @@ export function serveSockets(server: Server, services: Services): Sockets {
     else perNetwork.delete(this.network);
   }
 
+  sockets.on('wsClientError', ({ message }, socket) =>
+    refuseOnSocket(socket, refusal('bad_input', `${message}.`)),
+  );
+
   server.on('upgrade', (request: IncomingMessage, socket: Duplex, head: Buffer) => {
     if (request.url?.split('?')[0] !== '/ws') {
       return refuseOnSocket(socket, refusal('bad_input', 'Only /ws takes an Upgrade header.'));
