@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@qr-tag/core/limits';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { finderClient, httpClient } from './support/clients';
+import { finderClient } from './support/clients';
+import { inParallel } from './support/counting';
 import { runBuiltServer, runCommand } from './support/running';
 import { startServerProcess } from './support/server-process';
 import { startTestServer, useTestServer } from './support/test-server';
@@ -60,9 +61,7 @@ describe('the sweep', () => {
     await server.finder(tag).startChat();
     // More counters than the sweep takes at a time.
     for (let batch = 0; batch < 12; batch++) {
-      await Promise.all(
-        Array.from({ length: 50 }, () => httpClient(server.url).get('/t/00000000')),
-      );
+      await inParallel(50, () => server.stranger().get('/t/00000000'));
     }
     const countsAfter = async (wait: number) => {
       await server.advance(wait);

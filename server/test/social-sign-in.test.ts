@@ -1,32 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
-import Provider from 'oidc-provider';
-import { afterAll, expect, test } from 'vitest';
-import { freePort } from './support/ports';
+import { generateKeyPair, UnsecuredJWT } from 'jose';
+import { expect, test } from 'vitest';
+import { useProvider } from './support/provider';
 import { useTestServer } from './support/test-server';
 
-// The provider publishes the keys. The tests hold its private key, to make tokens it never would.
-const port = await freePort();
-const issuer = `http://127.0.0.1:${port}`;
-const { privateKey } = await generateKeyPair('RS256', { extractable: true });
-const jwks = { keys: [{ ...(await exportJWK(privateKey)), kid: 'first' }] };
-const provider = createServer(
-  new Provider(issuer, { jwks, features: { devInteractions: { enabled: false } } }).callback(),
-);
-await once(provider.listen(port, '127.0.0.1'), 'listening');
-afterAll(() => void provider.close());
+const { settings, issuer, claimsFor, sign } = await useProvider();
+const server = useTestServer(settings);
 
-const server = useTestServer({ OIDC_ISSUER: issuer, OIDC_CLIENT_ID: 'tags', OIDC_LABEL: 'Work' });
-
-async function claims(changes = {}) {
-  const { nonce } = (await server.stranger().post('/auth/nonce')).body;
-  const exp = Math.floor(server.services.now() / 1000) + 300;
-  return { iss: issuer, aud: 'tags', sub: randomUUID(), nonce, exp, ...changes };
-}
-const sign = (payload, key = privateKey) =>
-  new SignJWT(payload).setProtectedHeader({ alg: 'RS256', kid: 'first' }).sign(key);
+const claims = (changes = {}) => claimsFor(server, changes);
 const present = async (idToken) =>
   server.stranger().post('/auth/social', { idToken: await idToken });
 const signIn = async (changes) => present(sign(await claims(changes)));

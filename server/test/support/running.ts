@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { finderClient, httpClient, signIn } from './clients';
+import { allPages } from './counting';
 import { startMailbox } from './mailbox';
 import { postgresPrograms } from './postgres';
 import { BUILT_SERVER, startServerProcess } from './server-process';
@@ -66,7 +67,4 @@ export function expectUnavailable(answer, cause: RegExp) {
   expect(answer.body.error.message).toMatch(cause);
 }
 
-export async function allTags(owner, cursor = '') {
-  const { tags, next } = (await owner.get(`/tags?cursor=${cursor}`)).body;
-  return next ? [...tags, ...(await allTags(owner, next))] : tags;
-}
+export const allTags = async (owner) => (await allPages(owner, '/tags', 'tags')).flat();
