@@ -7,6 +7,7 @@ import {
   chatAbout,
   expectAccessibleInBothSchemes,
   gotoLive,
+  inDatabase,
   LISBON,
   setVisibility,
 } from './steps';
@@ -132,4 +133,19 @@ test('with notifications denied, a banner leads to Settings and scans still fill
 
   await button(page, /Lisbon/).click();
   await expect(page.getByRole('heading', { name: 'Finder 1' })).toBeVisible();
+});
+
+test('a long scan history reads on as it is scrolled', async ({ server, owner, openApp }) => {
+  const tag = await owner.createTag();
+  inDatabase(server, (db) => {
+    const insert = db.prepare('insert into scans (tagId, at, seq, city) values (?, ?, ?, ?)');
+    for (let seq = 1; seq <= 120; seq++) insert.run(tag.id, seq * MINUTE, seq, `City ${seq}`);
+  });
+  const page = await openApp();
+  await page.goto(`/app/tags/${tag.id}/scans`);
+  await page.getByText('City 120').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await page.getByText('City 1', { exact: true }).count()).toBe(1);
+  }).toPass({ intervals: [100] });
 });

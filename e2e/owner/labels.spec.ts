@@ -42,7 +42,10 @@ for (const [hostName, warnings] of [
   test.describe(`on ${hostName}`, () => {
     test.use({ hostName });
 
-    test(`the sheet shows ${warnings.length} warnings`, async ({ owner, ownerPage: page }) => {
+    test('the sheet warns only if a stranger cannot reach the server', async ({
+      owner,
+      ownerPage: page,
+    }) => {
       await openLabelSheet(page, await owner.createTag());
       await expect(page.getByText(/A finder cannot open this tag/)).toHaveText([...warnings]);
     });

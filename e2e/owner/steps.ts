@@ -1,5 +1,6 @@
 /** What the tests of the owner's chats, alerts and account have in common. */
 import type { Page } from '@playwright/test';
+import { DAY } from '@qr-tag/core/limits';
 import Database from 'better-sqlite3';
 import path from 'node:path';
 import { finderClient } from '../../server/test/support/clients';
@@ -59,7 +60,7 @@ export async function expectAccessibleInBothSchemes(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     const ink = colorScheme === 'dark' ? 'rgb(255, 255, 255)' : 'rgb(77, 66, 57)';
-    await expect(page.getByRole('heading').first()).toHaveCSS('color', ink);
+    await expect(page.getByRole('heading').last()).toHaveCSS('color', ink);
     await expectAccessible(page);
   }
 }
@@ -71,4 +72,18 @@ export function inDatabase(server, change: (db: Database.Database) => void) {
   });
   db.transaction(change).immediate(db);
   db.close();
+}
+
+/** Adds "Message N" for each N up to `last`, the even ones from the finder. */
+export function fillChat(server, chatId: string, last: number, first = 1) {
+  inDatabase(server, (db) => {
+    const insert = db.prepare(
+      'insert into messages (chatId, seq, clientId, sender, body, sentAt) values (?, ?, ?, ?, ?, ?)',
+    );
+    for (let seq = first; seq <= last; seq++) {
+      const sender = seq % 2 ? 'owner' : 'finder';
+      insert.run(chatId, seq, `id-${seq}`, sender, `Message ${seq}`, Date.now() - DAY + seq);
+    }
+    db.prepare('update chats set lastSeq = ? where id = ?').run(last, chatId);
+  });
 }

@@ -104,7 +104,13 @@ export function openThread(options: ThreadOptions): Thread {
     };
   }
 
+  function discard(clientId: string): void {
+    update({ unsent: state.unsent.filter((draft) => draft.clientId !== clientId) });
+  }
+
   function receive(message: Message): void {
+    // A retry can answer with a message from before the pages held. Showing it would hide a gap.
+    if (message.seq < (state.messages[0]?.seq ?? 0)) return discard(message.clientId);
     if (state.loaded) update(withMessages([message]));
     if (message.seq > completeThrough) void catchUp();
   }
@@ -207,9 +213,7 @@ export function openThread(options: ThreadOptions): Thread {
       setFailure(clientId, null);
       return deliver(draft);
     },
-    discard(clientId) {
-      update({ unsent: state.unsent.filter((draft) => draft.clientId !== clientId) });
-    },
+    discard,
     async loadEarlier() {
       if (!state.hasEarlier) return;
       const query = `before=${state.messages[0]?.seq}`;

@@ -25,7 +25,7 @@ export function ChatView({ chatId }: { chatId: string }) {
 
   if (status === 'gone') {
     return (
-      <Screen back="/chats">
+      <Screen back="/chats" title={t('chats.chat')}>
         <EmptyState
           icon="message-off-outline"
           title={t('chats.gone.title')}
