@@ -36,6 +36,10 @@ export async function newOwner() {
   return { ...ownerClient(SERVER_URL, token), user };
 }
 
+/** The token of the next sign-in link mailed to an address. */
+export const mailedToken = async (email: string) =>
+  (await httpClient(process.env.NEW_OWNER_URL).get(`/${email}`)).body.token;
+
 export const finderOf = (tag) => finderClient(SERVER_URL, tag.shortCode);
 
 /** Starts the whole app at a path. `renderRouter` would fake the timers, which a real server needs. */

@@ -12,9 +12,12 @@ export default async function startServer() {
   const { startServerProcess } = await load('server/test/support/server-process');
   const server = await startServerProcess({ SMTP_URL: mailbox.url, MAIL_FROM: 'tags@example.com' });
 
-  // The mailbox lives in this process, so tests ask here for a signed-in owner.
-  const owners = createServer(async (_request, response) => {
-    const { token, user } = await signIn(server.url, mailbox);
+  // The mailbox lives in this process, so tests ask here for a signed-in owner or a mailed link.
+  const owners = createServer(async (request, response) => {
+    const email = request.url.slice(1);
+    const { token, user } = email
+      ? { token: (await mailbox.signInLink(email)).split('#token=')[1] }
+      : await signIn(server.url, mailbox);
     response.writeHead(200, { 'content-type': 'application/json' });
     response.end(JSON.stringify({ token, user }));
   });
