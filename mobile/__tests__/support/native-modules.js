@@ -60,3 +60,9 @@ jest.mock('react-native-reanimated/mock', () => ({
 // Importing Moti touches React Native's deprecated SafeAreaView, which this app does not use.
 const { warn } = console;
 console.warn = (...args) => /^SafeAreaView has been deprecated/.test(args[0]) || warn(...args);
+
+// jest-expo's list of native functions lacks this Android one.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => {},
+}));
