@@ -54,6 +54,8 @@ test('Lost takes two taps, and switching back keeps its text', async ({ page, op
   await app.field('Reward').fill('€60');
   await page.keyboard.press('Escape');
   await app.button('Keep editing').click();
+  await page.goBack();
+  await app.button('Keep editing').click();
   await app.radio(/^Normal/).click();
   await expect(app.dialog).toBeHidden();
   await expect(app.preview).not.toContainText('Please call');

@@ -13,6 +13,7 @@ import { SheetInput } from '@/components/sheets/SheetInput';
 import { IconDisc } from '@/components/text/IconDisc';
 import { MODE_ICONS } from '@/constants/items';
 import { useToast } from '@/context/ToastProvider';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTagForm } from '@/hooks/useTagForm';
 import { t } from '@/locales';
 import { displayContact, previewOf } from '@/utils/tag-form';
@@ -39,13 +40,15 @@ export function ModeSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
   };
   const { values, contact } = form;
   const title = t('tags.detail.mode');
-  const hasNewText = values.lostMessage !== tag.lostMessage || values.reward !== tag.reward;
+  const guard = useLeaveGuard(form.edited);
+  const closing = asking && { onDiscard: onClose, onKeep: () => setAsking(false) };
+  const question = guard.question ?? closing;
   const isLost = tag.mode === 'lost';
   return (
     <Sheet
       title={title}
-      holdOpen={hasNewText}
-      onClose={hasNewText ? () => setAsking(true) : onClose}
+      holdOpen={form.edited}
+      onClose={form.edited ? () => setAsking(true) : onClose}
     >
       {values.privateMode && <Banner icon="eye-off" text={t('tags.switch.privateOn')} />}
       <RowGroup role="radiogroup" aria-label={title}>
@@ -68,7 +71,7 @@ export function ModeSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
         busy={form.saving}
         onPress={() => void form.save(finish, 'lost')}
       />
-      {asking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
+      {question && <DiscardDialog {...question} />}
     </Sheet>
   );
 }

@@ -28,7 +28,8 @@ export const Text = memo(function Text({
       {...props}
       style={[
         TYPE[variant],
-        { color: palette[color], textAlign: centered ? 'center' : 'left' },
+        // Without a minimum, a browser lets one long word push its row past the screen.
+        { minWidth: 0, color: palette[color], textAlign: centered ? 'center' : 'left' },
         style,
       ]}
     />
