@@ -18,7 +18,8 @@ export default async function startServer() {
     const { token, user } = email
       ? { token: (await mailbox.signInLink(email)).split('#token=')[1] }
       : await signIn(server.url, mailbox);
-    response.writeHead(200, { 'content-type': 'application/json' });
+    // A worker that is busy compiling would not notice a kept connection time out.
+    response.writeHead(200, { 'content-type': 'application/json', connection: 'close' });
     response.end(JSON.stringify({ token, user }));
   });
   await once(owners.listen(0, '127.0.0.1'), 'listening');
