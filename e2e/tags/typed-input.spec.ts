@@ -95,3 +95,15 @@ test('markup in every field stays text, for the owner and the finder', async ({
     await expect(finderPage.locator('body')).toContainText(markup(label[0]));
   }
 });
+
+test('fast typing loses no character', async ({ ownerPage, owner }) => {
+  const message = 'Please call me. '.repeat(6).trim();
+  const app = screens(ownerPage);
+  await app.button('New tag').click();
+  await app.radio('Keys').click();
+  await ownerPage.getByRole('tab', { name: 'Lost' }).click();
+  await app.field('Message to the finder').pressSequentially(message);
+  await expect(app.preview).toContainText(message);
+  await app.save();
+  expect((await storedTag(owner)).lostMessage).toBe(message);
+});
