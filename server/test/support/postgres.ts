@@ -66,7 +66,8 @@ export async function startPostgres(settings: Record<string, string> = {}) {
 }
 
 export async function runSql(url: string, text: string) {
-  const client = new pg.Client(url);
+  // A lost connection fails the query; unheard, its error event would end the process.
+  const client = new pg.Client(url).on('error', () => {});
   await client.connect();
   return (await client.query(text).finally(() => client.end())).rows;
 }
