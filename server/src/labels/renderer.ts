@@ -28,7 +28,7 @@ export function createLabelRenderer(): LabelRenderer {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 60 * SECOND,
-    niceIncrement: 10,
+    niceIncrement: 5,
     recordTiming: false,
   });
   // A crashed thread rejects its job and is replaced; unheard, the event would end the server.
