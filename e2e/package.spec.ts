@@ -13,7 +13,7 @@ const test = base.extend<{ installed: string }>({
       await use(path.join(folder, 'node_modules'));
       rmSync(folder, { recursive: true });
     },
-    { timeout: 20 * 60_000 },
+    { timeout: (process.env.PACKAGE_SOURCE ? 20 : 5) * 60_000 },
   ],
   async server({ installed, mailbox }, use) {
     const command = [path.join(installed, '.bin/qr-luggage-tag')];

@@ -4,24 +4,29 @@ import path from 'node:path';
 import { ensureSqliteDriver } from './build/sqlite-driver';
 import { chosenFrom } from './choose';
 import { runStep } from './test/run-step';
-import { STEPS, type Step } from './test/steps';
+import { STEPS } from './test/steps';
 
-const names = chosenFrom(Object.keys(STEPS) as (keyof typeof STEPS)[]);
+type StepName = keyof typeof STEPS;
+
+const names = chosenFrom(Object.keys(STEPS) as StepName[]);
 const outputs = mkdtempSync(path.join(tmpdir(), 'qr-tag-checks-'));
-// The driver may take minutes to compile, and the checks before the first tests do not need it.
-const driver = ensureSqliteDriver().catch((error: Error) => console.error(error.message));
-
 const total = { passed: 0, failed: 0 };
 const failedSteps: string[] = [];
-for (const name of names) {
-  const step: Step = STEPS[name];
-  if (step.count) await driver;
-  const { passed, failed } = await runStep(step, path.join(outputs, name));
+
+async function run(name: StepName): Promise<void> {
+  const { passed, failed } = await runStep(STEPS[name], path.join(outputs, name));
   total.passed += passed;
   total.failed += failed;
   if (failed > 0) failedSteps.push(name);
 }
-await driver;
+
+// A check keeps about one core busy, so they run side by side. A test runner takes every core.
+const runsTests = (name: StepName) => 'count' in STEPS[name];
+await Promise.all([
+  ensureSqliteDriver().catch((error: Error) => console.error(error.message)),
+  ...names.filter((name) => !runsTests(name)).map(run),
+]);
+for (const name of names.filter(runsTests)) await run(name);
 rmSync(outputs, { recursive: true });
 
 if (total.failed > 0) {

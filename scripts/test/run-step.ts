@@ -4,7 +4,7 @@ import type { Counts, Step } from './steps';
 
 /** A step that breaks always counts a failure, even when its report holds no failed test. */
 export async function runStep(step: Step, output: string): Promise<Counts> {
-  console.log(`\n== ${step.title}`);
+  console.log(`== ${step.title}…`);
   const start = performance.now();
   const ok = await step.run(output).then(
     () => true,
@@ -13,7 +13,7 @@ export async function runStep(step: Step, output: string): Promise<Counts> {
       return false;
     },
   );
-  console.log(`${ok ? 'Passed' : 'FAILED'} in ${secondsSince(start)}`);
+  console.log(`== ${step.title}: ${ok ? 'ok' : 'FAILED'} in ${secondsSince(start)}`);
   const { passed, failed } =
     step.count && existsSync(output) ? step.count(output) : { passed: Number(ok), failed: 0 };
   return { passed, failed: Math.max(failed, Number(!ok)) };

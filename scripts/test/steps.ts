@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { globSync } from 'tinyglobby';
 import { findChromium, HOW_TO_GET_CHROMIUM } from '../../e2e/support/chromium';
 import { build } from '../build/incremental';
@@ -18,6 +19,8 @@ export interface Step {
 }
 
 const live = true;
+// Left alone, Vitest and Jest spare one core, and so use a single worker on two.
+const WORKERS = `--maxWorkers=${Math.max(2, availableParallelism() - 1)}`;
 const readJson = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
 /** Vitest writes the same report as Jest. */
@@ -66,14 +69,24 @@ export const STEPS = {
     title: 'iOS and Android bundles',
     // Hermes' compiler is not published for every machine, and finds no import that Metro missed.
     run: (output) =>
-      runExpo(['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', output]),
+      runExpo([
+        'export',
+        '-p',
+        'ios',
+        '-p',
+        'android',
+        '--no-bytecode',
+        '--no-minify',
+        '--output-dir',
+        output,
+      ]),
   },
   server: {
     title: 'Shared rules, server and finder page',
     run: (output) =>
       runTool(
         'vitest/vitest.mjs',
-        ['run', '--reporter=dot', '--reporter=json', `--outputFile=${output}`],
+        ['run', WORKERS, '--reporter=dot', '--reporter=json', `--outputFile=${output}`],
         { live },
       ),
     count: countJestReport,
@@ -81,7 +94,7 @@ export const STEPS = {
   phone: {
     title: 'Screens under the iOS and Android presets',
     run: (output) =>
-      runTool('jest/bin/jest.js', ['--ci', '--json', `--outputFile=${output}`], {
+      runTool('jest/bin/jest.js', ['--ci', WORKERS, '--json', `--outputFile=${output}`], {
         live,
         cwd: 'mobile',
       }),
