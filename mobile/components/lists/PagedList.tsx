@@ -46,6 +46,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         </View>
       ) : null}
       <FlatList
+        // A list that was mounted empty draws more rows only when a browser is idle, and one
+        // that is being scrolled may never be.
+        key={items?.length ? 'rows' : 'none'}
         role="group"
         aria-label={props.label}
         tabIndex={0}
