@@ -12,6 +12,9 @@ export type StringKey = Paths<typeof en>;
 
 const i18n = new I18n({ en });
 
+// Most strings take no values, and a screen asks for dozens on each keystroke.
+const plainStrings: Partial<Record<StringKey, string>> = {};
+
 export function t(key: StringKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values);
+  return values ? i18n.t(key, values) : (plainStrings[key] ??= i18n.t<string>(key));
 }

@@ -1,5 +1,6 @@
 import type { ItemType } from '@qr-tag/core/model';
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -12,20 +13,27 @@ interface CardSurfaceProps {
 }
 
 export function CardSurface({ itemType, style, children }: CardSurfaceProps) {
-  const colors = GRADIENTS[itemType];
   return (
-    <View style={[styles.card, { backgroundColor: colors[1] }, style]}>
+    <View style={[styles.card, { backgroundColor: GRADIENTS[itemType][1] }, style]}>
+      <Backdrop itemType={itemType} />
+      {children}
+    </View>
+  );
+}
+
+const Backdrop = memo(function Backdrop({ itemType }: { itemType: ItemType }) {
+  return (
+    <>
       <LinearGradient
-        colors={colors}
+        colors={GRADIENTS[itemType]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
         style={styles.layer}
       />
       <View style={[styles.layer, styles.rim]} />
-      {children}
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

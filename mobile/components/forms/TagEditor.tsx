@@ -2,8 +2,7 @@ import type { Tag } from '@qr-tag/core/model';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { PillButton } from '@/components/buttons/PillButton';
-import { CardHeading } from '@/components/cards/CardHeading';
-import { CardSurface } from '@/components/cards/CardSurface';
+import { LiveCard } from '@/components/cards/LiveCard';
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -53,14 +52,7 @@ export function TagEditor({ tag }: { tag: Tag | null }) {
         </>
       }
     >
-      <CardSurface itemType={itemType}>
-        <CardHeading
-          name={values.name.trim() || t('editor.unnamed')}
-          itemType={itemType}
-          mode={mode}
-          lines={1}
-        />
-      </CardSurface>
+      <LiveCard name={values.name} itemType={itemType} mode={mode} />
       {tag?.locked && <LockedNotice tag={tag} />}
       {!tag && <SuggestionChips selected={suggestion} onPick={setPicked} change={change} />}
       <ItemFields form={form} />
