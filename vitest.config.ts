@@ -13,7 +13,10 @@ const onEngine = (engine: string) => ({
 
 export default defineConfig({
   test: {
-    globalSetup: 'scripts/build/before-tests.ts',
+    globalSetup: [
+      'scripts/build/before-tests.ts',
+      ...(postgresPrograms ? [] : ['scripts/test/no-postgres.ts']),
+    ],
     // Generous, because a busy machine must not fail a correct test.
     testTimeout: 60_000,
     hookTimeout: 60_000,
