@@ -1,9 +1,21 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { listeners } from '@qr-tag/core/chat/listeners';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { PALETTES } from '@/constants/theme';
 import type { Palette } from '@/constants/theme';
 
+const changes = listeners<void>();
+let scheme = Appearance.getColorScheme();
+
+// On the web, useColorScheme asks the browser at each render, and Chromium can then skip the
+// event for a change that came during one. The screen would keep its old colours.
+Appearance.addChangeListener(({ colorScheme }) => {
+  scheme = colorScheme;
+  changes.tell();
+});
+
 export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(changes.add, () => scheme) === 'dark' ? 'dark' : 'light';
 }
 
 export function usePalette(): Palette {
