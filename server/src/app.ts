@@ -61,6 +61,8 @@ export function buildApp(services: Services): FastifyInstance {
     clientErrorHandler: refuseUnreadable,
   });
   app.server.maxConnections = MAX_CONNECTIONS;
+  // Left at its longer default, Node would swap it with the request timeout.
+  app.server.headersTimeout = app.server.requestTimeout;
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));
   acceptJsonBodies(app);

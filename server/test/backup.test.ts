@@ -1,9 +1,11 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
+import { sqliteFile } from '../src/db/sqlite';
 import { finderChatClient, finderClient, signIn } from './support/clients';
 import { bodiesOf, runBuiltServer, runCommand, scratchFolder } from './support/running';
-import { engineSettings } from './support/test-server';
+import { engineSettings, onPostgres } from './support/test-server';
 
 const emptyPlace = async () => ({
   DATA_DIR: join(scratchFolder(), 'data'),
@@ -20,6 +22,12 @@ async function backedUp() {
 
 test('a backup taken during writes restores tags, scans and chats on another server', async () => {
   const server = await runBuiltServer();
+  if (!onPostgres) {
+    // An open read keeps all later writes in SQLite's log, where a plain copy would miss them.
+    const reader = new Sqlite(sqliteFile(server.env.DATA_DIR));
+    onTestFinished(() => void reader.close());
+    reader.exec('begin; select * from tags');
+  }
   const { owner, tag, chat } = await server.conversation({
     mode: 'lost',
     visibility: { lost: ['phone'] },
