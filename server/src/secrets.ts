@@ -1,4 +1,4 @@
-import { createHmac, createSecretKey, hash, hkdfSync, randomBytes } from 'node:crypto';
+import { hash, hkdfSync, randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from './settings';
@@ -32,10 +32,12 @@ export function loadKeys({ sessionSecret, dataDir }: Settings): Keys {
   const secret = sessionSecret ?? storedSecret(dataDir);
   const derive = (use: string): Uint8Array =>
     new Uint8Array(hkdfSync('sha256', secret, '', use, 32));
-  const digestKey = createSecretKey(derive('digest'));
+  const digestKey = Buffer.from(derive('digest')).toString('hex');
   return {
     signing: derive('signing'),
-    digest: (text) => createHmac('sha256', digestKey).update(text).digest('base64url').slice(0, 22),
+    // A scan needs four, and HMAC costs several times as much. Cutting the hash to 132 bits
+    // rules out the length extension that HMAC guards against.
+    digest: (text) => hash('sha256', digestKey + text, 'base64url').slice(0, 22),
   };
 }
 

@@ -4,6 +4,13 @@ import { DAY, SECOND } from '@qr-tag/core/limits';
 import type { FastifyReply } from 'fastify';
 import type { Services } from '../services';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the finder's routes. */
+    cookies: Record<string, string | undefined>;
+  }
+}
+
 const COOKIE_LIFE = 180 * DAY;
 const VISIT = /^([\w-]{36}\.\d{1,15})\.([\w-]{22})$/;
 
@@ -43,11 +50,8 @@ export function setTagCookie(
   name: 'visit' | 'chat' | 'lang',
   value: string,
 ): void {
-  reply.setCookie(name, value, {
-    path: `/t/${shortCode}`,
-    maxAge: COOKIE_LIFE / SECOND,
-    httpOnly: true,
-    sameSite: 'lax',
-    secure: settings.publicUrl.startsWith('https:'),
-  });
+  // Every value is the server's own, and needs no escaping.
+  const attributes = `Max-Age=${COOKIE_LIFE / SECOND}; Path=/t/${shortCode}; HttpOnly; SameSite=Lax`;
+  const secure = settings.publicUrl.startsWith('https:') ? '; Secure' : '';
+  reply.header('set-cookie', `${name}=${value}; ${attributes}${secure}`);
 }

@@ -1,6 +1,6 @@
-import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import { chatPath, tagPath } from '@qr-tag/finder/visit';
+import { parse as parseCookies } from 'cookie';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { refusal } from '../errors';
 import { sendRefusal } from '../http/failures';
@@ -27,11 +27,12 @@ export async function finderRoutes(app: FastifyInstance, services: Services): Pr
   const { publicUrl } = services.settings;
   const manifest = readManifest();
   const finder = { services, sendPage: pageSender(manifest, publicUrl) };
-  await app.register(cookie);
+  app.decorateRequest('cookies');
   await app.register(formBody);
 
   // Before the body is read, so that another site's text is never offered as a draft.
   app.addHook('onRequest', (request, reply, done) => {
+    request.cookies = parseCookies(request.headers.cookie ?? '');
     reply.header('referrer-policy', 'no-referrer').header('x-robots-tag', 'noindex');
     if (request.method !== 'POST' || !isCrossSite(request, publicUrl)) return done();
     done(refusal('forbidden', 'Another site cannot post this form.'));

@@ -25,6 +25,8 @@ export function onLan(env: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
 }
 
 export async function serve(settings: Settings): Promise<void> {
+  // At the default size every finder's page would be an allocation of its own.
+  Buffer.poolSize = 64 * 1024;
   const services = await openServices(settings);
   await warnAboutUrl(services);
   const app = buildApp(services);
