@@ -3,7 +3,7 @@ import pg from 'pg';
 import { unavailable } from '../errors';
 import type { LiveEvent } from '../realtime/events';
 import { MAX_WAITING_WRITES } from './database';
-import type { Database, EventSink, Executor, Transaction } from './database';
+import type { Database, EventSink, Transaction } from './database';
 import { migrate } from './migrate';
 import { announce, listenForEvents } from './postgres-events';
 
@@ -11,6 +11,7 @@ const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
 /** Lost connection, read-only, stalled transaction, out of resources, shut down, disk fault. */
 const STORAGE_FAULT = /^(?:08|25006|25P03|53|57|58)/;
+const RETURNS_ROWS = /^select | returning /;
 
 const types = new pg.TypeOverrides();
 // Times and counts are bigints, which arrive as text. All fit a JavaScript number.
@@ -29,13 +30,13 @@ export async function openPostgres(connectionString: string, sink: EventSink): P
   await migrate(new PostgresDialect({ pool: migrations }), 'postgres').finally(() =>
     migrations.end(),
   );
-  const pool = openPool({ ...config, max: 16, query_timeout: 20_000 });
+  const pool = openPool({ ...config, max: 16, pipeline: true, query_timeout: 20_000 });
   const stopListening = await listenForEvents(config, sink);
 
   const names = new Map<string, string>();
   const executorOf =
-    (client: pg.Pool | pg.PoolClient): Executor['execute'] =>
-    async (text, values) => {
+    (client: pg.Pool | pg.PoolClient) =>
+    async (text: string, values: readonly unknown[]): Promise<unknown[]> => {
       // A named statement is parsed and planned once per connection.
       if (!names.has(text)) names.set(text, `q${names.size}`);
       const statement = { name: names.get(text), text, values: values as unknown[] };
@@ -53,22 +54,35 @@ export async function openPostgres(connectionString: string, sink: EventSink): P
     admit();
     const client = await pool.connect().catch(explain);
     const events: LiveEvent[] = [];
+    const execute = executorOf(client);
+    // What returns no rows is sent without waiting for its answer, which halves the round trips.
+    const sent: Promise<unknown>[] = [];
+    let firstFailure: unknown;
+    const sendAhead = (answer: Promise<unknown>): unknown[] => {
+      sent.push(answer.catch((error) => (firstFailure ??= error)));
+      return [];
+    };
     const tx: Transaction = {
       engine: 'postgres',
-      execute: executorOf(client),
+      execute: (sql, parameters) =>
+        RETURNS_ROWS.test(sql) ? execute(sql, parameters) : sendAhead(execute(sql, parameters)),
       tell: (event) => void events.push(event),
     };
     try {
-      await client.query('begin').catch(explain);
+      sendAhead(client.query('begin').catch(explain));
       const result = await work(tx);
-      await client.query(`${announce(events)} commit`).catch(explain);
+      // After a failed statement, PostgreSQL takes a commit as a rollback and raises no error.
+      sendAhead(client.query(`${announce(events)} commit`).catch(explain));
+      await Promise.all(sent);
+      if (firstFailure) throw firstFailure;
       client.release();
       return result;
-    } catch (error) {
+    } catch (thrown) {
       await client.query('rollback').then(
         () => client.release(),
         () => client.release(true),
       );
+      const error = firstFailure ?? thrown;
       const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
       if (!deadlocked) throw error;
       if (triesLeft === 1) throw unavailable('The server is busy.', error);
