@@ -1,0 +1,46 @@
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { sqliteFile } from '../src/db/sqlite';
+import { finderChatClient } from './support/clients';
+import { runSql } from './support/postgres';
+import { engineSettings, onPostgres, startTestServer } from './support/test-server';
+
+async function settingsForCopyOf(fixture: string) {
+  if (onPostgres) {
+    const settings = await engineSettings();
+    await runSql(settings.DATABASE_URL, readFileSync(fixture, 'utf8'));
+    return settings;
+  }
+  const folder = mkdtempSync(join(tmpdir(), 'qr-tag-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  copyFileSync(fixture, sqliteFile(folder));
+  return { DATA_DIR: folder };
+}
+
+// Each fixture is a database that a release wrote, beside the answers it gave. Never rewrite one.
+test.each(['format-1'])('a database in %s opens whole and takes new writes', async (format) => {
+  const fixture = join(
+    import.meta.dirname,
+    'fixtures',
+    `${format}.${onPostgres ? 'postgres' : 'sqlite'}`,
+  );
+  const then = JSON.parse(readFileSync(`${fixture}.json`, 'utf8'));
+  const server = await startTestServer({
+    ...(await settingsForCopyOf(fixture)),
+    PUBLIC_URL: 'http://localhost:3000',
+  });
+  onTestFinished(server.stop);
+  await server.advance(then.writtenAt - server.services.now());
+
+  const owner = await server.signIn(then.email);
+  for (const [path, answer] of Object.entries(then.answers)) {
+    expect((await owner.get(path)).body, path).toMatchObject(answer);
+  }
+  for (const [shortCode, page] of Object.entries(then.pages)) {
+    expect((await server.finder({ shortCode }).scan()).body).toEqual(page);
+  }
+  expect((await server.dump()).issuedCodes).toContainEqual({ shortCode: then.retiredCode });
+  expect((await finderChatClient(server.url, then.chat).say('Still here')).body.seq).toBe(4);
+});
