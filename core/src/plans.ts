@@ -1,6 +1,6 @@
 import type { Plan } from './model';
 
-export const FREE_TAGS = 1;
+const FREE_TAGS = 1;
 export const TRIAL_DAYS = 7;
 
 export function mayAddTag(plan: Plan['plan'], tagCount: number): boolean {

@@ -8,7 +8,7 @@ import { answerFrame } from './frames';
 import { admit } from './hello';
 import type { Listener } from './hub';
 
-export const HELLO_TIMEOUT = 10_000;
+const HELLO_TIMEOUT = 10_000;
 export const HEARTBEAT = 30_000;
 const MAX_WAITING_FRAMES = 64;
 const MAX_FRAMES_PER_HEARTBEAT = 2000;

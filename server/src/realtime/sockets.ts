@@ -25,6 +25,7 @@ export function serveSockets(server: Server, services: Services): Sockets {
     noServer: true,
     maxPayload: MAX_FRAME_BYTES,
     WebSocket: Peer,
+    // Spread, because the library's types do not list this option yet.
     ...{ closeTimeout: 2000 },
   });
   const perNetwork = new Map<string, number>();
