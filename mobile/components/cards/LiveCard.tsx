@@ -1,5 +1,5 @@
 import type { TagDetails } from '@qr-tag/core/model';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { t } from '@/locales';
 import { CardHeading } from './CardHeading';
 import { CardSurface } from './CardSurface';
@@ -8,10 +8,12 @@ type LiveCardProps = Pick<TagDetails, 'name' | 'itemType' | 'mode'>;
 
 /** The card above the editor's fields, which follows them. */
 export const LiveCard = memo(function LiveCard({ name, itemType, mode }: LiveCardProps) {
+  // The key is painted first, and the card right after it.
+  const shownName = useDeferredValue(name);
   return (
     <CardSurface itemType={itemType}>
       <CardHeading
-        name={name.trim() || t('editor.unnamed')}
+        name={shownName.trim() || t('editor.unnamed')}
         itemType={itemType}
         mode={mode}
         lines={1}

@@ -1,6 +1,7 @@
 import type { Tag } from '@qr-tag/core/model';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { createContext, use, useState } from 'react';
+import type { ReactNode } from 'react';
 import { PillButton } from '@/components/buttons/PillButton';
 import { LiveCard } from '@/components/cards/LiveCard';
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
@@ -13,6 +14,7 @@ import type { Suggestion } from '@/constants/items';
 import { useToast } from '@/context/ToastProvider';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTagForm } from '@/hooks/useTagForm';
+import type { TagForm } from '@/hooks/useTagForm';
 import { t } from '@/locales';
 import { ItemFields } from './ItemFields';
 import { LivePreview } from './LivePreview';
@@ -22,36 +24,64 @@ import { SaveProblem } from './SaveProblem';
 import { SuggestionChips } from './SuggestionChips';
 import { VisibilityGrid } from './VisibilityGrid';
 
+interface Editing {
+  form: TagForm;
+  save: () => void;
+  /** Lets the screen be left without a question. */
+  release: () => void;
+}
+
+const EditingContext = createContext<Editing | null>(null);
+const useEditing = (): Editing => use(EditingContext)!;
+
 /** Edits `tag`, or makes a new one for null. */
 export function TagEditor({ tag }: { tag: Tag | null }) {
+  return (
+    <EditingProvider tag={tag}>
+      <Screen title={t(tag ? 'editor.editTitle' : 'editor.newTitle')} footer={<Footer />}>
+        <Fields tag={tag} />
+      </Screen>
+    </EditingProvider>
+  );
+}
+
+/** Holds the form apart from the screen, so that a keystroke does not redraw the screen's frame. */
+function EditingProvider({ tag, children }: { tag: Tag | null; children: ReactNode }) {
   const showToast = useToast();
-  const [picked, setPicked] = useState<Suggestion | null>(null);
   const form = useTagForm(tag);
-  const guard = useLeaveGuard(form.edited);
+  const { question, release } = useLeaveGuard(form.edited);
   const leave = (saved: Tag): void => {
-    guard.release();
+    release();
     showToast({ text: t(tag ? 'editor.saved' : 'editor.created') });
     if (tag) router.dismissTo(`/tags/${saved.id}`);
     else router.replace(`/tags/${saved.id}`);
   };
+  return (
+    <EditingContext value={{ form, release, save: () => void form.save(leave) }}>
+      {children}
+      {question && <DiscardDialog {...question} />}
+    </EditingContext>
+  );
+}
+
+function Footer() {
+  const { form, save } = useEditing();
+  return (
+    <>
+      <SaveProblem form={form} />
+      <PillButton label={t('common.save')} busy={form.saving} onPress={save} />
+    </>
+  );
+}
+
+function Fields({ tag }: { tag: Tag | null }) {
+  const { form, release } = useEditing();
+  const [picked, setPicked] = useState<Suggestion | null>(null);
   const { values, change } = form;
   const { itemType, mode } = values;
   const suggestion = picked && SUGGESTED_TYPES[picked] === itemType ? picked : null;
-
   return (
-    <Screen
-      title={t(tag ? 'editor.editTitle' : 'editor.newTitle')}
-      footer={
-        <>
-          <SaveProblem form={form} />
-          <PillButton
-            label={t('common.save')}
-            busy={form.saving}
-            onPress={() => void form.save(leave)}
-          />
-        </>
-      }
-    >
+    <>
       <LiveCard name={values.name} itemType={itemType} mode={mode} />
       {tag?.locked && <LockedNotice tag={tag} />}
       {!tag && <SuggestionChips selected={suggestion} onPick={setPicked} change={change} />}
@@ -62,8 +92,7 @@ export function TagEditor({ tag }: { tag: Tag | null }) {
       <VisibilityGrid form={form} tagId={tag?.id} />
       <PrivateModeRow value={values.privateMode} change={change} />
       <LivePreview key={mode} form={form} />
-      {tag && <DeleteTagRow tag={tag} onDeleted={guard.release} />}
-      {guard.question && <DiscardDialog {...guard.question} />}
-    </Screen>
+      {tag && <DeleteTagRow tag={tag} onDeleted={release} />}
+    </>
   );
 }
