@@ -144,3 +144,20 @@ test('a locked tag can hide its details, and nothing else', async ({ page, openA
   await app.button(/^Mode/).click();
   await expect(page).toHaveURL(/paywall/);
 });
+
+test('a list that opened empty scrolls to its end in a browser that is never idle', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await owner.buy();
+  await owner.createTag({ name: 'Oldest' });
+  for (let count = 0; count < 9; count++) await owner.createTag();
+  await page.addInitScript(() => (window.requestIdleCallback = () => 0));
+  const app = screens(await openApp());
+  await app.text('Blue suitcase').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await app.text('Oldest').count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 15_000 });
+});

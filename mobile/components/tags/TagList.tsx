@@ -1,6 +1,6 @@
 import { mayAddTag } from '@qr-tag/core/plans';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FLOATING_BUTTON_ROOM, FloatingButton } from '@/components/buttons/FloatingButton';
@@ -33,6 +33,8 @@ export function TagList({ children }: { children?: ReactNode }) {
   const now = useNow();
   const [pulled, setPulled] = useState(false);
   const [scrolled] = useState(() => new Animated.Value(0));
+  const hasTags = tags.length > 0;
+  useEffect(() => scrolled.setValue(0), [scrolled, hasTags]);
   const { width } = useWindowDimensions();
   const cardHeight = Math.min(width - 2 * SIZE.margin, PHONE_CARD_WIDTH) / SIZE.cardRatio;
 
@@ -59,6 +61,8 @@ export function TagList({ children }: { children?: ReactNode }) {
   return (
     <View style={styles.fill}>
       <Animated.FlatList
+        // Mounted anew with its first cards, for the same reason as PagedList.
+        key={hasTags ? 'cards' : 'none'}
         data={tags}
         renderItem={({ item }) => <TagCard tag={item} now={now} minHeight={cardHeight} />}
         initialNumToRender={4}
@@ -73,22 +77,22 @@ export function TagList({ children }: { children?: ReactNode }) {
           useNativeDriver: Platform.OS !== 'web',
         })}
         scrollEventThrottle={16}
-        contentContainerStyle={[styles.content, tags.length > 0 && styles.aboveButton]}
+        contentContainerStyle={[styles.content, hasTags && styles.aboveButton]}
         ListEmptyComponent={complete ? firstTag : whileUnread}
         ListHeaderComponent={
           <TagListHeader scrolled={scrolled}>
-            {warning && (complete || tags.length > 0) ? (
+            {warning && (complete || hasTags) ? (
               <Banner
                 icon="cloud-off-outline"
                 text={warning}
                 actions={[{ label: t('common.retry'), onPress: retry }]}
               />
             ) : null}
-            {tags.length > 0 && children}
+            {hasTags && children}
           </TagListHeader>
         }
       />
-      {tags.length > 0 && <FloatingButton label={t('tags.list.add')} onPress={addTag} />}
+      {hasTags && <FloatingButton label={t('tags.list.add')} onPress={addTag} />}
     </View>
   );
 }
