@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ownerClient } from '../../server/test/support/clients';
+import { bubble, chatAbout } from '../owner/steps';
 import { expect, test } from '../support/fixtures';
 import { openSignInLink } from '../support/sign-in';
 import { screens } from './screens';
@@ -35,6 +36,31 @@ test('a link is spent only by a tap, and signs in the tab that asked for it too'
   await scanner.button('Get a new link').click();
   await expect(scanner.field('Email')).toBeVisible();
 });
+
+for (const screen of ['chat', 'tag']) {
+  test(`an alert's link to a ${screen} leads there after signing in from a new tab`, async ({
+    page,
+    context,
+    owner,
+    server,
+    mailbox,
+  }) => {
+    const tag = await owner.createTag();
+    const chat = await chatAbout(server, tag, 'Found it');
+    await page.goto(screen === 'chat' ? `/app/chats/${chat.id}` : `/app/tags/${tag.id}`);
+    await screens(page).field('Email').fill(owner.email);
+    await screens(page).button('Email me a link').click();
+
+    const tab = await context.newPage();
+    const app = screens(tab);
+    await tab.goto(await mailbox.signInLink(owner.email));
+    await app.button('Continue in this browser').click();
+    await expect(screen === 'chat' ? bubble(tab, 'Finder', 'Found it') : app.qr).toBeVisible();
+    expect(await tab.evaluate(() => Object.keys(localStorage).join())).not.toContain('destination');
+    await app.button('Back').click();
+    await expect(app.button('Settings')).toBeVisible();
+  });
+}
 
 test.describe('with no mail server', () => {
   test.use({ settings: { SMTP_URL: '' } });

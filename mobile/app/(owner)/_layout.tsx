@@ -1,7 +1,9 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { LiveUpdates } from '@/components/alerts/LiveUpdates';
 import { ScreenStack } from '@/components/layout/ScreenStack';
 import { useOwnerData } from '@/hooks/useOwnerData';
+import { rememberDestination, takeDestination } from '@/services/storage/destination';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/session';
 
@@ -9,11 +11,21 @@ import { selectToken } from '@/store/session';
 export const unstable_settings = { anchor: 'index' };
 
 export default function OwnerLayout() {
-  return useAppSelector(selectToken) ? <OwnerScreens /> : <Redirect href="/sign-in" />;
+  return useAppSelector(selectToken) ? <OwnerScreens /> : <ToSignIn />;
+}
+
+function ToSignIn() {
+  const path = usePathname();
+  useEffect(() => rememberDestination(path), [path]);
+  return <Redirect href="/sign-in" />;
 }
 
 function OwnerScreens() {
   useOwnerData();
+  useEffect(() => {
+    const path = takeDestination();
+    if (path) router.push(path);
+  }, []);
   return (
     <>
       <ScreenStack />
