@@ -32,7 +32,7 @@ export async function openSqlite(dataDir: string, sink: EventSink): Promise<Data
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');
   connection.pragma('temp_store = MEMORY');
-  connection.pragma('cache_size = -8000');
+  connection.pragma('cache_size = -4000');
   connection.pragma('wal_autocheckpoint = 16000');
   try {
     // Kysely opens no transaction for SQLite, and half a migration would never start again.
