@@ -8,8 +8,6 @@ export interface Part {
   build(directory: string): Promise<unknown>;
 }
 
-const CHECKPOINT_WORKER = 'server/src/db/checkpoint-worker.ts';
-
 // Each builder is imported on use, so that a start with nothing to build stays quick.
 export const PARTS = {
   finder: {
@@ -33,10 +31,11 @@ export const PARTS = {
     ],
     build: async (directory) => (await import('./labels')).buildLabelWorker(directory),
   },
-  checkpoints: {
-    title: "SQLite's background thread",
-    inputs: [CHECKPOINT_WORKER, 'package.json', 'scripts/build/bundle.ts'],
-    build: async (directory) => (await import('./bundle')).bundle(CHECKPOINT_WORKER, directory),
+  sqlite: {
+    title: "SQLite's threads",
+    inputs: ['server/src/db/sqlite', 'package.json', 'scripts/build/bundle.ts'],
+    build: async (directory) =>
+      (await import('./bundle')).bundle('server/src/db/sqlite/*-worker.ts', directory),
   },
   server: {
     title: 'the server',

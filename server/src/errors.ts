@@ -65,3 +65,9 @@ export function rateLimited(reason: string, waitMs: number): Refusal {
 export function unavailable(reason: string, cause?: unknown): Refusal {
   return new Refusal({ code: 'unavailable', message: `${reason} Try again shortly.` }, { cause });
 }
+
+export const serverBusy = (cause?: unknown): Refusal => unavailable('The server is busy.', cause);
+
+export function isUnavailable(error: unknown): boolean {
+  return error instanceof Refusal && error.problem.code === 'unavailable';
+}

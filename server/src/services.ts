@@ -1,6 +1,6 @@
 import { openCityLookup } from './cities/lookup';
 import type { Database } from './db/database';
-import { openSqlite } from './db/sqlite';
+import { openSqlite } from './db/sqlite/open';
 import { createLabelRenderer } from './labels/renderer';
 import { callerReader } from './limits/address';
 import type { CallerReader } from './limits/address';
@@ -39,7 +39,7 @@ export async function openServices(
 ): Promise<Services> {
   const hub = new Hub();
   const db = settings.databaseUrl
-    ? await (await import('./db/postgres')).openPostgres(settings.databaseUrl, hub)
+    ? await (await import('./db/postgres/open')).openPostgres(settings.databaseUrl, hub)
     : await openSqlite(settings.dataDir, hub);
   const mailer = openMailer(settings, print);
   const labels = createLabelRenderer();

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
-import { sqliteFile } from '../src/db/sqlite';
+import { sqliteFile } from '../src/db/sqlite/open';
 import { finderChatClient, finderClient, signIn } from './support/clients';
 import { bodiesOf, runBuiltServer, runCommand, scratchFolder } from './support/running';
 import { engineSettings, onPostgres } from './support/test-server';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
-import { sqliteFile } from '../src/db/sqlite';
+import { sqliteFile } from '../src/db/sqlite/open';
 import { finderClient, httpClient, openSocket, signIn } from './support/clients';
 import { startMailbox } from './support/mailbox';
 import { runSql } from './support/postgres';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
-import { MAX_WAITING_WRITES } from '../src/db/database';
+import { MAX_WAITING } from '../src/db/database';
 import { openSocket, someAddress } from './support/clients';
 import { inParallel } from './support/counting';
 import { openChat } from './support/open-chat';
@@ -64,7 +64,7 @@ describe('past a limit', () => {
     const refusals = [];
     const write = () =>
       server.services.db.write(() => stall).catch(({ problem }) => refusals.push(problem));
-    const writes = inParallel(MAX_WAITING_WRITES + 500, write);
+    const writes = inParallel(MAX_WAITING + 500, write);
     await new Promise(setImmediate);
     const refusedAtOnce = [...refusals];
     resume();

@@ -2,7 +2,7 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { sqliteFile } from '../src/db/sqlite';
+import { sqliteFile } from '../src/db/sqlite/open';
 import { finderChatClient } from './support/clients';
 import { runSql } from './support/postgres';
 import { engineSettings, onPostgres, startTestServer } from './support/test-server';

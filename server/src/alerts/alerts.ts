@@ -5,6 +5,8 @@ import type { Transaction } from '../db/database';
 import { query, rows } from '../db/query';
 import type { Row } from '../db/tables';
 import type { Services } from '../services';
+import { lockTag, saveActivity } from '../tags/activity';
+import type { Activity, LockedTag } from '../tags/activity';
 
 const CAP = MINUTE;
 const WAIT_FOR_ACK = 5 * SECOND;
@@ -15,59 +17,30 @@ interface Cause {
   city: string | null;
 }
 
-type AlertState = Pick<Row<'tags'>, 'id' | 'lastAlertAt' | 'heldUntil' | 'heldChatId' | 'heldCity'>;
-
-const selectForAlert = query((db, { id }: { id: string }) =>
-  db
-    .selectFrom('tags')
-    .innerJoin('users', 'users.id', 'tags.ownerId')
-    .select(['tags.id', 'ownerId', 'name', 'privateMode', 'scanCount', 'emailAlerts'])
-    .select(['lastAlertAt', 'heldUntil', 'heldChatId', 'heldCity'])
-    .where('tags.id', '=', id)
-    .forNoKeyUpdate('tags'),
-);
-
-const saveState = query((db, state: AlertState) =>
-  db
-    .updateTable('tags')
-    .set({
-      lastAlertAt: state.lastAlertAt,
-      heldUntil: state.heldUntil,
-      heldChatId: state.heldChatId,
-      heldCity: state.heldCity,
-    })
-    .where('id', '=', state.id),
-);
+interface Raised<Sent extends Alert | null> {
+  alert: Sent;
+  /** The cap's new state, for the caller to save. */
+  cap: Partial<Activity>;
+}
 
 const queueEmail = query(
   (db, { id, tagId, ownerId, chatId, text, dueAt, createdAt }: Omit<Row<'alerts'>, 'attempts'>) =>
     db.insertInto('alerts').values({ id, tagId, ownerId, chatId, text, dueAt, createdAt }),
 );
 
-export type LockedTag = Awaited<ReturnType<typeof selectForAlert>>[number];
-
-/** Takes the tag's row, so that one write at a time counts its scans, chats and alerts. */
-export async function lockTag(tx: Transaction, id: string): Promise<LockedTag | undefined> {
-  return (await selectForAlert(tx, { id }))[0];
-}
-
-/** The alert to send now, or null when the cap holds it back until the minute's end. */
+/** The alert is null when the cap holds it back until the minute's end. */
 export async function raiseAlert(
   tx: Transaction,
   tag: LockedTag,
   cause: Cause,
   now: number,
-): Promise<Alert | null> {
+): Promise<Raised<Alert | null>> {
   // A held message outranks a later scan.
   const chatId = cause.chatId ?? tag.heldChatId;
   const city = chatId ? null : cause.city;
-  const { id, lastAlertAt } = tag;
-  if (now >= lastAlertAt + CAP) return issueAlert(tx, tag, { chatId, city }, now);
-  if (tag.heldUntil === null || chatId !== tag.heldChatId || city !== tag.heldCity) {
-    const heldUntil = lastAlertAt + CAP;
-    await saveState(tx, { id, lastAlertAt, heldUntil, heldChatId: chatId, heldCity: city });
-  }
-  return null;
+  const heldUntil = tag.lastAlertAt + CAP;
+  if (now >= heldUntil) return issueAlert(tx, tag, { chatId, city }, now);
+  return { alert: null, cap: { heldUntil, heldChatId: chatId, heldCity: city } };
 }
 
 async function issueAlert(
@@ -75,19 +48,20 @@ async function issueAlert(
   { id: tagId, ownerId, name, emailAlerts }: LockedTag,
   { chatId, city }: Cause,
   now: number,
-): Promise<Alert> {
+): Promise<Raised<Alert>> {
   // Starting with the time keeps new rows together at the table's end.
   const id = `${now.toString(36)}-${randomUUID()}`;
   const text = chatId
     ? `New message about '${name}'`
     : `Your tag '${name}' was scanned in ${city ?? 'Unknown city'}`;
-  const nothingHeld = { heldUntil: null, heldChatId: null, heldCity: null };
-  await saveState(tx, { id: tagId, lastAlertAt: now, ...nothingHeld });
   if (emailAlerts) {
     const dueAt = now + WAIT_FOR_ACK;
     await queueEmail(tx, { id, tagId, ownerId, chatId, text, dueAt, createdAt: now });
   }
-  return { id, text, tagId, sessionId: chatId };
+  return {
+    alert: { id, text, tagId, sessionId: chatId },
+    cap: { lastAlertAt: now, heldUntil: null, heldChatId: null, heldCity: null },
+  };
 }
 
 const RELEASE_BATCH = 200;
@@ -102,10 +76,12 @@ export async function releaseHeldAlerts(services: Services): Promise<boolean> {
     const tag = await lockTag(tx, id);
     // Another server may have been first.
     if (!tag || tag.heldUntil === null || tag.heldUntil > now) return;
-    const alert = await issueAlert(tx, tag, { chatId: tag.heldChatId, city: tag.heldCity }, now);
+    const held = { chatId: tag.heldChatId, city: tag.heldCity };
+    const { alert, cap } = await issueAlert(tx, tag, held, now);
+    await saveActivity(tx, tag, cap);
     tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'alert:new', alert } });
   };
-  await Promise.all(due.map(({ id }) => services.db.write((tx) => release(tx, id))));
+  await Promise.all(due.map(({ id }) => services.db.write((tx) => release(tx, id), [id])));
   return due.length === RELEASE_BATCH;
 }
 
@@ -115,5 +91,5 @@ const deleteAlert = query((db, { id, ownerId }: { id: string; ownerId: string })
 
 /** The alert has reached its owner, so no email is due. */
 export function acknowledgeAlert(services: Services, ownerId: string, id: string): Promise<void> {
-  return services.db.write(async (tx) => void (await deleteAlert(tx, { id, ownerId })));
+  return services.db.write(async (tx) => void (await deleteAlert(tx, { id, ownerId })), [id]);
 }

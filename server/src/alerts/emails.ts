@@ -38,8 +38,9 @@ export async function mailDueAlerts(services: Services): Promise<boolean> {
   const due = await selectDue(services.db, { now });
   await Promise.all(
     due.map(async ({ id, email, emailAlerts }) => {
-      const [alert] = await services.db.write(async (tx) =>
-        claim(tx, { id, now, until: now + CLAIM }),
+      const [alert] = await services.db.write(
+        async (tx) => claim(tx, { id, now, until: now + CLAIM }),
+        [id],
       );
       if (!alert) return;
       const wanted = email && emailAlerts && now - alert.createdAt < GIVE_UP_AFTER;

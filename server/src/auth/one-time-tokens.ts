@@ -2,14 +2,14 @@ import { MINUTE } from '@qr-tag/core/limits';
 import type { Transaction } from '../db/database';
 import { rows } from '../db/query';
 import { rateLimited } from '../errors';
-import { spend } from '../limits/counters';
-import type { Allowance, Counter } from '../limits/counters';
+import { Allowance } from '../limits/counters';
+import type { Counter } from '../limits/counters';
 import { hashToken, newToken } from '../secrets';
 import type { Services } from '../services';
 
 const LIFE = 10 * MINUTE;
-const PER_NETWORK: Allowance = { max: 60, window: LIFE };
-const PER_EMAIL: Allowance = { max: 5, window: LIFE };
+const PER_NETWORK = new Allowance({ max: 60, window: LIFE });
+const PER_EMAIL = new Allowance({ max: 5, window: LIFE });
 
 export function emailCounter({ keys }: Services, email: string): Counter {
   return { scope: 'sign-in', key: keys.digest(`email ${email}`) };
@@ -26,8 +26,8 @@ export function issueOneTimeToken(
   const fromNetwork = { scope: 'sign-in', key: services.keys.digest(`sign-in ${network}`) };
   return services.db.write(async (tx) => {
     const until =
-      (await spend(tx, fromNetwork, PER_NETWORK, now)) ??
-      (email ? await spend(tx, emailCounter(services, email), PER_EMAIL, now) : null);
+      (await PER_NETWORK.spend(tx, fromNetwork, now)) ??
+      (email ? await PER_EMAIL.spend(tx, emailCounter(services, email), now) : null);
     if (until) throw rateLimited('Too many sign-in requests.', until - now);
     await rows(tx, (db) =>
       db

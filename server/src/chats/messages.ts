@@ -3,7 +3,7 @@ import type { Message } from '@qr-tag/core/model';
 import { QUICK_REPLY_TEXT } from '@qr-tag/core/quick-replies';
 import type { MessageDraft, MessageList, ServerFrame } from '@qr-tag/core/wire';
 import { sql } from 'kysely';
-import { lockTag, raiseAlert } from '../alerts/alerts';
+import { raiseAlert } from '../alerts/alerts';
 import type { Executor, Transaction } from '../db/database';
 import { query, rows } from '../db/query';
 import { toIso } from '../db/tables';
@@ -11,6 +11,7 @@ import type { Row } from '../db/tables';
 import { rateLimited, Refusal } from '../errors';
 import { PAGE_SIZE } from '../http/paging';
 import type { Services } from '../services';
+import { lockTag, saveActivity } from '../tags/activity';
 import { lockChat } from './participants';
 import type { Participant } from './participants';
 
@@ -91,21 +92,32 @@ async function checkPace(tx: Transaction, chat: Row<'chats'>, now: number): Prom
   if (wait > 0) throw rateLimited('Too many messages at once.', wait);
 }
 
-/** `frame` is the message as its sender hears of it. A repeat stores and announces nothing. */
+interface Sent {
+  /** The message as its sender hears of it. */
+  frame: MessageFrame;
+  repeated: boolean;
+}
+
+/** A repeat stores and announces nothing. */
 export function sendMessage(
   services: Services,
   from: Participant,
   chatId: string,
   { clientId, body, quickReply = null }: MessageDraft,
-): Promise<{ frame: MessageFrame; repeated: boolean }> {
+): Promise<Sent> {
   const sender = from.side;
-  return services.db.write(async (tx) => {
-    const chat = await lockChat(tx, from, chatId);
+  const tagId = from.side === 'finder' ? from.tagId : null;
+
+  async function store(tx: Transaction): Promise<Sent> {
+    const [chat, [firstTry], tagToAlert] = await Promise.all([
+      lockChat(tx, from, chatId),
+      selectFirstTry(tx, { chatId, clientId, sender }),
+      tagId ? lockTag(tx, tagId) : undefined,
+    ]);
     const forSender = (message: Message): MessageFrame =>
       sender === 'owner'
         ? { type: 'message:new', message, tagId: chat.tagId, alert: null }
         : { type: 'message:new', message };
-    const [firstTry] = await selectFirstTry(tx, { chatId, clientId, sender });
     if (firstTry) return { frame: forSender(toMessage(firstTry)), repeated: true };
     if (chat.status !== 'open') throw new ChatEnded(chat);
     const sentAt = services.now();
@@ -117,17 +129,19 @@ export function sendMessage(
     const unread = chat.unread + (sender === 'finder' ? 1 : 0);
     await insertMessage(tx, row);
     await noteLastMessage(tx, { id: chatId, seq, sentAt, unread });
-    const tag = sender === 'finder' && (await lockTag(tx, chat.tagId));
-    const alert = tag ? await raiseAlert(tx, tag, { chatId, city: null }, sentAt) : null;
+    const raised = tagToAlert && (await raiseAlert(tx, tagToAlert, { chatId, city: null }, sentAt));
+    if (raised) await saveActivity(tx, tagToAlert, raised.cap);
 
     const message = toMessage(row);
     tx.tell({ to: `chat:${chatId}`, frame: { type: 'message:new', message } });
     tx.tell({
       to: `owner:${chat.ownerId}`,
-      frame: { type: 'message:new', message, tagId: chat.tagId, alert },
+      frame: { type: 'message:new', message, tagId: chat.tagId, alert: raised?.alert ?? null },
     });
     return { frame: forSender(message), repeated: false };
-  });
+  }
+
+  return services.db.write(store, tagId ? [chatId, tagId] : [chatId]);
 }
 
 export type MessageRange = { after: number } | { before: number | 'latest' };
@@ -160,14 +174,17 @@ export function markSeen(
   chatId: string,
   through: number,
 ): Promise<void> {
-  return services.db.write(async (tx) => {
-    const chat = await lockChat(tx, reader, chatId);
-    const seq = Math.min(through, chat.lastSeq);
-    if (seq <= chat[`${reader.side}Seen`]) return;
-    const unread = sql<number>`(select count(*) from messages
+  return services.db.write(
+    async (tx) => {
+      const chat = await lockChat(tx, reader, chatId);
+      const seq = Math.min(through, chat.lastSeq);
+      if (seq <= chat[`${reader.side}Seen`]) return;
+      const unread = sql<number>`(select count(*) from messages
       where "chatId" = ${chatId} and seq > ${seq} and sender = 'finder')`;
-    const change = reader.side === 'owner' ? { ownerSeen: seq, unread } : { finderSeen: seq };
-    await rows(tx, (db) => db.updateTable('chats').set(change).where('id', '=', chatId));
-    tellBothSides(tx, chat, { type: 'message:seen', sessionId: chatId, by: reader.side, seq });
-  });
+      const change = reader.side === 'owner' ? { ownerSeen: seq, unread } : { finderSeen: seq };
+      await rows(tx, (db) => db.updateTable('chats').set(change).where('id', '=', chatId));
+      tellBothSides(tx, chat, { type: 'message:seen', sessionId: chatId, by: reader.side, seq });
+    },
+    [chatId],
+  );
 }

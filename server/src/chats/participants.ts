@@ -7,7 +7,14 @@ import { notFound, refusal } from '../errors';
 import { hashToken } from '../secrets';
 import type { Services } from '../services';
 
-export type Participant = { side: 'owner'; ownerId: string } | { side: 'finder'; chatId: string };
+export type Participant =
+  { side: 'owner'; ownerId: string } | { side: 'finder'; chatId: string; tagId: string };
+
+export const finderOf = ({ id, tagId }: Row<'chats'>): Participant => ({
+  side: 'finder',
+  chatId: id,
+  tagId,
+});
 
 const byToken = query((db, { tokenHash }: { tokenHash: string }) =>
   db.selectFrom('chats').selectAll().where('tokenHash', '=', tokenHash),
@@ -31,7 +38,7 @@ export async function authenticateParticipant(
   // An owner's token is a JWT, with dots. A finder's has none.
   return token.includes('.')
     ? { side: 'owner', ownerId: (await authenticateOwner(services, token)).ownerId }
-    : { side: 'finder', chatId: (await authenticateFinder(services.db, token)).id };
+    : finderOf(await authenticateFinder(services.db, token));
 }
 
 const chatById = (db: Builder, { id }: { id: string }) =>

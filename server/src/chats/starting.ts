@@ -1,22 +1,21 @@
 import { DAY } from '@qr-tag/core/limits';
 import type { FinderChat } from '@qr-tag/core/wire';
-import { lockTag } from '../alerts/alerts';
 import type { Executor, Transaction } from '../db/database';
 import { rows } from '../db/query';
 import type { Row } from '../db/tables';
 import { rateLimited } from '../errors';
-import { spend } from '../limits/counters';
-import type { Allowance } from '../limits/counters';
+import { Allowance } from '../limits/counters';
 import { linkScanToChat } from '../scans/history';
 import { hashToken, newId, newToken } from '../secrets';
 import type { Services } from '../services';
+import { lockTag } from '../tags/activity';
 import { inactiveTag } from '../tags/pages';
 import { ChatEnded } from './messages';
 import { findChatByToken } from './participants';
 
 const CHATS_PER_DAY = 20;
 /** So that one person cannot use up a tag's chats and lock out its real finder. */
-const PER_NETWORK: Allowance = { max: 5, window: DAY };
+const PER_NETWORK = new Allowance({ max: 5, window: DAY });
 
 export interface Finder {
   network: string;
@@ -100,7 +99,7 @@ async function claimNumber(
   const counter = { scope: tagId, key: keys.digest(`chats ${tagId} ${network}`) };
   const until = Math.max(
     (latest[CHATS_PER_DAY - 1]?.createdAt ?? 0) + DAY,
-    (await spend(tx, counter, PER_NETWORK, now)) ?? 0,
+    (await PER_NETWORK.spend(tx, counter, now)) ?? 0,
   );
   if (until > now) throw rateLimited('This tag has had too many new chats today.', until - now);
   return (latest[0]?.number ?? 0) + 1;

@@ -7,6 +7,7 @@ import { draftProblem, failureText } from '@qr-tag/finder/problems';
 import { chatPath } from '@qr-tag/finder/visit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { listMessages, markSeen, sendMessage } from '../chats/messages';
+import { finderOf } from '../chats/participants';
 import { Refusal, refusal } from '../errors';
 import { parameter, parse } from '../http/input';
 import { isPersonLooking } from '../scans/robots';
@@ -52,8 +53,8 @@ export function chatRoutes(app: FastifyInstance, { services, sendPage }: Finder)
     const isRead =
       before === 'latest' && (request.method === 'POST' || isPersonLooking(request.raw));
     if (chat.unread > 0 && isRead) {
-      await markSeen(services, { side: 'finder', chatId: row.id }, row.id, row.lastSeq).catch(
-        (error: unknown) => services.log.failure('Marking replies as seen', error),
+      await markSeen(services, finderOf(row), row.id, row.lastSeq).catch((error: unknown) =>
+        services.log.failure('Marking replies as seen', error),
       );
     }
     const { publicUrl } = services.settings;
@@ -110,7 +111,7 @@ export function chatRoutes(app: FastifyInstance, { services, sendPage }: Finder)
     try {
       if (!onlyReads) {
         const draft = parse(messageSchema, { clientId, body: quickReply ?? typed, quickReply });
-        await sendMessage(services, { side: 'finder', chatId: id }, id, draft);
+        await sendMessage(services, finderOf(visit.chat), id, draft);
       }
     } catch (error) {
       const refused = correctable(request, error);

@@ -2,67 +2,69 @@ import { sql } from 'kysely';
 import type { Executor, Transaction } from '../db/database';
 import { query, rows } from '../db/query';
 
-/** At most `max` uses in a window that opens with the first of them. */
-export interface Allowance {
-  max: number;
-  window: number;
-}
-
 export interface Counter {
   scope: string;
   /** A keyed hash, never an address or an email. */
   key: string;
 }
 
-const countUse = query((db, use: Counter & { max: number; now: number; expiresAt: number }) => {
-  const expired = sql<boolean>`counters."expiresAt" <= ${use.now}`;
-  return db
-    .insertInto('counters')
-    .values({ scope: use.scope, key: use.key, count: 1, expiresAt: use.expiresAt })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['scope', 'key'])
-        .doUpdateSet({
+const countUseWithin = (window: number) =>
+  query((db, { scope, key, expiresAt }: Counter & { expiresAt: number }) => {
+    const expired = sql`counters."expiresAt" <= excluded."expiresAt" - ${sql.lit(window)}`;
+    return db
+      .insertInto('counters')
+      .values({ scope, key, count: sql.lit(1), expiresAt })
+      .onConflict((conflict) =>
+        conflict.columns(['scope', 'key']).doUpdateSet({
           count: sql`case when ${expired} then 1 else counters.count + 1 end`,
           expiresAt: sql`case when ${expired} then excluded."expiresAt" else counters."expiresAt" end`,
-        })
-        .where(sql<boolean>`${expired} or counters.count < ${use.max}`),
-    )
-    .returning('count');
-});
+        }),
+      );
+  });
 
-const findFull = query((db, { scope, key, max, now }: Counter & { max: number; now: number }) =>
-  db
-    .selectFrom('counters')
-    .select('expiresAt')
-    .where('scope', '=', scope)
-    .where('key', '=', key)
-    .where('count', '>=', max)
-    .where('expiresAt', '>', now),
+const findReached = query(
+  (db, { scope, key, uses, now }: Counter & { uses: number; now: number }) =>
+    db
+      .selectFrom('counters')
+      .select('expiresAt')
+      .where('scope', '=', scope)
+      .where('key', '=', key)
+      .where('count', '>=', uses)
+      .where('expiresAt', '>', now),
 );
 
-/** When a used-up allowance renews, or null while some of it is left. */
-export async function usedUpUntil(
-  db: Executor,
-  { scope, key }: Counter,
-  { max }: Allowance,
-  now: number,
-): Promise<number | null> {
-  const [full] = await findFull(db, { scope, key, max, now });
-  return full?.expiresAt ?? null;
+async function renewalAfter(on: Executor, { scope, key }: Counter, uses: number, now: number) {
+  const [reached] = await findReached(on, { scope, key, uses, now });
+  return reached?.expiresAt ?? null;
 }
 
-/** Takes one use in a single statement, so parallel requests cannot overdraw. As `usedUpUntil`. */
-export async function spend(
-  tx: Transaction,
-  counter: Counter,
-  allowance: Allowance,
-  now: number,
-): Promise<number | null> {
-  const { scope, key } = counter;
-  const use = { scope, key, max: allowance.max, now, expiresAt: now + allowance.window };
-  const counted = await countUse(tx, use);
-  return counted.length > 0 ? null : ((await usedUpUntil(tx, counter, allowance, now)) ?? now);
+/** At most `max` uses in a window that opens with the first of them. */
+export class Allowance {
+  readonly window: number;
+  private readonly max: number;
+  private readonly countUse: ReturnType<typeof countUseWithin>;
+
+  constructor({ max, window }: { max: number; window: number }) {
+    this.max = max;
+    this.window = window;
+    this.countUse = countUseWithin(window);
+  }
+
+  /** When a used-up allowance renews, or null while some of it is left. */
+  usedUpUntil(on: Executor, counter: Counter, now: number): Promise<number | null> {
+    return renewalAfter(on, counter, this.max, now);
+  }
+
+  /** Checks nothing: it is for a write that asked `usedUpUntil` while holding a lock. */
+  async count(tx: Transaction, { scope, key }: Counter, now: number): Promise<void> {
+    await this.countUse(tx, { scope, key, expiresAt: now + this.window });
+  }
+
+  /** Takes one use, and answers as `usedUpUntil` would have before. Counting locks the counter. */
+  async spend(tx: Transaction, counter: Counter, now: number): Promise<number | null> {
+    await this.count(tx, counter, now);
+    return renewalAfter(tx, counter, this.max + 1, now);
+  }
 }
 
 export async function refund(tx: Transaction, { scope, key }: Counter): Promise<void> {

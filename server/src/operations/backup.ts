@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { sqliteFile } from '../db/sqlite';
+import { sqliteFile } from '../db/sqlite/open';
 import { StartupError } from '../errors';
 import type { Settings } from '../settings';
 import { writeNewFile } from './new-file';

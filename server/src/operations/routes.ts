@@ -2,11 +2,11 @@ import { MINUTE, SECOND } from '@qr-tag/core/limits';
 import type { ServerInfo } from '@qr-tag/core/wire';
 import type { FastifyInstance } from 'fastify';
 import { unavailable } from '../errors';
-import { spend } from '../limits/counters';
+import { Allowance } from '../limits/counters';
 import type { Services } from '../services';
 
 const PROBE = { scope: 'health', key: '' };
-const ALWAYS = { max: 2 ** 31 - 1, window: MINUTE };
+const UNLIMITED = new Allowance({ max: Infinity, window: MINUTE });
 const PATIENCE = 5 * SECOND;
 
 function withinPatience(probe: Promise<unknown>): Promise<unknown> {
@@ -24,7 +24,7 @@ export function statusRoutes(app: FastifyInstance, services: Services): void {
     if (!hub.connected) throw unavailable('The server hears no events from its database.');
     // Only a real write shows a full disk or a read-only database. Parallel checks share one.
     probe ??= db
-      .write((tx) => spend(tx, PROBE, ALWAYS, services.now()))
+      .write((tx) => UNLIMITED.count(tx, PROBE, services.now()))
       .finally(() => (probe = null));
     await withinPatience(probe);
     // Tags and chats work without mail, so its failure is reported but is no reason for a 503.

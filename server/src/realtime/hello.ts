@@ -44,7 +44,7 @@ export async function admit(
   });
   if (type === 'auth' && typeof finderToken === 'string') {
     const { id, tagId } = await authenticateFinder(services.db, finderToken);
-    return finderOf(tagId, { side: 'finder', chatId: id }, `chat:${id}`);
+    return finderOf(tagId, { side: 'finder', chatId: id, tagId }, `chat:${id}`);
   }
   if (type === 'watch' && typeof shortCode === 'string') {
     const tag = await findTagByCode(services, readShortCode(shortCode), network);

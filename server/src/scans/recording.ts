@@ -1,16 +1,18 @@
 import { HOUR, MINUTE } from '@qr-tag/core/limits';
-import { lockTag, raiseAlert } from '../alerts/alerts';
+import { raiseAlert } from '../alerts/alerts';
+import type { Transaction } from '../db/database';
 import { query } from '../db/query';
 import type { Row } from '../db/tables';
 import type { Caller } from '../limits/address';
-import { refund, spend, usedUpUntil } from '../limits/counters';
-import type { Allowance, Counter } from '../limits/counters';
+import { Allowance } from '../limits/counters';
+import type { Counter } from '../limits/counters';
 import type { Services } from '../services';
+import { lockTag, saveActivity } from '../tags/activity';
 import type { PublicTag } from '../tags/pages';
 import { toScan } from './history';
 
-export const ONE_PER_BROWSER: Allowance = { max: 1, window: 10 * MINUTE };
-const PER_NETWORK: Allowance = { max: 30, window: HOUR };
+export const ONE_PER_BROWSER = new Allowance({ max: 1, window: 10 * MINUTE });
+const PER_NETWORK = new Allowance({ max: 30, window: HOUR });
 
 export interface Scanner {
   caller: Caller;
@@ -22,13 +24,6 @@ export interface Scanner {
 
 const insertScan = query((db, { tagId, at, seq, city, country }: Row<'scans'>) =>
   db.insertInto('scans').values({ tagId, at, seq, city, country }),
-);
-
-const noteLastScan = query((db, { tagId, at, seq, city }: Row<'scans'>) =>
-  db
-    .updateTable('tags')
-    .set({ scanCount: seq, lastScanAt: at, lastScanCity: city })
-    .where('id', '=', tagId),
 );
 
 /** Each key includes the tag, so that no two rows link one finder across tags. */
@@ -43,7 +38,7 @@ export async function recentScanTime(
   browser: string,
 ): Promise<number | null> {
   const counter = browserCounter(services, tagId, browser);
-  const until = await usedUpUntil(services.db, counter, ONE_PER_BROWSER, services.now());
+  const until = await ONE_PER_BROWSER.usedUpUntil(services.db, counter, services.now());
   return until && until - ONE_PER_BROWSER.window;
 }
 
@@ -60,23 +55,33 @@ export function recordScan(
     key: services.keys.digest(`scans ${tagId} ${caller.network}`),
   };
 
-  return services.db.write(async (tx) => {
-    const tag = await lockTag(tx, tagId);
-    if (!tag) return null;
+  async function store(tx: Transaction): Promise<number | null> {
     const at = services.now();
-    const countedUntil = await spend(tx, fromBrowser, ONE_PER_BROWSER, at);
+    const [tag, countedUntil, networkFullUntil] = await Promise.all([
+      lockTag(tx, tagId),
+      ONE_PER_BROWSER.usedUpUntil(tx, fromBrowser, at),
+      PER_NETWORK.usedUpUntil(tx, fromNetwork, at),
+    ]);
+    if (!tag) return null;
     if (countedUntil) return countedUntil - ONE_PER_BROWSER.window;
-    if (await spend(tx, fromNetwork, PER_NETWORK, at)) {
-      await refund(tx, fromBrowser);
-      return null;
-    }
+    if (networkFullUntil) return null;
+
+    await ONE_PER_BROWSER.count(tx, fromBrowser, at);
+    await PER_NETWORK.count(tx, fromNetwork, at);
     // Private Mode may have come on since the page was read.
     const { city = null, country = null } = (tag.privateMode ? null : place) ?? {};
     const scan = { tagId, at, seq: tag.scanCount + 1, city, country, chatId: null };
     await insertScan(tx, scan);
-    await noteLastScan(tx, scan);
-    const alert = blocked ? null : await raiseAlert(tx, tag, scan, at);
+    const { alert = null, cap } = blocked ? {} : await raiseAlert(tx, tag, scan, at);
+    await saveActivity(tx, tag, {
+      scanCount: scan.seq,
+      lastScanAt: at,
+      lastScanCity: city,
+      ...cap,
+    });
     tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'scan:new', scan: toScan(scan), alert } });
     return at;
-  });
+  }
+
+  return services.db.write(store, [tagId]);
 }

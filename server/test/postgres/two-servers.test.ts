@@ -142,6 +142,24 @@ test('the alert cap is shared, and each alert is raised and mailed once', async 
   expect([raised, mails.length]).toEqual([1, 2]);
 });
 
+test('a locked tag holds up no other tag’s scan, and keeps its own', async () => {
+  const owner = await signIn(a, mailbox);
+  await owner.buy();
+  const [locked, ...others] = await inParallel(12, () => owner.createTag());
+  const holder = new pg.Client(databaseUrl);
+  await holder.connect();
+  onTestFinished(() => holder.end());
+  await holder.query(`begin; select from tags where id = '${locked.id}' for update`);
+
+  const scan = ({ shortCode }) => finderClient(a, shortCode).scan();
+  const held = inParallel(3, () => scan(locked));
+  await Promise.all(others.map(scan));
+  for (const { id } of others) expect(await owner.scans(id)).toHaveLength(1);
+  await holder.query('commit');
+  await held;
+  expect(await owner.scans(locked.id)).toHaveLength(3);
+});
+
 test('a browser counts one scan, and an address 30 an hour', async () => {
   const { owner, tag } = await ownerOnA();
   const address = { 'x-forwarded-for': someAddress() };

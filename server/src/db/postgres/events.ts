@@ -1,18 +1,17 @@
 import pg from 'pg';
-import type { LiveEvent } from '../realtime/events';
-import type { EventSink } from './database';
+import type { LiveEvent } from '../../realtime/events';
+import type { EventSink, Step } from '../database';
 
 const CHANNEL = 'qr_luggage_tag';
 const CHECK_EVERY = 1000;
 
 /**
- * SQL that sends events to every server when its transaction commits. PostgreSQL takes 8,000
- * bytes each; the largest event is a message of 1,000 emoji, at under 5,000.
+ * Sends events to every server when their transaction commits. PostgreSQL takes 8,000 bytes each;
+ * the largest event is a message of 1,000 emoji, at under 5,000.
  */
-export function announce(events: LiveEvent[]): string {
-  return events
-    .map((event) => `notify ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify(event))};`)
-    .join('');
+export function announce(events: LiveEvent[]): Step {
+  const uses = events.map((event) => [JSON.stringify(event)]);
+  return { sql: `select pg_notify('${CHANNEL}', $1)`, uses };
 }
 
 /** Keeps one connection listening, and returns the function that stops it. */

@@ -1,10 +1,10 @@
 /**
- * Copies SQLite's log into its database file, off the thread that serves requests. The writer
+ * Copies SQLite's log into its database file, off the thread that writes. The writer
  * still checkpoints once the log is long, but then finds little left to do.
  */
 import { fdatasyncSync } from 'node:fs';
 import { parentPort, workerData } from 'node:worker_threads';
-import Sqlite from 'better-sqlite3';
+import { connect } from './connection';
 
 export interface CheckpointTask {
   file: string;
@@ -14,8 +14,7 @@ export interface CheckpointTask {
 const PAUSE = 100;
 
 const { file, descriptor } = workerData as CheckpointTask;
-const connection = new Sqlite(file);
-connection.pragma('synchronous = FULL');
+const connection = connect(file);
 const checkpoint = connection.prepare<[], { checkpointed: number }>(
   'pragma wal_checkpoint(passive)',
 );

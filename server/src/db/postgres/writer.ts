@@ -1,0 +1,47 @@
+import type pg from 'pg';
+import type { Step } from '../database';
+import type { Session } from '../transaction';
+import type { Writer } from '../write-queue';
+import { announce } from './events';
+import { explain, runStep } from './statements';
+
+const LOCK_PATIENCE = '200ms';
+
+export function writerOn(pool: pg.Pool): Writer {
+  async function begin(impatient: boolean): Promise<Session> {
+    const client = await pool.connect().catch(explain);
+    let opening: string | null = impatient
+      ? `begin; set local lock_timeout = '${LOCK_PATIENCE}'`
+      : 'begin';
+
+    /** Sends it all in one packet, without waiting for an answer in between. */
+    async function send(steps: Step[], closing?: string): Promise<unknown[][][]> {
+      const { stream } = client.connection;
+      stream.cork();
+      const opened = opening && client.query(opening).catch(explain);
+      opening = null;
+      const answers = Promise.all(steps.map((step) => runStep(client, step)));
+      const closed = closing && client.query(closing).catch(explain);
+      stream.uncork();
+      // After a failed statement, PostgreSQL takes a commit as a rollback and raises no error.
+      const [, rows] = await Promise.all([opened, answers, closed]);
+      return rows;
+    }
+
+    return {
+      engine: 'postgres',
+      run: send,
+      async commit(steps, events) {
+        await send([...steps, announce(events)], 'commit');
+        client.release();
+      },
+      rollback: () =>
+        client.query('rollback').then(
+          () => client.release(),
+          () => client.release(true),
+        ),
+    };
+  }
+
+  return { runsInParallel: true, begin };
+}

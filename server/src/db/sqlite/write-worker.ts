@@ -1,0 +1,37 @@
+/** Runs SQLite's transactions, so that requests are served while one is written and synced. */
+import { parentPort, workerData } from 'node:worker_threads';
+import type { Step } from '../database';
+import { connect, statementsOf } from './connection';
+
+/** A transaction begins with its first request. Null stops the thread. */
+export type WriteRequest = { steps: Step[]; commit: boolean } | 'rollback' | null;
+export type WriteAnswer = { rows: unknown[][][] } | { message: string; code: string };
+
+const connection = connect(workerData as string);
+const statement = statementsOf(connection);
+
+function rollback(): void {
+  if (connection.inTransaction) statement('rollback')([]);
+}
+
+function answer(request: NonNullable<WriteRequest>): WriteAnswer {
+  try {
+    if (request === 'rollback') return (rollback(), { rows: [] });
+    if (!connection.inTransaction) statement('begin immediate')([]);
+    const rows = request.steps.map(({ sql, uses }) => uses.map(statement(sql)));
+    if (!request.commit) return { rows };
+    statement('commit')([]);
+    return { rows: [] };
+  } catch (error) {
+    // At once, because the next transaction may already be waiting behind a failed commit.
+    rollback();
+    const { message, code } = error as Error & { code: string };
+    return { message, code };
+  }
+}
+
+parentPort?.on('message', (request: WriteRequest) => {
+  if (request) return parentPort?.postMessage(answer(request));
+  connection.close();
+  parentPort?.close();
+});
