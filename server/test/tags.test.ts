@@ -98,9 +98,15 @@ test('an open page follows edits, contact changes and deletion, but not a switch
   const { owner, tag } = await server.ownerWithTag();
   const page = await server.finder(tag).watch();
   await owner.editTag(tag.id, { mode: 'traveling', description: 'Mine' });
-  await owner.editTag(tag.id, showingPhone);
-  await owner.patch('/me/contact', { phone: '+14155552671' });
-  await owner.editTag(tag.id, { visibility: { lost: [] } });
+  await owner.patch('/me/contact', { email: 'hidden@example.com' });
+  for (const change of [
+    () => owner.editTag(tag.id, showingPhone),
+    () => owner.patch('/me/contact', { phone: '+14155552671' }),
+    () => owner.editTag(tag.id, { visibility: { lost: [] } }),
+  ]) {
+    await change();
+    await page.take('page:changed');
+  }
   await owner.delete(`/tags/${tag.id}`);
   expect(await page.closed).toBe(4401);
   expect(page.ofType('page:changed').map((frame) => frame.page?.contact)).toEqual([
@@ -109,6 +115,24 @@ test('an open page follows edits, contact changes and deletion, but not a switch
     {},
     undefined,
   ]);
+});
+
+test('after a burst of changes, every open page of the owner ends on the last', async () => {
+  const { owner, tag } = await server.ownerWithTag(showingPhone, { premium: true });
+  const other = await owner.createTag(showingPhone);
+  const pages = [
+    await server.finder(tag).watch(),
+    await (await server.finder(other).startChat()).connect(),
+  ];
+  await inParallel(10, (n) => owner.patch('/me/contact', { phone: `+1415555267${n}` }));
+  await owner.patch('/me/contact', { phone: null });
+
+  for (const page of pages) {
+    await page.take('page:changed', (frame) => !frame.page.contact.phone);
+    page.send({ type: 'ping' });
+    await page.take('pong');
+    expect(page.ofType('page:changed').at(-1).page.contact).toEqual({});
+  }
 });
 
 test('tags come in pages, newest first', async () => {

@@ -15,10 +15,6 @@ export async function findContact(on: Executor, ownerId: string): Promise<Contac
   return contact;
 }
 
-export function touchesContact(edit: ContactEdit = {}): boolean {
-  return CHANNELS.some((channel) => edit[channel] !== undefined);
-}
-
 export function clearedChannels(edit: ContactEdit = {}): Channel[] {
   return CHANNELS.filter((channel) => edit[channel] === null);
 }
@@ -30,7 +26,7 @@ export async function saveContact(
   now: number,
   edit: ContactEdit = {},
 ): Promise<void> {
-  if (!touchesContact(edit)) return;
+  if (CHANNELS.every((channel) => edit[channel] === undefined)) return;
   await rows(tx, (db) => db.updateTable('contacts').set(edit).where('ownerId', '=', ownerId));
   const cleared = cellsOfChannels(clearedChannels(edit));
   if (cleared !== 0) {
@@ -42,5 +38,6 @@ export async function saveContact(
         .where(sql`(grid & ${cleared})`, '<>', 0),
     );
   }
+  tx.tell({ reread: `pages:${ownerId}` });
   tx.tell({ to: `owner:${ownerId}`, frame: { type: 'account:changed' } });
 }

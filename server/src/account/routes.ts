@@ -2,7 +2,6 @@ import { contactSchema, profileSchema } from '@qr-tag/core/schemas';
 import type { FastifyInstance } from 'fastify';
 import { parse } from '../http/input';
 import type { Services } from '../services';
-import { followedByPages } from '../tags/pages';
 import { findContact, saveContact } from './contact';
 import { deleteAccount } from './deletion';
 import { writeAsOwner } from './owner-write';
@@ -32,7 +31,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
   app.patch('/me/contact', ({ login, body }) => {
     const edit = parse(contactEditSchema, body);
     return writeAsOwner(services, login.ownerId, async (tx, { id }, now) => {
-      await followedByPages(tx, id, null, () => saveContact(tx, id, now, edit));
+      await saveContact(tx, id, now, edit);
       return findContact(tx, id);
     });
   });

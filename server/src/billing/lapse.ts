@@ -3,7 +3,6 @@ import { updateUser } from '../account/users';
 import type { Transaction } from '../db/database';
 import { rows } from '../db/query';
 import type { Row } from '../db/tables';
-import { followedByPages } from '../tags/pages';
 
 /** Ends Premium. A tag that leaves Private Mode is unticked, so nothing appears unasked. */
 export async function lapse(
@@ -11,16 +10,15 @@ export async function lapse(
   owner: Row<'users'>,
   now: number,
 ): Promise<Row<'users'>> {
-  const exposed = await followedByPages(tx, owner.id, null, () =>
-    rows(tx, (db) =>
-      db
-        .updateTable('tags')
-        .set({ privateMode: 0, grid: 0, version: sql`version + 1`, updatedAt: now })
-        .where('ownerId', '=', owner.id)
-        .where('privateMode', '=', 1)
-        .returning('id'),
-    ),
+  const exposed = await rows(tx, (db) =>
+    db
+      .updateTable('tags')
+      .set({ privateMode: 0, grid: 0, version: sql`version + 1`, updatedAt: now })
+      .where('ownerId', '=', owner.id)
+      .where('privateMode', '=', 1)
+      .returning('id'),
   );
+  if (exposed.length > 0) tx.tell({ reread: `pages:${owner.id}` });
   return updateUser(tx, owner.id, {
     planSource: 'none',
     billedFrom: null,

@@ -4,13 +4,14 @@ import type { LiveEvent, Topic } from './events';
 export interface Listener {
   readonly loginId: string | null;
   push(json: string): void;
+  rereadPage(): void;
   /** Closes for good. */
   dismiss(): void;
   /** Closes so that the client comes back and reads what it missed. */
   sendAway(): void;
 }
 
-const MAX_LISTENERS = { owner: 50, chat: 20, page: 500 };
+const MAX_LISTENERS = { owner: 50, chat: 20, page: 500, pages: 5000 };
 
 /** Passes committed events to the sockets of this server. */
 export class Hub implements EventSink {
@@ -36,6 +37,10 @@ export class Hub implements EventSink {
       for (const listener of this.topics.get(event.dismiss) ?? []) {
         if (!event.loginId || event.loginId === listener.loginId) listener.dismiss();
       }
+      return;
+    }
+    if ('reread' in event) {
+      for (const listener of this.topics.get(event.reread) ?? []) listener.rereadPage();
       return;
     }
     const listeners = this.topics.get(event.to);

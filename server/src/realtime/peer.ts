@@ -7,6 +7,7 @@ import type { Topic } from './events';
 import { answerFrame } from './frames';
 import { admit } from './hello';
 import type { Listener } from './hub';
+import type { OpenPage } from './open-page';
 
 const HELLO_TIMEOUT = 10_000;
 export const HEARTBEAT = 30_000;
@@ -23,13 +24,14 @@ export class Peer extends WebSocket implements Listener {
   network = '';
   private services!: Services;
   private participant: Participant | null = null;
+  private page: OpenPage | null = null;
   private topics: Topic[] | null = null;
   /** Until the hello, its deadline; after it, the token's. */
   private expiresAt = 0;
   private alive = true;
   private recentFrames = 0;
-  private waitingFrames = 0;
-  private lastFrame: Promise<void> | null = null;
+  private waitingTasks = 0;
+  private lastTask: Promise<void> | null = null;
   /** Events that came before `ready` was sent. */
   private heldBack: string[] | null = null;
 
@@ -48,6 +50,21 @@ export class Peer extends WebSocket implements Listener {
     if (this.heldBack) this.heldBack.push(json);
     else if (this.bufferedAmount > MAX_UNREAD_BYTES) this.terminate();
     else this.send(json);
+  }
+
+  rereadPage(): void {
+    const { page } = this;
+    if (!page || page.awaitsReading) return;
+    page.awaitsReading = true;
+    this.inTurn(async () => {
+      try {
+        const changed = await page.readIfChanged(this.services.db);
+        if (changed) this.push(JSON.stringify({ type: 'page:changed', page: changed }));
+      } catch (error) {
+        // A deleted tag has an event of its own. Otherwise the page must not stay as it was.
+        if (toRefusal(error, this.services.log, 'Reading a page').status !== 404) this.sendAway();
+      }
+    });
   }
 
   dismiss(): void {
@@ -87,17 +104,21 @@ export class Peer extends WebSocket implements Listener {
     for (const topic of this.topics ?? []) this.services.hub.leave(topic, this);
   }
 
-  /** Frames are handled one at a time, so messages are stored in the order they were sent. */
   private receive(data: Buffer, isBinary: boolean): void {
     this.countFrame();
     if (this.readyState !== WebSocket.OPEN) return;
     const frame = isBinary ? null : readFrame(data);
-    if (!frame || ++this.waitingFrames > MAX_WAITING_FRAMES) return this.end(CLOSE_POLICY);
-    const handle = async (): Promise<void> => {
-      if (this.readyState === WebSocket.OPEN) await this.handle(frame);
-      if (--this.waitingFrames === 0) this.lastFrame = null;
-    };
-    this.lastFrame = (this.lastFrame ?? Promise.resolve()).then(handle);
+    if (!frame || this.waitingTasks >= MAX_WAITING_FRAMES) return this.end(CLOSE_POLICY);
+    this.inTurn(() => this.handle(frame));
+  }
+
+  /** One at a time, so messages are stored in order, and an older page never follows a newer. */
+  private inTurn(task: () => Promise<void>): void {
+    this.waitingTasks++;
+    this.lastTask = (this.lastTask ?? Promise.resolve()).then(async () => {
+      if (this.readyState === WebSocket.OPEN) await task();
+      if (--this.waitingTasks === 0) this.lastTask = null;
+    });
   }
 
   private async handle(frame: Record<string, unknown>): Promise<void> {
@@ -114,6 +135,7 @@ export class Peer extends WebSocket implements Listener {
       if (this.readyState !== WebSocket.OPEN) return;
       if (!hub.connected) return this.sendAway();
       this.participant = admission.participant;
+      this.page = admission.page;
       this.topics = admission.topics;
       this.loginId = admission.loginId;
       this.expiresAt = admission.expiresAt;

@@ -4,7 +4,7 @@ import type { Tag } from '@qr-tag/core/model';
 import { mayAddTag } from '@qr-tag/core/plans';
 import type { NewTag, TagEdit } from '@qr-tag/core/schemas';
 import { SHORT_CODE_LENGTH, shortCodeFrom } from '@qr-tag/core/short-code';
-import { clearedChannels, saveContact, touchesContact } from '../account/contact';
+import { clearedChannels, saveContact } from '../account/contact';
 import { writeAsOwner } from '../account/owner-write';
 import { toPlan } from '../billing/plan';
 import type { Transaction } from '../db/database';
@@ -15,7 +15,6 @@ import { refusal } from '../errors';
 import { newId } from '../secrets';
 import type { Services } from '../services';
 import { cellsOfChannels, editGrid } from './grid';
-import { followedByPages } from './pages';
 import { findOwnedTag, readTag, tagPresenter } from './reading';
 
 /** Far past any person's belongings. It bounds the work of a change to all of an owner's tags. */
@@ -106,9 +105,7 @@ export function createTag(
       createdAt: now,
       updatedAt: now,
     };
-    if (touchesContact(input.contact)) {
-      await followedByPages(tx, ownerId, null, () => saveContact(tx, ownerId, now, input.contact));
-    }
+    await saveContact(tx, ownerId, now, input.contact);
     await rows(tx, (db) => db.insertInto('tags').values(row));
     await rows(tx, (db) =>
       db
@@ -152,10 +149,9 @@ export function editTag(
       lastSave: locked ? current.lastSave : owner.saveCount,
       updatedAt: now,
     };
-    await followedByPages(tx, ownerId, touchesContact(edit.contact) ? null : id, async () => {
-      await rows(tx, (db) => db.updateTable('tags').set(change).where('id', '=', id));
-      await saveContact(tx, ownerId, now, edit.contact);
-    });
+    await rows(tx, (db) => db.updateTable('tags').set(change).where('id', '=', id));
+    await saveContact(tx, ownerId, now, edit.contact);
+    tx.tell({ reread: `page:${id}` });
     tx.tell({ to: `owner:${ownerId}`, frame: { type: 'tag:changed', tagId: id } });
     return readTag(services, tx, ownerId, id);
   });
