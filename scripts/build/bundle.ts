@@ -8,6 +8,7 @@ export async function bundle(entry: string, directory: string): Promise<void> {
     absWorkingDir: ROOT,
     entryPoints: [entry],
     outdir: directory,
+    entryNames: '[name]',
     bundle: true,
     platform: 'node',
     format: 'esm',

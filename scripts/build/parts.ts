@@ -31,11 +31,11 @@ export const PARTS = {
     ],
     build: async (directory) => (await import('./labels')).buildLabelWorker(directory),
   },
-  sqlite: {
-    title: "SQLite's threads",
-    inputs: ['server/src/db/sqlite', 'package.json', 'scripts/build/bundle.ts'],
+  threads: {
+    title: "the server's threads",
+    inputs: ['server/src', 'package.json', 'scripts/build/bundle.ts'],
     build: async (directory) =>
-      (await import('./bundle')).bundle('server/src/db/sqlite/*-worker.ts', directory),
+      (await import('./bundle')).bundle('server/src/**/*-worker.ts', directory),
   },
   server: {
     title: 'the server',

@@ -7,3 +7,6 @@ const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export function packagePath(...parts: string[]): string {
   return path.join(ROOT, ...parts);
 }
+
+/** The built form of a `*-worker.ts` file. */
+export const threadPath = (name: string): string => packagePath('dist', 'threads', `${name}.js`);

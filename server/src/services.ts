@@ -55,8 +55,7 @@ export async function openServices(
     log: createLog(print),
     now,
     async close() {
-      mailer.close();
-      await Promise.all([labels.close(), db.close()]);
+      await Promise.all([mailer.close(), labels.close(), db.close()]);
     },
   };
 }

@@ -1,8 +1,12 @@
+import { MINUTE } from '@qr-tag/core/limits';
 import { reachOf } from '@qr-tag/core/reach';
-import { createTransport } from 'nodemailer';
+import type { SendMailOptions } from 'nodemailer';
+import { Piscina } from 'piscina';
 import { unavailable } from '../errors';
 import type { Print } from '../log';
+import { threadPath } from '../paths';
 import type { Settings } from '../settings';
+import type { SmtpFailure } from './smtp-worker';
 
 export interface Mail {
   to: string;
@@ -14,7 +18,7 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
   /** Whether the last attempt failed for want of a working mail server. */
   isFailing(): boolean;
-  close(): void;
+  close(): Promise<void>;
 }
 
 export const MAIL_CONNECTIONS = 8;
@@ -41,10 +45,22 @@ export function openMailer({ smtpUrl, mailFrom }: Settings, print: Print): Maile
     return {
       send: async ({ to, subject, text }) => print(`\nMail to ${to}: ${subject}\n\n${text}\n`),
       isFailing: () => false,
-      close: () => undefined,
+      close: async () => undefined,
     };
   }
-  const transport = createTransport(transportOptions(smtpUrl));
+  const thread = new Piscina<SendMailOptions, SmtpFailure | null>({
+    filename: threadPath('smtp-worker'),
+    workerData: transportOptions(smtpUrl),
+    minThreads: 0,
+    maxThreads: 1,
+    concurrentTasksPerWorker: MAX_WAITING_MAILS,
+    idleTimeout: MINUTE,
+    // By default the thread blocks between tasks, and would not notice a connection being closed.
+    atomics: 'disabled',
+    recordTiming: false,
+  });
+  // A crashed thread rejects its mails and is replaced; unheard, the event would end the server.
+  thread.on('error', () => {});
   let waiting = 0;
   let failing = false;
   return {
@@ -52,23 +68,24 @@ export function openMailer({ smtpUrl, mailFrom }: Settings, print: Print): Maile
       if (waiting >= MAX_WAITING_MAILS) throw unavailable('Too much mail is waiting.');
       waiting++;
       try {
-        await transport.sendMail({
+        const failure = await thread.run({
           from: mailFrom,
           to: { name: '', address: to },
           subject,
           text,
           headers: { 'Auto-Submitted': 'auto-generated' },
         });
+        if (failure) throw Object.assign(new Error(), failure);
         failing = false;
       } catch (error) {
         // A refused recipient says nothing against the server.
-        failing = (error as { command?: string }).command !== 'RCPT TO';
+        failing = (error as SmtpFailure).command !== 'RCPT TO';
         throw unavailable('The mail could not be sent.', error);
       } finally {
         waiting--;
       }
     },
     isFailing: () => failing,
-    close: () => transport.close(),
+    close: () => thread.destroy(),
   };
 }

@@ -2,7 +2,7 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { SqliteDialect } from 'kysely';
-import { packagePath } from '../../paths';
+import { threadPath } from '../../paths';
 import type { Database, EventSink, Step } from '../database';
 import { migrate } from '../migrate';
 import { queueReads } from '../read-queue';
@@ -17,7 +17,7 @@ export function sqliteFile(dataDir: string): string {
 }
 
 function startThread(name: string, workerData: unknown) {
-  const worker = new Worker(packagePath('dist', 'sqlite', `${name}.js`), { workerData });
+  const worker = new Worker(threadPath(name), { workerData });
   const exited = new Promise((resolve) => worker.once('exit', resolve));
   return { worker, stop: () => (worker.postMessage(null), exited) };
 }
