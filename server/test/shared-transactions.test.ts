@@ -21,7 +21,7 @@ const someWrites = fc.array(
 test.each([
   ['with keys', (key) => [key]],
   ['without', () => undefined],
-])('of writes made at once %s, each is kept whole or fails alone', async (_, keysOf) => {
+])('of writes made at once, %s, each is kept whole or fails alone', async (_, keysOf) => {
   const { db, hub } = server.services;
   const property = fc.asyncProperty(someWrites, async (writes) => {
     const scope = randomUUID();
@@ -35,7 +35,7 @@ test.each([
     const increment = ({ key, ending }, index) =>
       db.write(async (tx) => {
         const [{ count }] = await rows(tx, (sql) => select(sql).where('key', '=', key).forUpdate());
-        tx.tell({ to: `chat:${scope}`, frame: index });
+        for (const to of [`chat:${scope}`, 'owner:none']) tx.tell({ to, frame: index });
         if (ending === 'refuses first') throw new Error(`Write ${index}`);
         await rows(tx, (sql) =>
           sql
@@ -121,4 +121,23 @@ test('a value that the database refuses fails its own read, and no other', async
     ),
   );
   expect(outcomes).toMatchObject([{ status: 'rejected' }, { value: { id: tag.id } }]);
+});
+
+test.each([
+  ['with its key', ['a']],
+  ['without keys', undefined],
+])('a write sees an earlier one %s that is still being committed', async (_, keys) => {
+  const { db } = server.services;
+  const scope = randomUUID();
+  const row = { scope, key: 'a', count: 0, expiresAt: Number.MAX_SAFE_INTEGER };
+  const select = (sql) => sql.selectFrom('counters').selectAll().where('scope', '=', scope);
+  await db.write((tx) => rows(tx, (sql) => sql.insertInto('counters').values(row)));
+  const increment = async (tx) => {
+    const [{ count }] = await rows(tx, (sql) => select(sql).forUpdate());
+    const change = { count: count + 1 };
+    await rows(tx, (sql) => sql.updateTable('counters').set(change).where('scope', '=', scope));
+  };
+  // Enough for two batches, of which the second starts as the first is sent.
+  await inParallel(40, (index) => db.write(increment, index < 20 ? keys : ['a']));
+  expect(await rows(db, select)).toMatchObject([{ count: 40 }]);
 });

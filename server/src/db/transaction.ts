@@ -21,7 +21,7 @@ export interface Write {
   reject(error: unknown): void;
 }
 
-const isQuery = (sql: string): boolean => sql.startsWith('select ');
+export const isQuery = (sql: string): boolean => sql.startsWith('select ');
 const RETURNING = / returning [^()]+$/;
 
 /** Statements wait here until one's rows are needed, and then leave together. */
@@ -83,7 +83,7 @@ function wavesOf(writes: Write[]): Write[][] {
 }
 
 /**
- * Commits, and returns the function that answers the writes. If it throws, it has rolled back.
+ * Commits, and returns the functions that answer the writes. If it throws, it has rolled back.
  * A write that throws takes the others with it only when its changes are mixed with theirs.
  */
 export async function transact(session: Session, writes: Write[]): Promise<(() => void)[]> {

@@ -8,7 +8,7 @@ export interface Writer {
   /** Where transactions run side by side, a write without keys gains nothing by sharing one. */
   runsInParallel: boolean;
   /** An `impatient` one gives up on a locked row, which would hold up every write behind it. */
-  begin(impatient: boolean): Promise<Session>;
+  begin(batch: Write[], impatient: boolean): Promise<Session>;
 }
 
 /** The database gave up on a lock. Nothing was kept, and the same write may work next time. */
@@ -36,7 +36,7 @@ export function queueWrites({ runsInParallel, begin }: Writer) {
 
   async function commit(batch: Write[], impatient: boolean, triesLeft = TRIES): Promise<void> {
     try {
-      const answers = await transact(await begin(impatient), batch);
+      const answers = await transact(await begin(batch, impatient), batch);
       for (const answer of answers) answer();
     } catch (error) {
       // A commit that lost its connection may have happened, so it is never repeated.

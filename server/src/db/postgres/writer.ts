@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Step } from '../database';
-import type { Session } from '../transaction';
+import type { Session, Write } from '../transaction';
 import type { Writer } from '../write-queue';
 import { announce } from './events';
 import { explain, runStep } from './statements';
@@ -8,7 +8,7 @@ import { explain, runStep } from './statements';
 const LOCK_PATIENCE = '200ms';
 
 export function writerOn(pool: pg.Pool): Writer {
-  async function begin(impatient: boolean): Promise<Session> {
+  async function begin(_batch: Write[], impatient: boolean): Promise<Session> {
     const client = await pool.connect().catch(explain);
     let opening: string | null = impatient
       ? `begin; set local lock_timeout = '${LOCK_PATIENCE}'`
@@ -20,12 +20,14 @@ export function writerOn(pool: pg.Pool): Writer {
       stream.cork();
       const opened = opening && client.query(opening).catch(explain);
       opening = null;
-      const answers = Promise.all(steps.map((step) => runStep(client, step)));
+      const answers = steps.map((step) => runStep(client, step));
       const closed = closing && client.query(closing).catch(explain);
       stream.uncork();
-      // After a failed statement, PostgreSQL takes a commit as a rollback and raises no error.
-      const [, rows] = await Promise.all([opened, answers, closed]);
-      return rows;
+      // The first failure is the cause: later statements only report it, and a commit rolls back.
+      for (const outcome of await Promise.allSettled([opened, ...answers, closed])) {
+        if (outcome.status === 'rejected') throw outcome.reason;
+      }
+      return Promise.all(answers);
     }
 
     return {

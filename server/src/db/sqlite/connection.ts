@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import type { Values } from '../database';
+import type { Step, Values } from '../database';
 import { rowBuilder } from '../row-builder';
 
 export function connect(file: string): Sqlite.Database {
@@ -13,10 +13,10 @@ export function connect(file: string): Sqlite.Database {
   return connection;
 }
 
-export type Statement = (values: Values) => unknown[];
+type Statement = (values: Values) => unknown[];
 
-/** Prepares each statement once. */
-export function statementsOf(connection: Sqlite.Database): (sql: string) => Statement {
+/** Runs steps, and prepares each statement once. */
+export function runnerOn(connection: Sqlite.Database): (steps: Step[]) => unknown[][][] {
   const prepared = new Map<string, Statement>();
 
   function prepare(sql: string): Statement {
@@ -26,9 +26,9 @@ export function statementsOf(connection: Sqlite.Database): (sql: string) => Stat
     return (values) => statement.all(values).map(toRow);
   }
 
-  return (sql) => {
-    let statement = prepared.get(sql);
-    if (!statement) prepared.set(sql, (statement = prepare(sql)));
-    return statement;
-  };
+  return (steps) =>
+    steps.map(({ sql, uses }) => {
+      if (!prepared.has(sql)) prepared.set(sql, prepare(sql));
+      return uses.map(prepared.get(sql)!);
+    });
 }

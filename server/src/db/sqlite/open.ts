@@ -8,7 +8,7 @@ import { migrate } from '../migrate';
 import { queueReads } from '../read-queue';
 import { queueWrites } from '../write-queue';
 import type { CheckpointTask } from './checkpoint-worker';
-import { connect, statementsOf } from './connection';
+import { connect, runnerOn } from './connection';
 import { explain } from './faults';
 import { writerOn } from './writer';
 
@@ -52,20 +52,21 @@ export async function openSqlite(dataDir: string, sink: EventSink): Promise<Data
   } satisfies CheckpointTask);
   // Without the thread the writer checkpoints by itself, only more slowly.
   checkpoints.worker.on('error', () => undefined);
-  const { write, drain } = queueWrites(writerOn(writing.worker, sink));
-  const statement = statementsOf(connection);
-  // In one transaction, the file is locked once for them all.
-  const read = connection.transaction(({ sql, uses }: Step) => uses.map(statement(sql)));
+
+  // In one transaction, the file is locked once for all the steps.
+  const run = connection.transaction(runnerOn(connection));
+  async function read(steps: Step[]): Promise<unknown[][][]> {
+    try {
+      return run(steps);
+    } catch (error) {
+      throw explain(error as Error);
+    }
+  }
+  const { write, drain } = queueWrites(writerOn(writing.worker, read, sink));
 
   return {
     engine: 'sqlite',
-    execute: queueReads(async (step) => {
-      try {
-        return read(step);
-      } catch (error) {
-        throw explain(error as Error);
-      }
-    }),
+    execute: queueReads(async (step) => (await read([step]))[0]!),
     write,
     async close() {
       await drain();
