@@ -21,7 +21,11 @@ interface TagCardProps {
 export const TagCard = memo(function TagCard({ tag, now, minHeight }: TagCardProps) {
   const { name, itemType, mode, lastScan, unreadChats: count } = tag;
   return (
-    <Touchable onPress={() => router.navigate(`/tags/${tag.id}`)} style={styles.target}>
+    <Touchable
+      testID="tag-card"
+      onPress={() => router.navigate(`/tags/${tag.id}`)}
+      style={styles.target}
+    >
       <CardSurface itemType={itemType} style={{ minHeight }}>
         <CardHeading name={name} itemType={itemType} mode={mode} lines={2} />
         <View style={styles.foot}>
