@@ -1,13 +1,14 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { useTurn } from '@/hooks/useTurn';
 
 /** Encoding takes a few milliseconds, so it waits until the card around it has been painted. */
 export const DrawnQr = memo(function DrawnQr({ url, size }: { url: string; size: number }) {
-  const painted = useDeferredValue(true, false);
+  const hasTurn = useTurn();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {painted && <QRCode value={url} size={size} ecl="H" />}
+      {hasTurn && <QRCode value={url} size={size} ecl="H" />}
     </View>
   );
 });
