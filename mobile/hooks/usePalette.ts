@@ -1,8 +1,9 @@
 import { listeners } from '@qr-tag/core/chat/listeners';
 import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { PALETTES } from '@/constants/theme';
-import type { Palette } from '@/constants/theme';
+import type { ColorName, Palette } from '@/constants/theme';
 
 const changes = listeners<void>();
 let scheme = Appearance.getColorScheme();
@@ -14,7 +15,7 @@ Appearance.addChangeListener(({ colorScheme }) => {
   changes.tell();
 });
 
-export function useScheme(): 'light' | 'dark' {
+function useScheme(): 'light' | 'dark' {
   return useSyncExternalStore(changes.add, () => scheme) === 'dark' ? 'dark' : 'light';
 }
 
@@ -34,3 +35,12 @@ export function paletteStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheets[useScheme()];
   };
 }
+
+/** Each colour of the palette as a text style. */
+export const useInks = paletteStyles(
+  (palette) =>
+    Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])) as Record<
+      ColorName,
+      TextStyle
+    >,
+);

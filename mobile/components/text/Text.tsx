@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { TYPE } from '@/constants/theme';
 import type { ColorName } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { useInks } from '@/hooks/usePalette';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -21,17 +21,19 @@ export const Text = memo(function Text({
   style,
   ...props
 }: TextProps) {
-  const palette = usePalette();
+  const inks = useInks();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[
-        TYPE[variant],
-        // Without a minimum, a browser lets one long word push its row past the screen.
-        { minWidth: 0, color: palette[color], textAlign: centered ? 'center' : 'left' },
-        style,
-      ]}
+      style={[styles.text, styles[variant], inks[color], centered && styles.centered, style]}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  // Without a minimum, a browser lets one long word push its row past the screen.
+  text: { minWidth: 0, textAlign: 'left' },
+  centered: { textAlign: 'center' },
 });
