@@ -5,15 +5,17 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItemInfo } from 'react-native';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
+import { WINDOWING } from '@/components/lists/windowing';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
 import { useTask } from '@/hooks/useTask';
 import type { OpenThread } from '@/hooks/useThread';
 import { t } from '@/locales';
+import { SCROLLER } from '@/services/display/scrolling';
 import { isAppInUse, onAppUse } from '@/services/push/presence';
-import { Bubble } from './Bubble';
-import { captionUnder, dayAbove, isStored, keyOf, linesOf } from './lines';
+import { isStored, keyOf, linesOf } from './lines';
 import type { Line } from './lines';
+import { StoredBubble } from './StoredBubble';
 import { UnsentBubble } from './UnsentBubble';
 
 /** How far from the newest message the reader still counts as looking at it. */
@@ -55,11 +57,11 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
       return <UnsentBubble message={item} thread={thread} canRetry={status === 'open'} />;
     }
     return (
-      <Bubble
-        body={item.body}
-        mine={item.sender === 'owner'}
-        day={dayAbove(item, lines[index + 1])}
-        caption={captionUnder(item, lines[index - 1], seen.finder)}
+      <StoredBubble
+        message={item}
+        earlier={lines[index + 1]}
+        later={lines[index - 1]}
+        seenByFinder={seen.finder}
       />
     );
   }
@@ -87,8 +89,8 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
         data={lines}
         keyExtractor={keyOf}
         renderItem={renderLine}
-        initialNumToRender={20}
-        windowSize={7}
+        initialNumToRender={15}
+        {...WINDOWING}
         maintainVisibleContentPosition={KEEP_PLACE}
         onEndReached={loadEarlier}
         onEndReachedThreshold={1.5}
@@ -97,6 +99,7 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={note ? <View style={styles.note}>{note}</View> : null}
         ListFooterComponent={beginning}
+        style={SCROLLER.frame}
         contentContainerStyle={styles.content}
       />
       {!atLatest && (
@@ -117,7 +120,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Inverted, so a short chat starts from the top of the screen.
   content: {
-    flexGrow: 1,
+    ...SCROLLER.content,
     justifyContent: 'flex-end',
     paddingHorizontal: SIZE.margin,
     paddingVertical: 4,

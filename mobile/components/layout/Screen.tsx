@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
+import { SCROLLER } from '@/services/display/scrolling';
 import { ScreenHeader } from './ScreenHeader';
 import type { ScreenHeaderProps } from './ScreenHeader';
 
@@ -33,6 +34,7 @@ export function Screen({ children, footer, scroll = true, scrollRef, ...header }
             ref={scrollRef}
             bottomOffset={footerHeight + ROOM_UNDER_FIELD}
             keyboardShouldPersistTaps="handled"
+            style={SCROLLER.frame}
             contentContainerStyle={styles.content}
           >
             {children}
@@ -57,7 +59,7 @@ const useStyles = paletteStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.background },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   content: {
-    flexGrow: 1,
+    ...SCROLLER.content,
     gap: SIZE.gap,
     paddingHorizontal: SIZE.margin,
     paddingTop: 4,

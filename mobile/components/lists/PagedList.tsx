@@ -7,6 +7,8 @@ import { SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
+import { SCROLLER } from '@/services/display/scrolling';
+import { WINDOWING } from './windowing';
 
 interface PagedListProps<Item> {
   label: string;
@@ -46,8 +48,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         </View>
       ) : null}
       <FlatList
-        // A list that was mounted empty draws more rows only when a browser is idle, and one
-        // that is being scrolled may never be.
+        // A list that was mounted empty would draw its first rows late, a batch at a time.
         key={items?.length ? 'rows' : 'none'}
         role="group"
         aria-label={props.label}
@@ -62,7 +63,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
           </View>
         )}
         initialNumToRender={14}
-        windowSize={7}
+        {...WINDOWING}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         onEndReachedThreshold={2}
         ListHeaderComponent={props.header}
@@ -72,6 +73,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
             {query.hasNextPage && query.isFetching && <Skeleton heights={[68]} />}
           </View>
         }
+        style={SCROLLER.frame}
         contentContainerStyle={styles.content}
       />
     </>
@@ -79,7 +81,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 }
 
 const useStyles = paletteStyles((palette) => ({
-  content: { flexGrow: 1, paddingHorizontal: SIZE.margin, paddingTop: 4 },
+  content: { ...SCROLLER.content, paddingHorizontal: SIZE.margin, paddingTop: 4 },
   notice: { paddingHorizontal: SIZE.margin, paddingBottom: 8 },
   row: {
     overflow: 'hidden',

@@ -1,19 +1,22 @@
 import { mayAddTag } from '@qr-tag/core/plans';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FLOATING_BUTTON_ROOM, FloatingButton } from '@/components/buttons/FloatingButton';
 import { CardFan } from '@/components/cards/CardFan';
 import { TagCard } from '@/components/cards/TagCard';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
+import { WINDOWING } from '@/components/lists/windowing';
 import { Skeleton } from '@/components/skeletons/Skeleton';
 import { SIZE } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
+import { useScrollFade } from '@/hooks/useScrollFade';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
+import { SCROLLER } from '@/services/display/scrolling';
 import { selectUser } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
 import { selectTags, selectTagsComplete } from '@/store/tags';
@@ -32,9 +35,10 @@ export function TagList({ children }: { children?: ReactNode }) {
   const { error, refetch } = useSyncTagsQuery();
   const now = useNow();
   const [pulled, setPulled] = useState(false);
-  const [scrolled] = useState(() => new Animated.Value(0));
   const hasTags = tags.length > 0;
-  useEffect(() => scrolled.setValue(0), [scrolled, hasTags]);
+  // Mounted anew with its first cards, for the same reason as PagedList.
+  const listKey = hasTags ? 'cards' : 'none';
+  const { opacity, onScroll } = useScrollFade(listKey);
   const { width } = useWindowDimensions();
   const cardHeight = Math.min(width - 2 * SIZE.margin, PHONE_CARD_WIDTH) / SIZE.cardRatio;
 
@@ -61,26 +65,24 @@ export function TagList({ children }: { children?: ReactNode }) {
   return (
     <View style={styles.fill}>
       <Animated.FlatList
-        // Mounted anew with its first cards, for the same reason as PagedList.
-        key={hasTags ? 'cards' : 'none'}
+        key={listKey}
         data={tags}
         renderItem={({ item }) => <TagCard tag={item} now={now} minHeight={cardHeight} />}
         initialNumToRender={4}
         maxToRenderPerBatch={3}
-        windowSize={7}
+        {...WINDOWING}
         refreshing={pulled}
         onRefresh={() => {
           setPulled(true);
           void refetch().then(() => setPulled(false));
         }}
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
-          useNativeDriver: Platform.OS !== 'web',
-        })}
+        onScroll={onScroll}
         scrollEventThrottle={16}
+        style={SCROLLER.frame}
         contentContainerStyle={[styles.content, hasTags && styles.aboveButton]}
         ListEmptyComponent={complete ? firstTag : whileUnread}
         ListHeaderComponent={
-          <TagListHeader scrolled={scrolled}>
+          <TagListHeader opacity={opacity}>
             {warning && (complete || hasTags) ? (
               <Banner
                 icon="cloud-off-outline"
@@ -99,6 +101,6 @@ export function TagList({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, paddingHorizontal: SIZE.margin },
+  content: { ...SCROLLER.content, paddingHorizontal: SIZE.margin },
   aboveButton: { paddingBottom: FLOATING_BUTTON_ROOM },
 });

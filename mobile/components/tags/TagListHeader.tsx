@@ -9,19 +9,14 @@ import { useAppSelector } from '@/store/hooks';
 import { selectTags } from '@/store/tags';
 
 interface TagListHeaderProps {
-  scrolled: Animated.Value;
+  opacity: Animated.AnimatedInterpolation<number>;
   children: ReactNode;
 }
 
-export function TagListHeader({ scrolled, children }: TagListHeaderProps) {
+export function TagListHeader({ opacity, children }: TagListHeaderProps) {
   const count = useAppSelector((state) =>
     selectTags(state).reduce((sum, tag) => sum + tag.unreadChats, 0),
   );
-  const opacity = scrolled.interpolate({
-    inputRange: [12, 64],
-    outputRange: [1, 0],
-    extrapolate: 'clamp',
-  });
   const actions = (
     <>
       <RoundButton
