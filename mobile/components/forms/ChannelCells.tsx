@@ -1,7 +1,7 @@
 import { MODES } from '@qr-tag/core/model';
 import type { Channel, Mode } from '@qr-tag/core/model';
 import { isCellLocked } from '@qr-tag/core/visibility';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Toggle } from '@/components/inputs/Toggle';
@@ -9,14 +9,17 @@ import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { t } from '@/locales';
+import type { Cell as GridCell } from '@/utils/tag-changes';
 
 export const CELL_WIDTH = 58;
 export const CELLS_INSET = 8;
 
+type OnTick = (mode: Mode, ticked: boolean) => void;
+
 interface ChannelCellsProps {
   channel: Channel;
   shownIn: Record<Mode, boolean>;
-  onChange: (mode: Mode, ticked: boolean) => void;
+  onChange: OnTick;
 }
 
 /** A channel's three switches. Showing the address is confirmed the first time. */
@@ -26,33 +29,21 @@ export function ChannelCells({ channel, shownIn, onChange }: ChannelCellsProps) 
     channel !== 'address' || MODES.some((mode) => shownIn[mode]),
   );
   const [askingFor, setAskingFor] = useState<Mode | null>(null);
+  const askOrChange: OnTick = useCallback(
+    (mode, ticked) => (ticked && !agreed ? setAskingFor(mode) : onChange(mode, ticked)),
+    [agreed, onChange],
+  );
   return (
     <View style={largeText ? styles.list : styles.columns}>
-      {MODES.map((mode) => {
-        const locked = isCellLocked(mode, channel);
-        const modeName = t(`tags.mode.${mode}`);
-        return (
-          <View key={mode} style={largeText ? styles.line : styles.cell}>
-            {largeText && (
-              <Text aria-hidden variant="small" color="muted">
-                {modeName}
-              </Text>
-            )}
-            <Toggle
-              label={t('editor.grid.cell', {
-                channel: t(`tags.channelInText.${channel}`),
-                mode: modeName,
-              })}
-              value={shownIn[mode]}
-              locked={locked}
-              hint={locked ? t('editor.grid.lockedReason') : undefined}
-              onChange={(ticked) =>
-                ticked && !agreed ? setAskingFor(mode) : onChange(mode, ticked)
-              }
-            />
-          </View>
-        );
-      })}
+      {MODES.map((mode) => (
+        <Cell
+          key={mode}
+          channel={channel}
+          mode={mode}
+          ticked={shownIn[mode]}
+          onChange={askOrChange}
+        />
+      ))}
       {askingFor && (
         <ConfirmDialog
           icon="home-alert"
@@ -72,6 +63,36 @@ export function ChannelCells({ channel, shownIn, onChange }: ChannelCellsProps) 
     </View>
   );
 }
+
+interface CellProps extends GridCell {
+  ticked: boolean;
+  onChange: OnTick;
+}
+
+const Cell = memo(function Cell({ channel, mode, ticked, onChange }: CellProps) {
+  const largeText = useLargeText();
+  const locked = isCellLocked(mode, channel);
+  const modeName = t(`tags.mode.${mode}`);
+  return (
+    <View style={largeText ? styles.line : styles.cell}>
+      {largeText && (
+        <Text aria-hidden variant="small" color="muted">
+          {modeName}
+        </Text>
+      )}
+      <Toggle
+        label={t('editor.grid.cell', {
+          channel: t(`tags.channelInText.${channel}`),
+          mode: modeName,
+        })}
+        value={ticked}
+        locked={locked}
+        hint={locked ? t('editor.grid.lockedReason') : undefined}
+        onChange={(value) => onChange(mode, value)}
+      />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', paddingRight: CELLS_INSET },

@@ -1,5 +1,5 @@
 import type { Channel, Mode } from '@qr-tag/core/model';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/text/Icon';
@@ -54,16 +54,19 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps) {
     }));
   };
 
-  const tick = (mode: Mode, ticked: boolean): void => {
-    const needsValue = ticked && !value;
-    if (needsValue) setOpen(true);
-    change(({ contact, visibility: grid }) => ({
-      contact: needsValue ? { [channel]: '', ...contact } : contact,
-      visibility: gridOf((cell) =>
-        cell.mode === mode && cell.channel === channel ? ticked : isTicked(grid, cell),
-      ),
-    }));
-  };
+  const tick = useCallback(
+    (mode: Mode, ticked: boolean): void => {
+      const needsValue = ticked && !value;
+      if (needsValue) setOpen(true);
+      change(({ contact, visibility: grid }) => ({
+        contact: needsValue ? { [channel]: '', ...contact } : contact,
+        visibility: gridOf((cell) =>
+          cell.mode === mode && cell.channel === channel ? ticked : isTicked(grid, cell),
+        ),
+      }));
+    },
+    [channel, value, change],
+  );
 
   return (
     <View>

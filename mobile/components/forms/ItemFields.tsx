@@ -6,34 +6,42 @@ import { Picker } from '@/components/inputs/Picker';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { IconDisc } from '@/components/text/IconDisc';
 import { MODE_ICONS } from '@/constants/items';
-import type { ChangeForm, TagForm } from '@/hooks/useTagForm';
+import { useOpenForm } from '@/context/TagFormContext';
+import type { ChangeForm } from '@/hooks/useTagForm';
 import { t } from '@/locales';
 import { TagTextField } from './TagTextField';
 
-export function ItemFields({ form }: { form: TagForm }) {
-  const { values, change } = form;
+export const ItemFields = memo(function ItemFields() {
   return (
     <RowGroup>
       <TagTextField
-        form={form}
         field="name"
         label={t('editor.name')}
         aside={t('editor.public')}
         placeholder={t('editor.namePlaceholder')}
         enterKeyHint="done"
       />
-      <TypePicker value={values.itemType} change={change} />
+      <TypeField />
       <TagTextField
-        form={form}
         field="description"
         label={t('editor.description')}
         aside={t('editor.private')}
         placeholder={t('editor.descriptionPlaceholder')}
         multiline
       />
-      <ModePicker value={values.mode} change={change} />
+      <ModeField />
     </RowGroup>
   );
+});
+
+function TypeField() {
+  const { values, change } = useOpenForm();
+  return <TypePicker value={values.itemType} change={change} />;
+}
+
+function ModeField() {
+  const { values, change } = useOpenForm();
+  return <ModePicker value={values.mode} change={change} />;
 }
 
 const TypePicker = memo(function TypePicker(props: { value: ItemType; change: ChangeForm }) {

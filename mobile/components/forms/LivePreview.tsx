@@ -4,7 +4,7 @@ import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { Segments } from '@/components/inputs/Segments';
 import { Section } from '@/components/layout/Section';
 import { FinderPreview } from '@/components/tags/FinderPreview';
-import type { TagForm } from '@/hooks/useTagForm';
+import { useOpenForm } from '@/context/TagFormContext';
 import { t } from '@/locales';
 import { previewOf } from '@/utils/tag-form';
 
@@ -13,7 +13,8 @@ const modeName = (mode: Mode): string => t(`tags.mode.${mode}`);
 const ModeSegments = memo(Segments<Mode>);
 
 /** Opens on the tag's mode, and can look at the others without changing it. */
-export function LivePreview({ form: { values, contact } }: { form: TagForm }) {
+export function LivePreview() {
+  const { values, contact } = useOpenForm();
   const [lookedAt, lookAt] = useState(values.mode);
   // The key or switch is painted first, and the preview right after it.
   const page = useDeferredValue(

@@ -5,32 +5,30 @@ import type { TextFieldProps } from '@/components/inputs/TextField';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
-import type { ChangeForm, TagForm } from '@/hooks/useTagForm';
+import { useOpenForm } from '@/context/TagFormContext';
+import type { ChangeForm } from '@/hooks/useTagForm';
 import { t } from '@/locales';
 import { TagTextField } from './TagTextField';
 
 interface LostFieldsProps extends Pick<TextFieldProps, 'input'> {
-  form: TagForm;
   /** A message that fits the item. It is saved only if the owner takes it. */
   offer: string;
 }
 
-export function LostFields({ form, offer, input }: LostFieldsProps) {
+export const LostFields = memo(function LostFields({ offer, input }: LostFieldsProps) {
   return (
     <RowGroup>
       <View>
         <TagTextField
-          form={form}
           field="lostMessage"
           label={t('editor.lost.message')}
           placeholder={t('editor.lost.messagePlaceholder')}
           input={input}
           multiline
         />
-        {form.values.lostMessage === '' && <Offer text={offer} change={form.change} />}
+        <OfferWhileEmpty text={offer} />
       </View>
       <TagTextField
-        form={form}
         field="reward"
         label={t('editor.lost.reward')}
         placeholder={t('editor.lost.rewardPlaceholder')}
@@ -39,6 +37,11 @@ export function LostFields({ form, offer, input }: LostFieldsProps) {
       />
     </RowGroup>
   );
+});
+
+function OfferWhileEmpty({ text }: { text: string }) {
+  const { values, change } = useOpenForm();
+  return values.lostMessage === '' && <Offer text={text} change={change} />;
 }
 
 const Offer = memo(function Offer({ text, change }: { text: string; change: ChangeForm }) {

@@ -1,10 +1,11 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
-import type { TagForm } from '@/hooks/useTagForm';
+import { useOpenForm } from '@/context/TagFormContext';
 import { t } from '@/locales';
 
 /** Why the last save did not go through. */
-export function SaveProblem({ form: { failure, changedElsewhere } }: { form: TagForm }) {
+export function SaveProblem() {
+  const { failure, changedElsewhere } = useOpenForm();
   const { height } = useWindowDimensions();
   if (failure) {
     const causes = Object.values(failure.fields ?? {});

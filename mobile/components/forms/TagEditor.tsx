@@ -11,10 +11,10 @@ import { DeleteTagRow } from '@/components/tags/DeleteTagRow';
 import { LockedNotice } from '@/components/tags/LockedNotice';
 import { SUGGESTED_TYPES } from '@/constants/items';
 import type { Suggestion } from '@/constants/items';
+import { TagFormContext, useOpenForm } from '@/context/TagFormContext';
 import { useToast } from '@/context/ToastProvider';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTagForm } from '@/hooks/useTagForm';
-import type { TagForm } from '@/hooks/useTagForm';
 import { t } from '@/locales';
 import { ItemFields } from './ItemFields';
 import { LivePreview } from './LivePreview';
@@ -24,21 +24,18 @@ import { SaveProblem } from './SaveProblem';
 import { SuggestionChips } from './SuggestionChips';
 import { VisibilityGrid } from './VisibilityGrid';
 
-interface Editing {
-  form: TagForm;
-  save: () => void;
-  /** Lets the screen be left without a question. */
-  release: () => void;
-}
-
-const EditingContext = createContext<Editing | null>(null);
-const useEditing = (): Editing => use(EditingContext)!;
+/** Lets the screen be left without a question. */
+const ReleaseContext = createContext<(() => void) | null>(null);
+const useRelease = (): (() => void) => use(ReleaseContext)!;
 
 /** Edits `tag`, or makes a new one for null. */
 export function TagEditor({ tag }: { tag: Tag | null }) {
   return (
     <EditingProvider tag={tag}>
-      <Screen title={t(tag ? 'editor.editTitle' : 'editor.newTitle')} footer={<Footer />}>
+      <Screen
+        title={t(tag ? 'editor.editTitle' : 'editor.newTitle')}
+        footer={<Footer isNew={!tag} />}
+      >
         <Fields tag={tag} />
       </Screen>
     </EditingProvider>
@@ -47,37 +44,38 @@ export function TagEditor({ tag }: { tag: Tag | null }) {
 
 /** Holds the form apart from the screen, so that a keystroke does not redraw the screen's frame. */
 function EditingProvider({ tag, children }: { tag: Tag | null; children: ReactNode }) {
-  const showToast = useToast();
   const form = useTagForm(tag);
   const { question, release } = useLeaveGuard(form.edited);
-  const leave = (saved: Tag): void => {
-    release();
-    showToast({ text: t(tag ? 'editor.saved' : 'editor.created') });
-    if (tag) router.dismissTo(`/tags/${saved.id}`);
-    else router.replace(`/tags/${saved.id}`);
-  };
   return (
-    <EditingContext value={{ form, release, save: () => void form.save(leave) }}>
-      {children}
+    <TagFormContext value={form}>
+      <ReleaseContext value={release}>{children}</ReleaseContext>
       {question && <DiscardDialog {...question} />}
-    </EditingContext>
+    </TagFormContext>
   );
 }
 
-function Footer() {
-  const { form, save } = useEditing();
+function Footer({ isNew }: { isNew: boolean }) {
+  const showToast = useToast();
+  const { save, saving } = useOpenForm();
+  const release = useRelease();
+  const leave = (saved: Tag): void => {
+    release();
+    showToast({ text: t(isNew ? 'editor.created' : 'editor.saved') });
+    if (isNew) router.replace(`/tags/${saved.id}`);
+    else router.dismissTo(`/tags/${saved.id}`);
+  };
   return (
     <>
-      <SaveProblem form={form} />
-      <PillButton label={t('common.save')} busy={form.saving} onPress={save} />
+      <SaveProblem />
+      <PillButton label={t('common.save')} busy={saving} onPress={() => void save(leave)} />
     </>
   );
 }
 
 function Fields({ tag }: { tag: Tag | null }) {
-  const { form, release } = useEditing();
+  const { values, change } = useOpenForm();
+  const release = useRelease();
   const [picked, setPicked] = useState<Suggestion | null>(null);
-  const { values, change } = form;
   const { itemType, mode } = values;
   const suggestion = picked && SUGGESTED_TYPES[picked] === itemType ? picked : null;
   return (
@@ -85,13 +83,13 @@ function Fields({ tag }: { tag: Tag | null }) {
       <LiveCard name={values.name} itemType={itemType} mode={mode} />
       {tag?.locked && <LockedNotice tag={tag} />}
       {!tag && <SuggestionChips selected={suggestion} onPick={setPicked} change={change} />}
-      <ItemFields form={form} />
+      <ItemFields />
       <Section title={t('editor.lost.title')}>
-        <LostFields form={form} offer={t(`editor.offer.${suggestion ?? itemType}`)} />
+        <LostFields offer={t(`editor.offer.${suggestion ?? itemType}`)} />
       </Section>
-      <VisibilityGrid form={form} tagId={tag?.id} />
+      <VisibilityGrid mode={mode} tagId={tag?.id} />
       <PrivateModeRow value={values.privateMode} change={change} />
-      <LivePreview key={mode} form={form} />
+      <LivePreview key={mode} />
       {tag && <DeleteTagRow tag={tag} onDeleted={release} />}
     </>
   );

@@ -3,14 +3,16 @@ import { textLength } from '@qr-tag/core/text';
 import { memo } from 'react';
 import { TextField } from '@/components/inputs/TextField';
 import type { TextFieldProps } from '@/components/inputs/TextField';
-import type { ChangeForm, FieldRef, TagForm } from '@/hooks/useTagForm';
+import { useOpenForm } from '@/context/TagFormContext';
+import type { ChangeForm, FieldRef } from '@/hooks/useTagForm';
 
 interface Props extends Omit<TextFieldProps, 'value'> {
   field: 'name' | 'description' | 'lostMessage' | 'reward';
 }
 
 /** One of a tag's texts, with its counter. Too long a text is an error at once. */
-export function TagTextField({ form, ...props }: Props & { form: TagForm }) {
+export function TagTextField(props: Props) {
+  const form = useOpenForm();
   const value = form.values[props.field];
   const showError = form.tried || textLength(value) > MAX_LENGTH[props.field];
   return (

@@ -1,48 +1,68 @@
 import { CHANNELS, MODES } from '@qr-tag/core/model';
-import type { Mode } from '@qr-tag/core/model';
+import type { Channel, Mode } from '@qr-tag/core/model';
+import { finderPage } from '@qr-tag/core/visibility';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { Section } from '@/components/layout/Section';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Text } from '@/components/text/Text';
+import { useOpenForm } from '@/context/TagFormContext';
 import { useLargeText } from '@/hooks/useLargeText';
-import type { TagForm } from '@/hooks/useTagForm';
 import { t } from '@/locales';
-import { previewOf } from '@/utils/tag-form';
 import { wordList } from '@/utils/word-list';
 import { CELL_WIDTH, CELLS_INSET } from './ChannelCells';
 import { ChannelRow } from './ChannelRow';
 
-export function VisibilityGrid({ form, tagId }: { form: TagForm; tagId?: string }) {
-  const { values, savedContact, contact, errors } = form;
+interface VisibilityGridProps {
+  /** The tag's own mode, whose column stands out. */
+  mode: Mode;
+  tagId?: string;
+}
+
+export const VisibilityGrid = memo(function VisibilityGrid({ mode, tagId }: VisibilityGridProps) {
   const largeText = useLargeText();
-  const givesPhoneAway = MODES.filter((mode) => {
-    const shown = previewOf({ ...values, mode }, contact).contact;
-    return !shown.phone && shown.whatsapp === contact.phone;
-  });
   return (
     <Section title={t('editor.grid.title')} note={t('editor.grid.lockedReason')}>
       <RowGroup>
-        {!largeText && <ColumnHeads current={values.mode} />}
+        {!largeText && <ColumnHeads current={mode} />}
         {CHANNELS.map((channel) => (
-          <ChannelRow
-            key={channel}
-            channel={channel}
-            tagId={tagId}
-            normal={values.visibility.normal.includes(channel)}
-            traveling={values.visibility.traveling.includes(channel)}
-            lost={values.visibility.lost.includes(channel)}
-            saved={savedContact[channel]}
-            typed={values.contact[channel]}
-            value={contact[channel]}
-            error={errors[`contact.${channel}`]}
-            tried={form.tried}
-            change={form.change}
-            fieldRef={form.fieldRef}
-          />
+          <ChannelField key={channel} channel={channel} tagId={tagId} />
         ))}
       </RowGroup>
+      <Notices />
+    </Section>
+  );
+});
+
+function ChannelField({ channel, tagId }: { channel: Channel; tagId?: string }) {
+  const { values, savedContact, contact, errors, tried, change, fieldRef } = useOpenForm();
+  return (
+    <ChannelRow
+      channel={channel}
+      tagId={tagId}
+      normal={values.visibility.normal.includes(channel)}
+      traveling={values.visibility.traveling.includes(channel)}
+      lost={values.visibility.lost.includes(channel)}
+      saved={savedContact[channel]}
+      typed={values.contact[channel]}
+      value={contact[channel]}
+      error={errors[`contact.${channel}`]}
+      tried={tried}
+      change={change}
+      fieldRef={fieldRef}
+    />
+  );
+}
+
+function Notices() {
+  const { values, contact } = useOpenForm();
+  const givesPhoneAway = MODES.filter((mode) => {
+    const shown = finderPage({ ...values, mode }, contact).contact;
+    return !shown.phone && shown.whatsapp === contact.phone;
+  });
+  return (
+    <>
       {givesPhoneAway.length > 0 && (
         <Banner
           tone="warning"
@@ -52,12 +72,12 @@ export function VisibilityGrid({ form, tagId }: { form: TagForm; tagId?: string 
         />
       )}
       {values.privateMode && <Banner icon="eye-off" text={t('editor.grid.privateOn')} />}
-    </Section>
+    </>
   );
 }
 
 /** Each switch names its own mode, so screen readers skip these. */
-const ColumnHeads = memo(function ColumnHeads({ current }: { current: Mode }) {
+function ColumnHeads({ current }: { current: Mode }) {
   return (
     <View aria-hidden style={styles.heads}>
       {MODES.map((mode) => (
@@ -74,7 +94,7 @@ const ColumnHeads = memo(function ColumnHeads({ current }: { current: Mode }) {
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heads: {

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { SheetInput } from '@/components/sheets/SheetInput';
 import { IconDisc } from '@/components/text/IconDisc';
 import { MODE_ICONS } from '@/constants/items';
+import { TagFormContext } from '@/context/TagFormContext';
 import { useToast } from '@/context/ToastProvider';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTagForm } from '@/hooks/useTagForm';
@@ -64,8 +65,10 @@ export function ModeSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
           />
         ))}
       </RowGroup>
-      <LostFields form={form} offer={t(`editor.offer.${tag.itemType}`)} input={SheetInput} />
-      <SaveProblem form={form} />
+      <TagFormContext value={form}>
+        <LostFields offer={t(`editor.offer.${tag.itemType}`)} input={SheetInput} />
+        <SaveProblem />
+      </TagFormContext>
       <PillButton
         label={t(isLost ? 'tags.switch.saveText' : 'tags.switch.toLost')}
         busy={form.saving}
