@@ -36,7 +36,7 @@ export async function chatAbout(server, tag, ...texts: string[]) {
 }
 
 /** Resolves once the page's next socket is live. Call it before the page loads. */
-export function nextLiveSocket(page: Page) {
+function nextLiveSocket(page: Page) {
   return new Promise<void>((resolve) =>
     page.on('websocket', (socket) =>
       socket.on('framereceived', ({ payload }) => String(payload).includes('"ready"') && resolve()),

@@ -90,7 +90,7 @@ export const SHADOW = '0 4px 10px rgba(0, 0, 0, 0.16)';
 export const PRESSED = { opacity: 0.7 };
 export const DISABLED = { opacity: 0.5 };
 
-export const FONT = {
+const FONT = {
   regular: 'Roboto_400Regular',
   medium: 'Roboto_500Medium',
   bold: 'Roboto_700Bold',

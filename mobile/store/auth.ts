@@ -4,7 +4,7 @@ import { api } from './api';
 import type { AppThunk } from './index';
 import { selectToken, sessionEnded, tokenReceived } from './session';
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     getServerInfo: build.query<ServerInfo, void>({ query: () => '/info' }),
     requestLink: build.mutation<void, { email: string }>({

@@ -11,7 +11,7 @@ export interface ChatFilter {
 
 const chatPath = (id: string): string => `/chats/${encodeURIComponent(id)}`;
 
-export const chatsApi = api.injectEndpoints({
+const chatsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listChats: build.infiniteQuery<ChatList, ChatFilter, string | null>({
       infiniteQueryOptions: BY_CURSOR,
