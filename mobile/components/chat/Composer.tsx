@@ -2,7 +2,7 @@ import { MAX_LENGTH } from '@qr-tag/core/limits';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import { messageSchema } from '@qr-tag/core/schemas';
 import { textLength } from '@qr-tag/core/text';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import type { TextInputKeyPressEvent } from 'react-native';
 import type { ValidationError } from 'yup';
@@ -28,7 +28,7 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return key === 'Enter' && !shiftKey && !isComposing && keyCode !== 229;
 }
 
-export function Composer({ chatId, onSend }: ComposerProps) {
+export const Composer = memo(function Composer({ chatId, onSend }: ComposerProps) {
   const styles = useStyles();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
@@ -99,7 +99,7 @@ export function Composer({ chatId, onSend }: ComposerProps) {
       </View>
     </View>
   );
-}
+});
 
 const PADDING = { horizontal: 16, vertical: 10 };
 

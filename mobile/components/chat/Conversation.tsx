@@ -1,5 +1,5 @@
 import type { QuickReply } from '@qr-tag/core/quick-replies';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Banner } from '@/components/feedback/Banner';
@@ -21,10 +21,13 @@ export function Conversation({ chatId, thread, state, onReopen }: ConversationPr
   const [warned, dismissWarning] = useDismissal('reward-warning');
   const { status, reconnecting } = state;
 
-  function send(body: string, quickReply?: QuickReply): void {
-    void thread.send(body, quickReply);
-    list.current?.showLatest();
-  }
+  const send = useCallback(
+    (body: string, quickReply?: QuickReply): void => {
+      void thread.send(body, quickReply);
+      list.current?.showLatest();
+    },
+    [thread],
+  );
 
   const warning = status === 'open' && !warned && (
     <Banner
