@@ -7,7 +7,13 @@ import type { CellRendererProps, LayoutChangeEvent } from 'react-native';
 // being scrolled may never be.
 InteractionManager.setDeadline(8);
 
-const CELL: CSSProperties = { display: 'flex', flexDirection: 'column', flexShrink: 0 };
+// With containment, a row that comes or goes does not make the browser paint the others again.
+const CELL: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  flexShrink: 0,
+  contain: 'layout style',
+};
 
 /**
  * A list draws each of its cells again whenever a row comes or goes, which a `View` makes slow.
