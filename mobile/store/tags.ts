@@ -1,5 +1,5 @@
 import type { Tag } from '@qr-tag/core/model';
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
 export interface TagsState {
@@ -14,7 +14,8 @@ const initialState: TagsState = { byId: {}, turns: {}, complete: false };
 const DELETED = Number.MAX_SAFE_INTEGER;
 
 function keepNewer(state: TagsState, tag: Tag, turn: number): void {
-  const known = state.byId[tag.id];
+  // Read through the draft, every field of a tag would cost a proxy.
+  const known = original(state)!.byId[tag.id];
   const knownTurn = state.turns[tag.id] ?? 0;
   const hasLaterVersion = known !== undefined && tag.version > known.version;
   if (turn < knownTurn && !hasLaterVersion) return;
