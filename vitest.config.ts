@@ -6,6 +6,8 @@ const onEngine = (engine: string) => ({
   test: {
     name: engine,
     env: { TEST_ENGINE: engine },
+    // Each file starts a server of its own, and importing it anew would take as long as most tests.
+    isolate: false,
     include: ['server/test/*.test.ts', `server/test/${engine}/*.test.ts`],
     globalSetup: engine === 'postgres' ? 'server/test/support/postgres-setup.ts' : [],
   },

@@ -21,6 +21,19 @@ export function findChromium(): string | undefined {
 /** Reached over plain HTTP, this is no secure context, just like an address on a LAN. */
 export const LAN_HOST = 'tags.test';
 
+const UNWANTED_FEATURES = [
+  // Each window would draw its address bar's two popups, which takes a second of CPU.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's, of which these change how a page loads or closes.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'PaintHolding',
+];
+
 export const CHROMIUM_ARGUMENTS = [
   // Names under .test and .example lead to this machine, and no other name leads anywhere.
   '--host-resolver-rules=MAP *.test 127.0.0.1, MAP *.example 127.0.0.1, MAP * ~NOTFOUND, ' +
@@ -31,4 +44,5 @@ export const CHROMIUM_ARGUMENTS = [
   '--disable-sync',
   '--disable-quic',
   '--disable-gpu',
+  `--disable-features=${UNWANTED_FEATURES.join()}`,
 ];

@@ -20,7 +20,7 @@ export interface Step {
 
 const live = true;
 // Left alone, Vitest and Jest spare one core, and so use a single worker on two.
-const WORKERS = `--maxWorkers=${Math.max(2, availableParallelism() - 1)}`;
+const workers = (least: number) => `--maxWorkers=${Math.max(least, availableParallelism() - 1)}`;
 const readJson = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
 /** Vitest writes the same report as Jest. */
@@ -86,7 +86,8 @@ export const STEPS = {
     run: (output) =>
       runTool(
         'vitest/vitest.mjs',
-        ['run', WORKERS, '--reporter=dot', '--reporter=json', `--outputFile=${output}`],
+        // These tests often wait, so a third worker has room even on two cores.
+        ['run', workers(3), '--reporter=dot', '--reporter=json', `--outputFile=${output}`],
         { live },
       ),
     count: countJestReport,
@@ -94,7 +95,7 @@ export const STEPS = {
   phone: {
     title: 'Screens under the iOS and Android presets',
     run: (output) =>
-      runTool('jest/bin/jest.js', ['--ci', WORKERS, '--json', `--outputFile=${output}`], {
+      runTool('jest/bin/jest.js', ['--ci', workers(2), '--json', `--outputFile=${output}`], {
         live,
         cwd: 'mobile',
       }),
