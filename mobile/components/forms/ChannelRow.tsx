@@ -39,6 +39,8 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps) {
   const [triedToClose, setTriedToClose] = useState(false);
   const shown = value && displayContact(channel, value);
   const isBlank = typed?.trim() === '';
+  // An email has no space to wrap at.
+  const lines = shown && channel === 'email' ? 1 : 2;
 
   const type = (text: string): void =>
     change(({ contact }) => ({ contact: { ...contact, [channel]: text } }));
@@ -79,7 +81,7 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps) {
           {width >= ROOM_FOR_ICONS && <Icon name={CHANNEL_ICONS[channel]} />}
           <View style={styles.beside}>
             <Text>{t(`tags.channel.${channel}`)}</Text>
-            <Text variant="label" color={shown ? 'muted' : 'accentText'} numberOfLines={2}>
+            <Text variant="label" color={shown ? 'muted' : 'accentText'} numberOfLines={lines}>
               {shown ?? t(`editor.contact.add.${channel}`)}
             </Text>
           </View>
