@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sendMessage } from '../src/chats/messages';
@@ -140,4 +141,21 @@ test.each([
   // Enough for two batches, of which the second starts as the first is sent.
   await inParallel(40, (index) => db.write(increment, index < 20 ? keys : ['a']));
   expect(await rows(db, select)).toMatchObject([{ count: 40 }]);
+});
+
+test('a read never sees a write that is under way', async () => {
+  const { db } = server.services;
+  const scope = randomUUID();
+  const row = { scope, key: 'a', count: 0, expiresAt: Number.MAX_SAFE_INTEGER };
+  const select = (sql) => sql.selectFrom('counters').selectAll().where('scope', '=', scope);
+  let reading;
+  const writing = db.write(async (tx) => {
+    await rows(tx, (sql) => sql.insertInto('counters').values(row));
+    expect(await rows(tx, select)).toHaveLength(1);
+    reading = rows(db, select);
+    await sleep(50);
+    throw new Error('Undone');
+  });
+  await expect(writing).rejects.toThrow('Undone');
+  expect(await reading).toEqual([]);
 });

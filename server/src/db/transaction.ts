@@ -21,7 +21,7 @@ export interface Write {
   reject(error: unknown): void;
 }
 
-export const isQuery = (sql: string): boolean => sql.startsWith('select ');
+const isQuery = (sql: string): boolean => sql.startsWith('select ');
 const RETURNING = / returning [^()]+$/;
 
 /** Statements wait here until one's rows are needed, and then leave together. */

@@ -8,14 +8,12 @@ export interface Writer {
   /** Where transactions run side by side, a write without keys gains nothing by sharing one. */
   runsInParallel: boolean;
   /** An `impatient` one gives up on a locked row, which would hold up every write behind it. */
-  begin(batch: Write[], impatient: boolean): Promise<Session>;
+  begin(impatient: boolean): Promise<Session>;
 }
 
 /** The database gave up on a lock. Nothing was kept, and the same write may work next time. */
 export class LockConflict extends Error {}
 
-/** Two batches take turns, so that requests are served while the database works on the other. */
-const LANES = 2;
 /** Fewer writes than this are not worth a sync of their own while another is under way. */
 const SMALL_BATCH = 8;
 const LARGEST_BATCH = 256;
@@ -23,6 +21,8 @@ const TRIES = 3;
 
 /** Writes that wait together share one transaction, and so one sync to disk. */
 export function queueWrites({ runsInParallel, begin }: Writer) {
+  // With two, requests are served for one batch while the database works on the other.
+  const lanes = runsInParallel ? 2 : 1;
   const waiting: Write[] = [];
   const underWay = new Set<Promise<void>>();
   let unanswered = 0;
@@ -36,7 +36,7 @@ export function queueWrites({ runsInParallel, begin }: Writer) {
 
   async function commit(batch: Write[], impatient: boolean, triesLeft = TRIES): Promise<void> {
     try {
-      const answers = await transact(await begin(batch, impatient), batch);
+      const answers = await transact(await begin(impatient), batch);
       for (const answer of answers) answer();
     } catch (error) {
       // A commit that lost its connection may have happened, so it is never repeated.
@@ -55,7 +55,7 @@ export function queueWrites({ runsInParallel, begin }: Writer) {
   }
 
   function fairShare(): number {
-    return Math.min(Math.max(Math.ceil(unanswered / LANES), SMALL_BATCH), LARGEST_BATCH);
+    return Math.min(Math.max(Math.ceil(unanswered / lanes), SMALL_BATCH), LARGEST_BATCH);
   }
 
   async function fillLane(): Promise<void> {
@@ -74,7 +74,7 @@ export function queueWrites({ runsInParallel, begin }: Writer) {
 
   function openLane(): void {
     const enough = busyLanes === 0 ? 1 : SMALL_BATCH;
-    if (gathering || busyLanes === LANES || waiting.length < enough) return;
+    if (gathering || busyLanes === lanes || waiting.length < enough) return;
     gathering = true;
     busyLanes++;
     track(fillLane());

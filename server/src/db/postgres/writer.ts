@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Step } from '../database';
-import type { Session, Write } from '../transaction';
+import type { Session } from '../transaction';
 import type { Writer } from '../write-queue';
 import { announce } from './events';
 import { explain, runStep } from './statements';
@@ -8,7 +8,7 @@ import { explain, runStep } from './statements';
 const LOCK_PATIENCE = '200ms';
 
 export function writerOn(pool: pg.Pool): Writer {
-  async function begin(_batch: Write[], impatient: boolean): Promise<Session> {
+  async function begin(impatient: boolean): Promise<Session> {
     const client = await pool.connect().catch(explain);
     let opening: string | null = impatient
       ? `begin; set local lock_timeout = '${LOCK_PATIENCE}'`

@@ -3,26 +3,27 @@ import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { SqliteDialect } from 'kysely';
 import { threadPath } from '../../paths';
-import type { Database, EventSink, Step } from '../database';
+import type { Database, EventSink } from '../database';
 import { migrate } from '../migrate';
 import { queueReads } from '../read-queue';
 import { queueWrites } from '../write-queue';
 import type { CheckpointTask } from './checkpoint-worker';
-import { connect, runnerOn } from './connection';
-import { explain } from './faults';
-import { writerOn } from './writer';
+import { connect } from './connection';
+import { sessionsOn } from './sessions';
 
 export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'qr-luggage-tag.sqlite');
 }
 
-function startThread(name: string, workerData: unknown) {
-  const worker = new Worker(threadPath(name), { workerData });
+/** Returns the function that stops the thread. */
+function startCheckpoints(workerData: CheckpointTask): () => Promise<unknown> {
+  const worker = new Worker(threadPath('checkpoint-worker'), { workerData });
+  // Without the thread the writer checkpoints by itself, only more slowly.
+  worker.on('error', () => undefined);
   const exited = new Promise((resolve) => worker.once('exit', resolve));
-  return { worker, stop: () => (worker.postMessage(null), exited) };
+  return () => (worker.postMessage(null), exited);
 }
 
-/** This thread reads, and never waits for a write. Another writes, and a third checkpoints. */
 export async function openSqlite(dataDir: string, sink: EventSink): Promise<Database> {
   const file = sqliteFile(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -45,32 +46,17 @@ export async function openSqlite(dataDir: string, sink: EventSink): Promise<Data
     throw error;
   }
 
-  const writing = startThread('write-worker', file);
-  const checkpoints = startThread('checkpoint-worker', {
-    file,
-    descriptor,
-  } satisfies CheckpointTask);
-  // Without the thread the writer checkpoints by itself, only more slowly.
-  checkpoints.worker.on('error', () => undefined);
-
-  // In one transaction, the file is locked once for all the steps.
-  const run = connection.transaction(runnerOn(connection));
-  async function read(steps: Step[]): Promise<unknown[][][]> {
-    try {
-      return run(steps);
-    } catch (error) {
-      throw explain(error as Error);
-    }
-  }
-  const { write, drain } = queueWrites(writerOn(writing.worker, read, sink));
+  const stopCheckpoints = startCheckpoints({ file, descriptor });
+  const { begin, read } = sessionsOn(connection, sink);
+  const { write, drain } = queueWrites({ runsInParallel: false, begin });
 
   return {
     engine: 'sqlite',
-    execute: queueReads(async (step) => (await read([step]))[0]!),
+    execute: queueReads(read),
     write,
     async close() {
       await drain();
-      await Promise.all([writing.stop(), checkpoints.stop()]);
+      await stopCheckpoints();
       close();
     },
   };
