@@ -4,8 +4,8 @@ import type { Session } from '../transaction';
 import { runnerOn } from './statements';
 
 /**
- * Reads and writes take turns on one connection. A second one would have its cache emptied
- * by every commit, which costs about as much as a thread for the writes would save.
+ * Reads and writes take turns on one connection, and share its cache. With the writes on a thread
+ * of their own, every commit would empty the reader's cache, and two cores would carry less chat.
  */
 export function sessionsOn(connection: Sqlite.Database, sink: EventSink) {
   const run = runnerOn(connection);
