@@ -5,7 +5,8 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build.ts',
   fullyParallel: true,
-  workers: 2,
+  // Tests often wait for a timer, so a third has room even on two cores.
+  workers: 3,
   // Generous, because a busy machine must not fail a correct test.
   timeout: 90_000,
   expect: { timeout: 15_000 },
