@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@qr-tag/core/limits';
 import { createTransport } from 'nodemailer';
 import { expect, onTestFinished, test } from 'vitest';
-import { MAX_WAITING_MAILS, transportOptions } from '../src/mail/mailer';
+import { MAX_MAILS_UNDER_WAY, transportOptions } from '../src/mail/mailer';
 import { inParallel, tally } from './support/counting';
 import { startMailbox } from './support/mailbox';
 import { expectUnavailable } from './support/running';
@@ -59,13 +59,15 @@ test('behind a stalled SMTP server, mail past the limit is refused at once', asy
   const stall = new Promise((resolve) => (resume = resolve));
   const server = await serverWithMailbox({ onMailFrom: (_, __, done) => stall.then(done) });
   const answers = [];
-  const asking = inParallel(MAX_WAITING_MAILS + 5, async () => answers.push(await askLink(server)));
+  const asking = inParallel(MAX_MAILS_UNDER_WAY + 5, async () =>
+    answers.push(await askLink(server)),
+  );
 
   await eventually(() => answers.length >= 5);
-  for (const answer of answers.slice(0, 5)) expectUnavailable(answer, /Too much mail/);
+  for (const answer of answers.slice(0, 5)) expectUnavailable(answer, /mail could not be sent/);
   resume();
   await asking;
-  expect(tally(answers)[202]).toBeGreaterThan(MAX_WAITING_MAILS / 2);
+  expect(tally(answers)[202]).toBeGreaterThan(MAX_MAILS_UNDER_WAY / 2);
   expect((await askLink(server)).status).toBe(202);
 });
 

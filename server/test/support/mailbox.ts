@@ -8,10 +8,27 @@ export interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
+  html: string;
+  /** By their names in lower case, as they were sent. */
+  headers: Record<string, string>;
 }
+
+/** An SMTP server's refusal, to throw from one of a mailbox's `faults`. */
+export const smtpError = (responseCode: number) =>
+  Object.assign(new Error('Refused'), { responseCode });
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox(options = {}) {
+  /** A test sets these to delay or refuse a step. The last two are given the recipient. */
+  const faults = { greeting: null, recipient: null, confirmation: null };
+  const answer = async (step: string, done, to?: string) => {
+    try {
+      await faults[step]?.(to);
+    } catch (error) {
+      return done(error);
+    }
+    done();
+  };
   const port = await freePort();
   const mails: ReceivedMail[] = [];
   const taken = new Set<ReceivedMail>();
@@ -23,13 +40,20 @@ export async function startMailbox(options = {}) {
       disabledCommands: ['STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onConnect: (_session, done) => answer('greeting', done),
+      onRcptTo: ({ address }, _session, done) => answer('recipient', done, address),
       async onData(stream, { envelope }, done) {
         // A server that is killed leaves its mail unfinished.
         const mail = await simpleParser(stream).catch(() => null);
         if (!mail) return done(new Error('The mail was cut off.'));
-        const { subject = '', text = '' } = mail;
-        mails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
-        done();
+        const { subject = '', text = '', html, headerLines } = mail;
+        const headers = Object.fromEntries(
+          headerLines.map(({ key, line }) => [key, line.slice(key.length + 1).trim()]),
+        );
+        for (const { address: to } of envelope.rcptTo) {
+          mails.push({ to, subject, text, html, headers });
+        }
+        await answer('confirmation', done, envelope.rcptTo[0].address);
       },
       ...options,
     });
@@ -52,6 +76,7 @@ export async function startMailbox(options = {}) {
   return {
     url: `smtp://127.0.0.1:${port}`,
     mails,
+    faults,
     take,
     signInLink: async (to: string) => /http\S+/.exec((await take(to, /^Sign in/)).text)![0],
     start,
