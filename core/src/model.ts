@@ -1,5 +1,6 @@
 /** The product's records as they travel over the wire. Times are ISO 8601 strings. */
 import type { QuickReply } from './quick-replies';
+import type { Whereabouts } from './whereabouts';
 
 export const MODES = ['normal', 'traveling', 'lost'] as const;
 export const CHANNELS = ['phone', 'email', 'whatsapp', 'address'] as const;
@@ -85,16 +86,21 @@ export interface Scan {
   sessionId: string | null;
 }
 
-export interface Message {
+/** What a message says: typed text, a quick reply or whereabouts. */
+export interface MessageContent {
+  /** For a quick reply or whereabouts, the whole in English. */
+  body: string;
+  quickReply: QuickReply | null;
+  whereabouts?: Whereabouts;
+}
+
+export interface Message extends MessageContent {
   id: string;
   sessionId: string;
   /** Counts from 1 within a chat, with no gaps. */
   seq: number;
   clientId: string;
   sender: Side;
-  /** For a quick reply, its English text. */
-  body: string;
-  quickReply: QuickReply | null;
   sentAt: string;
 }
 
@@ -108,7 +114,7 @@ export interface Chat {
   status: ChatStatus;
   archived: boolean;
   unread: number;
-  lastMessage: Pick<Message, 'sender' | 'body' | 'quickReply'> | null;
+  lastMessage: (MessageContent & { sender: Side }) | null;
   createdAt: string;
   lastMessageAt: string;
 }

@@ -1,6 +1,16 @@
 /** The answers of routes and the frames of the socket. docs/api.md describes them. */
-import type { Alert, Chat, ChatStatus, FinderPage, Message, Scan, Side, Tag, User } from './model';
-import type { QuickReply } from './quick-replies';
+import type {
+  Alert,
+  Chat,
+  ChatStatus,
+  FinderPage,
+  Message,
+  MessageContent,
+  Scan,
+  Side,
+  Tag,
+  User,
+} from './model';
 
 export type ErrorCode =
   | 'bad_input'
@@ -65,10 +75,9 @@ export interface MessageList extends Paged {
   seen: Record<Side, number>;
 }
 
-export interface MessageDraft {
+/** It needs one kind of content. The server writes the `body` of the other two. */
+export interface MessageDraft extends Partial<MessageContent> {
   clientId: string;
-  body: string;
-  quickReply?: QuickReply | null;
 }
 
 export interface FinderChat {

@@ -1,4 +1,3 @@
-import ReconnectingWebSocket from 'partysocket/ws';
 import { CLOSE_REFUSED } from '../wire';
 import type { ClientFrame, HelloFrame, ServerFrame } from '../wire';
 import { listeners } from './listeners';
@@ -14,7 +13,7 @@ export interface ConnectionOptions {
   /** Read at each connect, so that a refreshed token is used. */
   hello: () => HelloFrame;
   /** For platforms with no global WebSocket. */
-  WebSocket?: unknown;
+  WebSocket?: typeof WebSocket;
   timing?: Timing;
 }
 
@@ -35,9 +34,11 @@ export function connect(options: ConnectionOptions): Connection {
   const frames = listeners<ServerFrame>();
   const states = listeners<ConnectionState>();
   let state: ConnectionState = 'connecting';
-  let heartbeat: ReturnType<typeof setTimeout> | undefined;
+  let socket: WebSocket | undefined;
+  /** One timer is enough: it waits for an answer, for a silence to end, or for the next attempt. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failedAttempts = 0;
   let closed = false;
-  let socket = open();
 
   function setState(next: ConnectionState): void {
     if (next === state) return;
@@ -45,64 +46,82 @@ export function connect(options: ConnectionOptions): Connection {
     states.tell(next);
   }
 
-  function awaitAnswer(frame: ClientFrame): void {
-    socket.send(JSON.stringify(frame));
-    heartbeat = setTimeout(() => {
-      setState('down');
-      wake();
-    }, timing.answer);
-  }
-
-  function open(): ReconnectingWebSocket {
-    const opened = new ReconnectingWebSocket(`${options.serverUrl.replace(/^http/, 'ws')}/ws`, [], {
-      WebSocket: options.WebSocket,
-      // The spread keeps a restarted server from meeting all its clients in one instant.
-      minReconnectionDelay: timing.firstRetry * (1 + Math.random()),
-      maxReconnectionDelay: timing.longestRetry,
-      reconnectionDelayGrowFactor: 1.6,
-      connectionTimeout: timing.answer * 2,
-      maxEnqueuedMessages: 0,
-      shouldReconnectOnClose: ({ code }) => code !== CLOSE_REFUSED,
-    });
-    opened.onopen = () => awaitAnswer(options.hello());
-    opened.onmessage = ({ data }) => {
-      clearTimeout(heartbeat);
-      heartbeat = setTimeout(() => awaitAnswer({ type: 'ping' }), timing.quiet);
-      const frame = JSON.parse(data) as ServerFrame;
-      if (frame.type === 'ready') setState('live');
-      frames.tell(frame);
-    };
-    opened.onclose = ({ code }) => {
-      clearTimeout(heartbeat);
-      setState(code === CLOSE_REFUSED ? 'refused' : 'down');
-    };
-    return opened;
+  function after(pause: number, action: () => void): void {
+    clearTimeout(timer);
+    timer = setTimeout(action, pause);
   }
 
   function discard(): void {
-    clearTimeout(heartbeat);
+    clearTimeout(timer);
+    if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
+    socket = undefined;
   }
 
-  // The library's own reconnect() waits out a backoff that has begun, so start afresh.
-  function wake(): void {
-    if (closed || state === 'refused') return;
+  function retryLater(): void {
     discard();
-    socket = open();
-    if (state === 'live') setState('connecting');
+    // The spread keeps a restarted server from meeting all its clients in one instant.
+    const pause = Math.min(timing.firstRetry * 1.6 ** failedAttempts++, timing.longestRetry / 2);
+    after(pause * (1 + Math.random()), open);
+    setState('down');
   }
 
+  function end(last: ConnectionState): void {
+    closed = true;
+    discard();
+    setState(last);
+  }
+
+  function awaitAnswer(frame: ClientFrame): void {
+    socket?.send(JSON.stringify(frame));
+    after(timing.answer, retryLater);
+  }
+
+  function open(): void {
+    discard();
+    after(timing.answer * 2, retryLater);
+    try {
+      socket = new (options.WebSocket ?? WebSocket)(
+        `${options.serverUrl.replace(/^http/, 'ws')}/ws`,
+      );
+    } catch {
+      // A browser whose policy forbids sockets throws here, and the chat must go on over HTTP.
+      return after(0, retryLater);
+    }
+    socket.onopen = () => awaitAnswer(options.hello());
+    socket.onmessage = ({ data }) => {
+      after(timing.quiet, () => awaitAnswer({ type: 'ping' }));
+      const frame = JSON.parse(data) as ServerFrame;
+      if (frame.type === 'ready') {
+        failedAttempts = 0;
+        setState('live');
+      }
+      frames.tell(frame);
+    };
+    socket.onclose = ({ code }) => (code === CLOSE_REFUSED ? end('refused') : retryLater());
+    // A close follows every error, but Node's sockets throw an error that nobody listens to.
+    socket.onerror = () => {};
+  }
+
+  open();
   return {
     state: () => state,
-    send: (frame) => state === 'live' && socket.send(JSON.stringify(frame)),
+    send(frame) {
+      if (state === 'live') socket?.send(JSON.stringify(frame));
+      return state === 'live';
+    },
     onFrame: frames.add,
     onState: states.add,
-    wake,
+    wake() {
+      if (closed) return;
+      open();
+      if (state === 'live') setState('connecting');
+    },
     close() {
-      closed = true;
+      // Whoever closes it knows, so the listeners are not told.
       state = 'down';
-      discard();
+      end(state);
     },
   };
 }

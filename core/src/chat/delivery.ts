@@ -7,13 +7,14 @@ import type { Connection } from './connection';
  * and rejects when no answer came. It must give up by itself on a stalled connection.
  */
 export type HttpCall = (
-  method: 'GET' | 'POST',
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE',
   path: string,
   body?: object,
 ) => Promise<{ status: number; data: unknown }>;
 
-export type Failure = Problem | { code: 'offline' };
-export type Outcome<Value> = { value: Value } | { failure: Failure };
+/** Why a call to the server did not succeed: it refused, or no answer came. */
+export type CallFailure = Problem | { code: 'offline' };
+export type Outcome<Value> = { value: Value } | { failure: CallFailure };
 
 export async function ask<Value>(
   http: HttpCall,

@@ -1,16 +1,17 @@
-import type { ChatStatus, Message, Side } from '../model';
-import type { QuickReply } from '../quick-replies';
+import { SECOND } from '../limits';
+import type { ChatStatus, Message, MessageContent, Side } from '../model';
 import type { MessageDraft, MessageList, ServerFrame } from '../wire';
 import type { Connection } from './connection';
 import { ask, sendOverSocket } from './delivery';
-import type { Failure, HttpCall } from './delivery';
+import type { CallFailure, HttpCall } from './delivery';
 import { listeners } from './listeners';
 import { DEFAULT_TIMING } from './timing';
 import type { Timing } from './timing';
 
-/** With no failure it is on its way. A failed one goes again only through `retry`. */
+/** With no failure it is on its way. A failed one goes again only when its writer acts. */
 export interface UnsentMessage extends MessageDraft {
-  failure: Failure | null;
+  /** `retryAt` is when a limit's wait ends, by this device's clock. */
+  failure: (CallFailure & { retryAt?: number }) | null;
 }
 
 export interface ThreadState {
@@ -43,15 +44,20 @@ export interface Thread {
   /** A new object after each change, as `useSyncExternalStore` expects. */
   state(): ThreadState;
   subscribe(listener: (state: ThreadState) => void): () => void;
-  /** Resolves once the message is stored (null) or has failed. */
-  send(body: string, quickReply?: QuickReply): Promise<Failure | null>;
-  retry(clientId: string): Promise<Failure | null>;
+  /**
+   * Resolves once the message is stored (null) or has failed. It never overtakes an earlier one,
+   * so those that failed and were not discarded go again ahead of it.
+   */
+  send(content: Partial<MessageContent>): Promise<CallFailure | null>;
+  /** Sends every failed message again, in the order written. */
+  retry(): Promise<void>;
   discard(clientId: string): void;
   loadEarlier(): Promise<void>;
-  /** Call while the newest message is in front of the reader. */
-  markSeen(): void;
+  /** Takes the newest message that has been on the reader's screen. */
+  markSeen(seq: number): void;
   /** Reads what was missed, now. */
   catchUp(): void;
+  /** Stops following the chat. Messages on their way still go, and subscribers hear how. */
   close(): void;
 }
 
@@ -76,7 +82,7 @@ export function openThread(options: ThreadOptions): Thread {
   let readAgain = false;
   let failedReads = 0;
   let nextRead: ReturnType<typeof setTimeout> | undefined;
-  let lastDelivery: Promise<unknown> = Promise.resolve();
+  let lastDelivery: Promise<void> = Promise.resolve();
   let closed = false;
 
   function update(change: Partial<ThreadState>): void {
@@ -110,7 +116,7 @@ export function openThread(options: ThreadOptions): Thread {
 
   function receive(message: Message): void {
     // A retry can answer with a message from before the pages held. Showing it would hide a gap.
-    if (message.seq < (state.messages[0]?.seq ?? 0)) return discard(message.clientId);
+    if (closed || message.seq < (state.messages[0]?.seq ?? 0)) return discard(message.clientId);
     if (state.loaded) update(withMessages([message]));
     if (message.seq > completeThrough) void catchUp();
   }
@@ -154,31 +160,38 @@ export function openThread(options: ThreadOptions): Thread {
     }
   }
 
-  function setFailure(clientId: string, failure: Failure | null): void {
-    update({
-      unsent: state.unsent.map((draft) =>
-        draft.clientId === clientId ? { ...draft, failure } : draft,
-      ),
-    });
-  }
-
-  /** One at a time, so that messages are stored in the order they were written. */
-  function deliver({ clientId, body, quickReply }: MessageDraft): Promise<Failure | null> {
-    const draft = { clientId, body, quickReply };
-    const delivery = lastDelivery.then(async () => {
+  async function deliverWaiting(): Promise<void> {
+    for (const { failure, ...draft } of state.unsent) {
+      const isThis = ({ clientId }: MessageDraft): boolean => clientId === draft.clientId;
+      // During any wait it may be discarded, fail with an earlier one, or turn out to be stored.
+      const isWaiting = (): boolean => state.unsent.some((each) => isThis(each) && !each.failure);
+      if (!isWaiting()) continue;
       const outcome =
         (await sendOverSocket(connection, sessionId, draft, timing.answer)) ??
         (await ask<Message>(http, 'POST', `${path}/messages`, draft));
-      if ('value' in outcome) {
-        receive(outcome.value);
-        return null;
-      }
-      setFailure(clientId, outcome.failure);
-      if (outcome.failure.code !== 'rate_limited') void catchUp();
-      return outcome.failure;
+      if ('value' in outcome) receive(outcome.value);
+      // A message that can never be stored must not hold back those behind it.
+      else if (isWaiting())
+        fail(
+          outcome.failure,
+          outcome.failure.code === 'bad_input' ? isThis : (each) => !each.failure,
+        );
+    }
+  }
+
+  function fail(cause: CallFailure, isAffected: (message: UnsentMessage) => boolean): void {
+    const wait = 'retryAfter' in cause && cause.retryAfter;
+    const failure = wait ? { ...cause, retryAt: Date.now() + wait * SECOND } : cause;
+    update({
+      unsent: state.unsent.map((each) => (isAffected(each) ? { ...each, failure } : each)),
     });
-    lastDelivery = delivery;
-    return delivery;
+    if (!wait) void catchUp();
+  }
+
+  /** One at a time, so that messages are stored in the order they were written. */
+  function deliver(drafts: MessageDraft[]): Promise<void> {
+    update({ unsent: drafts.map((draft) => ({ ...draft, failure: null })) });
+    return (lastDelivery = lastDelivery.then(deliverWaiting));
   }
 
   const stopFrames = connection.onFrame((frame: ServerFrame) => {
@@ -202,17 +215,12 @@ export function openThread(options: ThreadOptions): Thread {
   return {
     state: () => state,
     subscribe: changes.add,
-    send(body, quickReply) {
-      const draft = { clientId: options.newId(), body, quickReply };
-      update({ unsent: [...state.unsent, { ...draft, failure: null }] });
-      return deliver(draft);
+    async send(content) {
+      const clientId = options.newId();
+      await deliver([...state.unsent, { ...content, clientId }]);
+      return state.unsent.find((each) => each.clientId === clientId)?.failure ?? null;
     },
-    async retry(clientId) {
-      const draft = state.unsent.find((unsent) => unsent.clientId === clientId);
-      if (!draft?.failure) return null;
-      setFailure(clientId, null);
-      return deliver(draft);
-    },
+    retry: () => deliver(state.unsent),
     discard,
     async loadEarlier() {
       if (!state.hasEarlier) return;
@@ -220,8 +228,8 @@ export function openThread(options: ThreadOptions): Thread {
       const outcome = await ask<MessageList>(http, 'GET', `${path}/messages?${query}`);
       if ('value' in outcome) update(withMessages(outcome.value.messages));
     },
-    markSeen() {
-      const seq = completeThrough;
+    markSeen(onScreen) {
+      const seq = Math.min(onScreen, completeThrough);
       const known = Math.max(reportedSeen, state.seen[side]);
       const isNew = (message: Message): boolean =>
         message.sender !== side && message.seq > known && message.seq <= seq;

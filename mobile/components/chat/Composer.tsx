@@ -1,6 +1,6 @@
 import { MAX_LENGTH } from '@qr-tag/core/limits';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
-import { messageSchema } from '@qr-tag/core/schemas';
+import { messageSchema } from '@qr-tag/core/message-schema';
 import { textLength } from '@qr-tag/core/text';
 import { memo, useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';

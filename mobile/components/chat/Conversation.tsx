@@ -23,7 +23,7 @@ export function Conversation({ chatId, thread, state, onReopen }: ConversationPr
 
   const send = useCallback(
     (body: string, quickReply?: QuickReply): void => {
-      void thread.send(body, quickReply);
+      void thread.send({ body, quickReply });
       list.current?.showLatest();
     },
     [thread],

@@ -46,7 +46,7 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
   useFocusEffect(
     useCallback(() => {
       if (!atLatest || !hasUnseen || messages.length === 0) return;
-      const markSeen = (): void => void (isAppInUse() && thread.markSeen());
+      const markSeen = (): void => void (isAppInUse() && thread.markSeen(Infinity));
       markSeen();
       return onAppUse(markSeen);
     }, [thread, messages, atLatest, hasUnseen]),

@@ -1,5 +1,5 @@
 import { SECOND } from '@qr-tag/core/limits';
-import { QUICK_REPLIES, QUICK_REPLY_TEXT } from '@qr-tag/core/quick-replies';
+import { offeredReplies, QUICK_REPLY_TEXT } from '@qr-tag/core/quick-replies';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -28,7 +28,7 @@ export function QuickReplies({ onSend }: { onSend: (body: string, reply: QuickRe
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {QUICK_REPLIES.owner.map((reply) => (
+      {offeredReplies('owner', []).map((reply) => (
         <Chip key={reply} label={QUICK_REPLY_TEXT[reply]} onPress={() => send(reply)} />
       ))}
     </ScrollView>

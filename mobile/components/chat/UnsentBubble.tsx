@@ -1,4 +1,4 @@
-import type { Failure } from '@qr-tag/core/chat/delivery';
+import type { CallFailure } from '@qr-tag/core/chat/delivery';
 import type { Thread, UnsentMessage } from '@qr-tag/core/chat/thread';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/buttons/Chip';
@@ -11,7 +11,7 @@ interface UnsentBubbleProps {
   canRetry: boolean;
 }
 
-function reasonOf(failure: Failure): string {
+function reasonOf(failure: CallFailure): string {
   if (failure.code === 'offline') return t('common.offline');
   if (failure.code === 'chat_ended') return t('chats.notSent');
   if (failure.code === 'rate_limited' && failure.retryAfter) {
@@ -32,7 +32,7 @@ export function UnsentBubble({ message, thread, canRetry }: UnsentBubbleProps) {
           onPress={() => thread.discard(clientId)}
         />
         {canRetry && (
-          <Chip icon="refresh" label={t('chats.retry')} onPress={() => thread.retry(clientId)} />
+          <Chip icon="refresh" label={t('chats.retry')} onPress={() => thread.retry()} />
         )}
       </View>
     </Bubble>

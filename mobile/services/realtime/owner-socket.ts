@@ -1,4 +1,3 @@
-import './message-event';
 import { connect } from '@qr-tag/core/chat/connection';
 import type { Connection, ConnectionState } from '@qr-tag/core/chat/connection';
 import { listeners } from '@qr-tag/core/chat/listeners';
