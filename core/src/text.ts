@@ -34,6 +34,18 @@ export function textFault(typed: string, maxLength: number): TextFault | null {
 /** Copying from a contacts or chat app brings direction marks and full-width forms along. */
 export function plainCharacters(pasted: string): string {
   return normalize(pasted, 'NFKC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '')
     .trim();
+}
+
+const isDigit = (codePoint: number): boolean => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Unicode keeps each script's digits in a run from 0 to 9, so a digit's place is its value. */
+export function asciiDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    const codePoint = digit.codePointAt(0)!;
+    let place = 0;
+    while (isDigit(codePoint - place - 1)) place++;
+    return String(place % 10);
+  });
 }
