@@ -1,5 +1,5 @@
 /** The server's refusals are in English, so finders get these words for their codes. */
-import type { Failure } from '@qr-tag/core/chat/delivery';
+import type { CallFailure } from '@qr-tag/core/chat/delivery';
 import { MAX_LENGTH } from '@qr-tag/core/limits';
 import { textFault } from '@qr-tag/core/text';
 import type { Words } from './languages/en';
@@ -17,7 +17,7 @@ function waitText(words: Words, seconds: number): string {
 export type Limit = 'tooManyMessages' | 'tooManyChats' | 'tooManyCodes';
 
 /** `limit` names the one that the refused action counts against. */
-export function failureText(words: Words, failure: Failure, limit: Limit): string {
+export function failureText(words: Words, failure: CallFailure, limit: Limit): string {
   switch (failure.code) {
     case 'offline':
       return words.offline;

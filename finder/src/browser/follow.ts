@@ -1,7 +1,7 @@
 import { connect } from '@qr-tag/core/chat/connection';
 import type { Connection } from '@qr-tag/core/chat/connection';
 import { ask } from '@qr-tag/core/chat/delivery';
-import type { Failure } from '@qr-tag/core/chat/delivery';
+import type { CallFailure } from '@qr-tag/core/chat/delivery';
 import { openThread } from '@qr-tag/core/chat/thread';
 import type { Thread } from '@qr-tag/core/chat/thread';
 import { DEFAULT_TIMING } from '@qr-tag/core/chat/timing';
@@ -20,8 +20,8 @@ export interface Followed {
   thread: Thread | null;
   cookiesRefused: boolean;
   /** Starts a chat, or finds the one that this browser already holds. */
-  start(): Promise<Failure | null>;
-  resume(finderToken: string): Promise<Failure | null>;
+  start(): Promise<CallFailure | null>;
+  resume(finderToken: string): Promise<CallFailure | null>;
   /** For when the page comes to the foreground or the network changes. */
   wake(): void;
 }
@@ -122,7 +122,7 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
     else changed();
   }
 
-  async function enter(route: 'chat' | 'resume', body: object): Promise<Failure | null> {
+  async function enter(route: 'chat' | 'resume', body: object): Promise<CallFailure | null> {
     const outcome = await ask<FinderChat>(http, 'POST', `${tagPath(code)}/${route}`, body);
     if ('value' in outcome) hold({ ...outcome.value, status: 'open', unread: 0 });
     void read();

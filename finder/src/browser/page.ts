@@ -1,5 +1,4 @@
-import type { Failure } from '@qr-tag/core/chat/delivery';
-import { QUICK_REPLY_TEXT } from '@qr-tag/core/quick-replies';
+import type { CallFailure } from '@qr-tag/core/chat/delivery';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import { cleanText } from '@qr-tag/core/text';
 import type { Words } from '../languages/en';
@@ -66,7 +65,7 @@ export function openPage(words: Words, first: Visit): Page {
     const field = draftField();
     if (field && field.value !== tab.text) field.value = tab.text;
     if (field) fitToText(field);
-    if (tab.inChat && !document.hidden) followed.thread?.markSeen();
+    if (tab.inChat && !document.hidden) followed.thread?.markSeen(Infinity);
     if (tab.inChat && !isEntering && fragment() && !location.hash) {
       history.replaceState(null, '', address());
     }
@@ -84,7 +83,7 @@ export function openPage(words: Words, first: Visit): Page {
     render();
   }
 
-  async function enter(attempt: () => Promise<Failure | null>): Promise<Failure | null> {
+  async function enter(attempt: () => Promise<CallFailure | null>): Promise<CallFailure | null> {
     isEntering = true;
     markBusy(true);
     const failure = await attempt();
@@ -125,7 +124,7 @@ export function openPage(words: Words, first: Visit): Page {
     draftField()?.focus();
     if (tab.problem || !thread) return render();
     tab.text = '';
-    const delivery = thread.send(cleanText(typed));
+    const delivery = thread.send({ body: cleanText(typed) });
     const draft = thread.state().unsent.slice(-1)[0];
     showNewest();
     const failure = await delivery;
@@ -142,7 +141,7 @@ export function openPage(words: Words, first: Visit): Page {
 
   function sendQuickReply(key: string): void {
     tab.problem = null;
-    void followed.thread?.send(QUICK_REPLY_TEXT[key as QuickReply], key as QuickReply);
+    void followed.thread?.send({ quickReply: key as QuickReply });
     showNewest();
   }
 
@@ -166,7 +165,7 @@ export function openPage(words: Words, first: Visit): Page {
       send,
       back: () => go(false, 'pushState'),
       quickReply: sendQuickReply,
-      retry: (clientId) => followed.thread?.retry(clientId),
+      retry: () => followed.thread?.retry(),
       discard: (clientId) => followed.thread?.discard(clientId),
       earlier: () => followed.thread?.loadEarlier(),
       copyLink() {

@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/ar';
 import type { Words } from './en';
 
 export const ar: Words = {
@@ -56,14 +57,5 @@ export const ar: Words = {
   hours: '{n} س',
   unavailable: 'الخدمة غير متاحة. حاول مجددًا بعد قليل.',
   needsCookies: 'فعّل ملفات تعريف الارتباط أو JavaScript للمحادثة.',
-  quickReplies: {
-    foundIt: 'عثرت على غرضك',
-    leftAtLostAndFound: 'تركته في مكتب المفقودات',
-    canWait: 'يمكنني الانتظار هنا',
-    howToReturn: 'كيف يمكنني إعادته؟',
-    thankYou: 'شكرًا جزيلًا!',
-    whereToCollect: 'أين يمكنني استلامه؟',
-    onMyWay: 'أنا في الطريق',
-    pleaseLeaveIt: 'من فضلك اتركه في مكتب المفقودات',
-  },
+  quickReplies: phrases.quickReplies,
 };

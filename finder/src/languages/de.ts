@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/de';
 import type { Words } from './en';
 
 export const de: Words = {
@@ -58,14 +59,5 @@ export const de: Words = {
   hours: '{n} Std.',
   unavailable: 'Der Dienst ist nicht erreichbar. Versuchen Sie es gleich noch einmal.',
   needsCookies: 'Aktivieren Sie Cookies oder JavaScript, um zu chatten.',
-  quickReplies: {
-    foundIt: 'Ich habe Ihren Gegenstand gefunden',
-    leftAtLostAndFound: 'Ich habe ihn im Fundbüro abgegeben',
-    canWait: 'Ich kann hier warten',
-    howToReturn: 'Wie kann ich ihn zurückgeben?',
-    thankYou: 'Vielen herzlichen Dank!',
-    whereToCollect: 'Wo kann ich ihn abholen?',
-    onMyWay: 'Ich bin unterwegs',
-    pleaseLeaveIt: 'Bitte geben Sie ihn im Fundbüro ab',
-  },
+  quickReplies: phrases.quickReplies,
 };

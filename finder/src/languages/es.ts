@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/es';
 import type { Words } from './en';
 
 export const es: Words = {
@@ -58,14 +59,5 @@ export const es: Words = {
   hours: '{n} h',
   unavailable: 'El servicio no está disponible. Inténtalo de nuevo en un momento.',
   needsCookies: 'Activa las cookies o JavaScript para chatear.',
-  quickReplies: {
-    foundIt: 'He encontrado tu objeto',
-    leftAtLostAndFound: 'Lo dejé en objetos perdidos',
-    canWait: 'Puedo esperar aquí',
-    howToReturn: '¿Cómo puedo devolverlo?',
-    thankYou: '¡Muchísimas gracias!',
-    whereToCollect: '¿Dónde puedo recogerlo?',
-    onMyWay: 'Voy de camino',
-    pleaseLeaveIt: 'Por favor, déjalo en objetos perdidos',
-  },
+  quickReplies: phrases.quickReplies,
 };

@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/fr';
 import type { Words } from './en';
 
 export const fr: Words = {
@@ -58,14 +59,5 @@ export const fr: Words = {
   hours: '{n} h',
   unavailable: 'Le service est indisponible. Réessayez dans un instant.',
   needsCookies: 'Activez les cookies ou JavaScript pour discuter.',
-  quickReplies: {
-    foundIt: 'J’ai trouvé votre objet',
-    leftAtLostAndFound: 'Je l’ai déposé aux objets trouvés',
-    canWait: 'Je peux attendre ici',
-    howToReturn: 'Comment vous le rendre\u00a0?',
-    thankYou: 'Merci beaucoup\u00a0!',
-    whereToCollect: 'Où puis-je le récupérer\u00a0?',
-    onMyWay: 'Je suis en route',
-    pleaseLeaveIt: 'Merci de le déposer aux objets trouvés',
-  },
+  quickReplies: phrases.quickReplies,
 };

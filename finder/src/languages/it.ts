@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/it';
 import type { Words } from './en';
 
 export const it: Words = {
@@ -57,14 +58,5 @@ export const it: Words = {
   hours: '{n} h',
   unavailable: 'Il servizio non è disponibile. Riprova tra poco.',
   needsCookies: 'Attiva i cookie o JavaScript per chattare.',
-  quickReplies: {
-    foundIt: 'Ho trovato il tuo oggetto',
-    leftAtLostAndFound: 'L’ho lasciato all’ufficio oggetti smarriti',
-    canWait: 'Posso aspettare qui',
-    howToReturn: 'Come posso restituirlo?',
-    thankYou: 'Grazie mille!',
-    whereToCollect: 'Dove posso ritirarlo?',
-    onMyWay: 'Sto arrivando',
-    pleaseLeaveIt: 'Per favore, lascialo all’ufficio oggetti smarriti',
-  },
+  quickReplies: phrases.quickReplies,
 };

@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/ja';
 import type { Words } from './en';
 
 export const ja: Words = {
@@ -58,14 +59,5 @@ export const ja: Words = {
   hours: '{n}時間',
   unavailable: '現在サービスを利用できません。しばらくしてからお試しください。',
   needsCookies: 'チャットするにはCookieかJavaScriptを有効にしてください。',
-  quickReplies: {
-    foundIt: 'お持ち物を見つけました',
-    leftAtLostAndFound: '遺失物窓口に届けました',
-    canWait: 'ここで待てます',
-    howToReturn: 'どうやってお返しすればよいですか？',
-    thankYou: '本当にありがとうございます！',
-    whereToCollect: 'どこで受け取れますか？',
-    onMyWay: '今向かっています',
-    pleaseLeaveIt: '遺失物窓口に届けてください',
-  },
+  quickReplies: phrases.quickReplies,
 };

@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/ko';
 import type { Words } from './en';
 
 export const ko: Words = {
@@ -57,14 +58,5 @@ export const ko: Words = {
   hours: '{n}시간',
   unavailable: '서비스를 이용할 수 없습니다. 잠시 후 다시 시도해 주세요.',
   needsCookies: '채팅하려면 쿠키나 JavaScript를 켜 주세요.',
-  quickReplies: {
-    foundIt: '물건을 찾았습니다',
-    leftAtLostAndFound: '분실물 센터에 맡겼습니다',
-    canWait: '여기서 기다릴 수 있습니다',
-    howToReturn: '어떻게 돌려드리면 될까요?',
-    thankYou: '정말 감사합니다!',
-    whereToCollect: '어디에서 받을 수 있을까요?',
-    onMyWay: '지금 가고 있습니다',
-    pleaseLeaveIt: '분실물 센터에 맡겨 주세요',
-  },
+  quickReplies: phrases.quickReplies,
 };

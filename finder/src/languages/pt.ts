@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/pt';
 import type { Words } from './en';
 
 export const pt: Words = {
@@ -57,14 +58,5 @@ export const pt: Words = {
   hours: '{n} h',
   unavailable: 'O serviço está indisponível. Tente de novo daqui a pouco.',
   needsCookies: 'Ative os cookies ou o JavaScript para conversar.',
-  quickReplies: {
-    foundIt: 'Encontrei o seu objeto',
-    leftAtLostAndFound: 'Deixei-o nos achados e perdidos',
-    canWait: 'Posso esperar aqui',
-    howToReturn: 'Como posso devolvê-lo?',
-    thankYou: 'Agradeço muito!',
-    whereToCollect: 'Onde posso ir buscá-lo?',
-    onMyWay: 'Estou a caminho',
-    pleaseLeaveIt: 'Por favor, deixe-o nos achados e perdidos',
-  },
+  quickReplies: phrases.quickReplies,
 };

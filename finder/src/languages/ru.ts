@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/ru';
 import type { Words } from './en';
 
 export const ru: Words = {
@@ -57,14 +58,5 @@ export const ru: Words = {
   hours: '{n} ч',
   unavailable: 'Сервис недоступен. Попробуйте чуть позже.',
   needsCookies: 'Для чата включите cookie или JavaScript.',
-  quickReplies: {
-    foundIt: 'Ваша вещь нашлась',
-    leftAtLostAndFound: 'Вещь передана в бюро находок',
-    canWait: 'Могу подождать здесь',
-    howToReturn: 'Как мне её вернуть?',
-    thankYou: 'Большое спасибо!',
-    whereToCollect: 'Где я могу её забрать?',
-    onMyWay: 'Я уже в пути',
-    pleaseLeaveIt: 'Пожалуйста, оставьте её в бюро находок',
-  },
+  quickReplies: phrases.quickReplies,
 };

@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/vi';
 import type { Words } from './en';
 
 export const vi: Words = {
@@ -56,14 +57,5 @@ export const vi: Words = {
   hours: '{n} giờ',
   unavailable: 'Dịch vụ tạm thời gián đoạn. Hãy thử lại sau giây lát.',
   needsCookies: 'Hãy bật cookie hoặc JavaScript để trò chuyện.',
-  quickReplies: {
-    foundIt: 'Tôi đã tìm thấy đồ của bạn',
-    leftAtLostAndFound: 'Tôi đã gửi ở quầy đồ thất lạc',
-    canWait: 'Tôi có thể đợi ở đây',
-    howToReturn: 'Tôi trả lại bằng cách nào?',
-    thankYou: 'Cảm ơn bạn rất nhiều!',
-    whereToCollect: 'Tôi có thể nhận lại ở đâu?',
-    onMyWay: 'Tôi đang trên đường đến',
-    pleaseLeaveIt: 'Vui lòng gửi ở quầy đồ thất lạc',
-  },
+  quickReplies: phrases.quickReplies,
 };

@@ -1,3 +1,4 @@
+import { phrases } from '@qr-tag/core/phrases/zh';
 import type { Words } from './en';
 
 export const zh: Words = {
@@ -55,14 +56,5 @@ export const zh: Words = {
   hours: '{n} 小时',
   unavailable: '服务暂不可用，请稍后重试。',
   needsCookies: '请启用 Cookie 或 JavaScript 以进行对话。',
-  quickReplies: {
-    foundIt: '我捡到了您的物品',
-    leftAtLostAndFound: '我已交到失物招领处',
-    canWait: '我可以在这里等',
-    howToReturn: '我该怎么还给您？',
-    thankYou: '非常感谢！',
-    whereToCollect: '我可以去哪里取？',
-    onMyWay: '我正在赶来',
-    pleaseLeaveIt: '请交到失物招领处',
-  },
+  quickReplies: phrases.quickReplies,
 };

@@ -1,4 +1,4 @@
-import { QUICK_REPLIES } from '@qr-tag/core/quick-replies';
+import { offeredReplies } from '@qr-tag/core/quick-replies';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import type { MessageDraft } from '@qr-tag/core/wire';
 import { html } from '../html';
@@ -40,7 +40,7 @@ function shortcuts(words: Words, { chat, transcript }: ChatVisit, { live }: Chat
   // Any message already says that the item was found.
   const isSaid = (reply: QuickReply): boolean =>
     written.some(({ quickReply }) => reply === 'foundIt' || quickReply === reply);
-  const buttons = QUICK_REPLIES.finder
+  const buttons = offeredReplies('finder', transcript.messages)
     .filter((reply) => chat.status === 'open' && !isSaid(reply))
     .map((reply) => quickReplyButton(words, reply));
   if (live) return buttons;
