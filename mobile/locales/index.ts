@@ -1,20 +1,22 @@
-import { I18n } from 'i18n-js';
+import type { Language } from '@qr-tag/core/languages';
+import { createTranslator } from '@qr-tag/core/locales/translator';
+import type { Paths, PhraseOf, Values } from '@qr-tag/core/locales/translator';
 import { en } from './en';
-
-/** The dotted paths of a string table. `{one, other}` is one string, chosen by `count`. */
-type Paths<Table> = {
-  [Key in keyof Table & string]: Table[Key] extends string | { one: string; other: string }
-    ? Key
-    : `${Key}.${Paths<Table[Key]>}`;
-}[keyof Table & string];
 
 export type StringKey = Paths<typeof en>;
 
-const i18n = new I18n({ en });
+const translator = createTranslator<StringKey>({ en });
+const language: Language = 'en';
 
 // Most strings take no values, and a screen asks for dozens on each keystroke.
 const plainStrings: Partial<Record<StringKey, string>> = {};
 
-export function t(key: StringKey, values?: Record<string, string | number>): string {
-  return values ? i18n.t(key, values) : (plainStrings[key] ??= i18n.t<string>(key));
+export const currentLanguage = (): Language => language;
+
+/** A server that is newer than this app may name a text that the app lacks. */
+export const isStringKey = translator.knows;
+
+export function t(text: StringKey | PhraseOf<StringKey>, values?: Values<StringKey>): string {
+  if (values || typeof text !== 'string') return translator.say(language, text, values);
+  return (plainStrings[text] ??= translator.say(language, text));
 }

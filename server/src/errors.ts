@@ -1,4 +1,8 @@
 import { SECOND } from '@qr-tag/core/limits';
+import { say } from '@qr-tag/core/locales/all';
+import { phrase } from '@qr-tag/core/locales/phrase';
+import type { Phrase } from '@qr-tag/core/locales/phrase';
+import { roundedWait } from '@qr-tag/core/locales/wait';
 import type { ErrorCode, Problem } from '@qr-tag/core/wire';
 
 const STATUS: Record<ErrorCode, number> = {
@@ -31,8 +35,18 @@ export class Refusal extends Error {
 /** A reason not to start, worded for the operator. */
 export class StartupError extends Error {}
 
-export function refusal(code: ErrorCode, message: string): Refusal {
-  return new Refusal({ code, message });
+/** What an owner can meet is a phrase. Plain English is for faults that only a program makes. */
+type Reason = Phrase | string;
+
+const inEnglish = (reason: Reason): string =>
+  typeof reason === 'string' ? reason : say('en', reason);
+
+function worded(reason: Reason): { message: string; phrase?: Phrase } {
+  return { message: inEnglish(reason), ...(typeof reason !== 'string' && { phrase: reason }) };
+}
+
+export function refusal(code: ErrorCode, reason: Reason): Refusal {
+  return new Refusal({ code, ...worded(reason) });
 }
 
 export function notFound(what: string): Refusal {
@@ -43,23 +57,26 @@ export function signedOut(): Refusal {
   return refusal('unauthorized', 'Sign in to continue.');
 }
 
-export function badFields(fields: Record<string, string>): Refusal {
-  const message = Object.entries(fields)
-    .map(([path, fault]) => (path ? `${path}: ${fault}` : fault))
-    .join(' ');
-  return new Refusal({ code: 'bad_input', message, fields });
+export function badFields(reasons: Record<string, Reason>): Refusal {
+  const entries = Object.entries(reasons);
+  const faults = entries.map(([path, reason]) => [path, inEnglish(reason)] as const);
+  const phrases = entries.filter(
+    (entry): entry is [string, Phrase] => typeof entry[1] !== 'string',
+  );
+  return new Refusal({
+    code: 'bad_input',
+    message: faults.map(([path, fault]) => (path ? `${path}: ${fault}` : fault)).join(' '),
+    fields: Object.fromEntries(faults),
+    ...(phrases.length > 0 && { fieldPhrases: Object.fromEntries(phrases) }),
+  });
 }
 
-export function rateLimited(reason: string, waitMs: number): Refusal {
+export function rateLimited(reason: Reason, waitMs: number): Refusal {
   const retryAfter = Math.max(1, Math.ceil(waitMs / SECOND));
-  const [amount, unit] =
-    retryAfter <= 90
-      ? [retryAfter, 'second']
-      : retryAfter <= 90 * 60
-        ? [Math.ceil(retryAfter / 60), 'minute']
-        : [Math.ceil(retryAfter / 3600), 'hour'];
-  const message = `${reason} Try again in ${amount} ${unit}${amount === 1 ? '' : 's'}.`;
-  return new Refusal({ code: 'rate_limited', message, retryAfter });
+  const { unit, count } = roundedWait(retryAfter);
+  const advice = phrase(`errors.retryIn.${unit}`, { reason, count });
+  const whole = typeof reason === 'string' ? inEnglish(advice) : advice;
+  return new Refusal({ code: 'rate_limited', ...worded(whole), retryAfter });
 }
 
 export function unavailable(reason: string, cause?: unknown): Refusal {

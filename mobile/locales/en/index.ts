@@ -1,3 +1,4 @@
+import { en as shared } from '@qr-tag/core/locales/en/index';
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { chats } from './chats';
@@ -11,6 +12,7 @@ import { social } from './social';
 import { tags } from './tags';
 
 export const en = {
+  ...shared,
   alerts,
   auth,
   chats,

@@ -1,0 +1,5 @@
+import { it as shared } from '@qr-tag/core/locales/it/index';
+
+export const it = {
+  ...shared,
+};

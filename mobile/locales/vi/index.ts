@@ -1,0 +1,5 @@
+import { vi as shared } from '@qr-tag/core/locales/vi/index';
+
+export const vi = {
+  ...shared,
+};

@@ -1,0 +1,5 @@
+import { zh as shared } from '@qr-tag/core/locales/zh/index';
+
+export const zh = {
+  ...shared,
+};
