@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ScreenStack } from '@/components/layout/ScreenStack';
+import { TapShield } from '@/components/layout/TapShield';
 import { StoreProvider } from '@/context/StoreProvider';
 import { ToastProvider } from '@/context/ToastProvider';
 import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
@@ -18,6 +19,7 @@ export default function RootLayout() {
           <ToastProvider>
             <StatusBar style="auto" />
             <Screens />
+            <TapShield />
           </ToastProvider>
         </StoreProvider>
       </KeyboardProvider>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { readCache, writeCache } from '@/services/storage/cache';
+import { drafts } from '@/services/storage/shelves';
 
 /** Whether the owner has put a note away on this device, and the function that does so. */
 export function useDismissal(note: string): [dismissed: boolean, dismiss: () => void] {
   const key = `dismissed:${note}`;
-  const [dismissed, setDismissed] = useState(() => readCache<boolean>(key) ?? false);
+  const [dismissed, setDismissed] = useState(() => drafts.read<boolean>(key) ?? false);
   const dismiss = (): void => {
-    writeCache(key, true);
+    drafts.write(key, true);
     setDismissed(true);
   };
   return [dismissed, dismiss];

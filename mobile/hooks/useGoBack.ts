@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import type { Href } from 'expo-router';
+import { useScreenRouter } from './useScreenRouter';
 
-/** A screen opened by a link or a reload has nothing behind it, so it goes to `fallback`. */
+/** Leaves the calling screen, unless it has been left already. */
 export function useGoBack(fallback: Href = '/'): () => void {
-  const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace(fallback));
+  const router = useScreenRouter();
+  return () => router.back(fallback);
 }

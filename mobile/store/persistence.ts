@@ -1,5 +1,5 @@
 import type { Middleware } from '@reduxjs/toolkit';
-import { clearCache, readCache, writeCache } from '@/services/storage/cache';
+import { forgetOwner, serverCopies } from '@/services/storage/shelves';
 import { readToken, writeToken } from '@/services/storage/token';
 import type { RootState } from './index';
 import { sessionEnded } from './session';
@@ -7,10 +7,10 @@ import { sessionEnded } from './session';
 export function restoreState(): Partial<RootState> {
   const token = readToken();
   if (!token) return {};
-  const tags = readCache<RootState['tags']>('tags');
+  const tags = serverCopies.read<RootState['tags']>('tags');
   return {
     session: { token },
-    account: readCache<RootState['account']>('account'),
+    account: serverCopies.read<RootState['account']>('account'),
     // Turns count the requests of one run.
     tags: tags && { ...tags, turns: {} },
   };
@@ -23,12 +23,12 @@ export const persistence: Middleware = (store) => (next) => (action) => {
   const { session, account, tags }: RootState = store.getState();
   if (session.token !== before.session.token) writeToken(session.token);
   if (sessionEnded.match(action)) {
-    clearCache();
+    forgetOwner();
     return result;
   }
-  if (account !== before.account) writeCache('account', account);
+  if (account !== before.account) serverCopies.write('account', account);
   if (tags.byId !== before.tags.byId || tags.complete !== before.tags.complete) {
-    writeCache('tags', tags);
+    serverCopies.write('tags', tags);
   }
   return result;
 };

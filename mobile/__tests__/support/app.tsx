@@ -4,7 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
 import { AppState } from 'react-native';
 import { SERVER_URL } from '@/services/api/address';
-import { clearCache } from '@/services/storage/cache';
+import { forgetOwner, preferences } from '@/services/storage/shelves';
 import { writeToken } from '@/services/storage/token';
 import { finderClient, httpClient, ownerClient } from '../../../server/test/support/clients';
 
@@ -15,7 +15,8 @@ const appStateListeners = new Set<(state) => void>();
 beforeEach(() => {
   // Updates come from a real socket at any moment, so they cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  clearCache();
+  forgetOwner();
+  preferences.clear();
   writeToken(null);
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {

@@ -6,7 +6,9 @@ import { tsImport } from 'tsx/esm/api';
 const load = (path) => tsImport(`../../../${path}.ts`, import.meta.url);
 
 export default async function startServer() {
-  await (await load('scripts/build/incremental')).build(['finder', 'cities', 'labels', 'server']);
+  await (
+    await load('scripts/build/incremental')
+  ).build((await load('scripts/build/parts')).SERVER_PARTS);
   const { signIn } = await load('server/test/support/clients');
   const mailbox = await (await load('server/test/support/mailbox')).startMailbox();
   const { startServerProcess } = await load('server/test/support/server-process');

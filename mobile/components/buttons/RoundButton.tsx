@@ -45,7 +45,7 @@ const useStyles = paletteStyles((palette) => ({
   dot: {
     position: 'absolute',
     top: -2,
-    right: -2,
+    end: -2,
     width: 14,
     height: 14,
     borderRadius: SIZE.pill,

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: 24,
     marginTop: -12,
-    marginLeft: 30,
+    marginStart: 30,
   },
   action: { minHeight: SIZE.touch, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { fontSize: TYPE.small.fontSize, textDecorationLine: 'underline' },

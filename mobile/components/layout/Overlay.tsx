@@ -1,7 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WindowProvider } from '@/context/WindowContext';
 import { usePalette } from '@/hooks/usePalette';
+import { TapShield } from './TapShield';
 
 interface OverlayProps {
   label: string;
@@ -15,29 +20,45 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const { scrim } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  // An alert can open another screen, which the modal would go on covering.
+  if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
-        {children}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.behind, { backgroundColor: scrim }]}
-        />
-      </GestureHandlerRootView>
-    </Modal>
+    <WindowProvider>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={label}
+        onRequestClose={onClose}
+      >
+        <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+          {/* Android does not resize a modal for the keyboard while keyboard-controller runs. */}
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-bottom}
+            style={[styles.fill, { backgroundColor: scrim }]}
+          >
+            <View style={styles.stage}>
+              {children}
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={onClose}
+                style={[StyleSheet.absoluteFill, styles.behind]}
+              />
+            </View>
+          </KeyboardAvoidingView>
+          <TapShield />
+        </GestureHandlerRootView>
+      </Modal>
+    </WindowProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, justifyContent: 'center' },
-  // Last in order, so that focus starts in the content, but drawn under it.
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'center' },
+  // It is last in order, so that focus starts in the content, but it lies under it.
   behind: { zIndex: -1 },
 });

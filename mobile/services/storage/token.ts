@@ -1,18 +1,10 @@
-import * as SecureStore from 'expo-secure-store';
+import { readSecret, watchSecret, writeSecret } from './secrets';
 
 const KEY = 'session-token';
-const THIS_DEVICE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export function readToken(): string | null {
-  return SecureStore.getItem(KEY, THIS_DEVICE) || null;
-}
+export const readToken = (): string | null => readSecret(KEY) ?? null;
+export const writeToken = (token: string | null): void => writeSecret(KEY, token);
 
-// Deleting is asynchronous and could overtake the next sign-in, so signing out stores a blank.
-export function writeToken(token: string | null): void {
-  SecureStore.setItem(KEY, token ?? '', THIS_DEVICE);
-}
-
-/** Only a browser has other tabs that can sign in or out. */
-export function watchToken(_onChange: (token: string | null) => void): () => void {
-  return () => {};
+export function watchToken(onChange: (token: string | null) => void): () => void {
+  return watchSecret(KEY, onChange);
 }
