@@ -1,4 +1,5 @@
 /** The answers of routes and the frames of the socket. docs/api.md describes them. */
+import type { Phrase } from './locales/phrase';
 import type {
   Alert,
   Chat,
@@ -31,6 +32,9 @@ export interface Problem {
   message: string;
   /** A message per refused field, by its dotted path, such as `contact.phone`. */
   fields?: Record<string, string>;
+  /** `message` and `fields` as data, for a client to word in its own language. */
+  phrase?: Phrase;
+  fieldPhrases?: Record<string, Phrase>;
   /** Seconds to wait. */
   retryAfter?: number;
 }
