@@ -1,18 +1,15 @@
-import { SECOND } from '../limits';
 import type { ChatStatus, Message, MessageContent, Side } from '../model';
 import type { MessageDraft, MessageList, ServerFrame } from '../wire';
 import type { Connection } from './connection';
 import { ask, sendOverSocket } from './delivery';
 import type { CallFailure, HttpCall } from './delivery';
 import { listeners } from './listeners';
+import { outbox } from './outbox';
+import type { UnsentMessage } from './outbox';
 import { DEFAULT_TIMING } from './timing';
 import type { Timing } from './timing';
 
-/** With no failure it is on its way. A failed one goes again only when its writer acts. */
-export interface UnsentMessage extends MessageDraft {
-  /** `retryAt` is when a limit's wait ends, by this device's clock. */
-  failure: (CallFailure & { retryAt?: number }) | null;
-}
+export type { UnsentMessage };
 
 export interface ThreadState {
   loaded: boolean;
@@ -37,6 +34,8 @@ export interface ThreadOptions {
   newId: () => string;
   /** `unsent` as saved before a reload. What turns out to be stored is dropped from it. */
   restored?: MessageDraft[];
+  /** A copy from the device, shown until the first read replaces it. */
+  kept?: MessageList;
   timing?: Timing;
 }
 
@@ -57,13 +56,12 @@ export interface Thread {
   markSeen(seq: number): void;
   /** Reads what was missed, now. */
   catchUp(): void;
-  /** Stops following the chat. Messages on their way still go, and subscribers hear how. */
   close(): void;
 }
 
 /** One chat, for either side. The database is the truth; the socket only makes it quick. */
 export function openThread(options: ThreadOptions): Thread {
-  const { sessionId, side, connection, http, timing = DEFAULT_TIMING } = options;
+  const { sessionId, side, connection, http, kept, timing = DEFAULT_TIMING } = options;
   const path = `/chats/${encodeURIComponent(sessionId)}`;
   const changes = listeners<ThreadState>();
   let state: ThreadState = {
@@ -82,7 +80,6 @@ export function openThread(options: ThreadOptions): Thread {
   let readAgain = false;
   let failedReads = 0;
   let nextRead: ReturnType<typeof setTimeout> | undefined;
-  let lastDelivery: Promise<void> = Promise.resolve();
   let closed = false;
 
   function update(change: Partial<ThreadState>): void {
@@ -90,8 +87,8 @@ export function openThread(options: ThreadOptions): Thread {
     changes.tell(state);
   }
 
-  function withMessages(arrived: Message[]): Partial<ThreadState> {
-    const bySeq = new Map([...state.messages, ...arrived].map((message) => [message.seq, message]));
+  function withMessages(arrived: Message[], held = state.messages): Partial<ThreadState> {
+    const bySeq = new Map([...held, ...arrived].map((message) => [message.seq, message]));
     while (bySeq.has(completeThrough + 1)) completeThrough++;
     const messages = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
     const isStored = ({ clientId }: MessageDraft): boolean =>
@@ -116,7 +113,7 @@ export function openThread(options: ThreadOptions): Thread {
 
   function receive(message: Message): void {
     // A retry can answer with a message from before the pages held. Showing it would hide a gap.
-    if (closed || message.seq < (state.messages[0]?.seq ?? 0)) return discard(message.clientId);
+    if (message.seq < (state.messages[0]?.seq ?? 0)) return discard(message.clientId);
     if (state.loaded) update(withMessages([message]));
     if (message.seq > completeThrough) void catchUp();
   }
@@ -133,7 +130,7 @@ export function openThread(options: ThreadOptions): Thread {
     failedReads = 0;
     if (!state.loaded) completeThrough = messages[messages.length - 1]?.seq ?? 0;
     update({
-      ...withMessages(messages),
+      ...withMessages(messages, state.loaded ? state.messages : []),
       // An event that came during this read may be newer than its answer.
       status: readAgain ? state.status : status,
       seen: withSeen(seen),
@@ -160,39 +157,23 @@ export function openThread(options: ThreadOptions): Thread {
     }
   }
 
-  async function deliverWaiting(): Promise<void> {
-    for (const { failure, ...draft } of state.unsent) {
-      const isThis = ({ clientId }: MessageDraft): boolean => clientId === draft.clientId;
-      // During any wait it may be discarded, fail with an earlier one, or turn out to be stored.
-      const isWaiting = (): boolean => state.unsent.some((each) => isThis(each) && !each.failure);
-      if (!isWaiting()) continue;
-      const outcome =
-        (await sendOverSocket(connection, sessionId, draft, timing.answer)) ??
-        (await ask<Message>(http, 'POST', `${path}/messages`, draft));
-      if ('value' in outcome) receive(outcome.value);
-      // A message that can never be stored must not hold back those behind it.
-      else if (isWaiting())
-        fail(
-          outcome.failure,
-          outcome.failure.code === 'bad_input' ? isThis : (each) => !each.failure,
-        );
+  async function transmit(draft: MessageDraft): Promise<CallFailure | null> {
+    const outcome =
+      (await sendOverSocket(connection, sessionId, draft, timing.answer)) ??
+      (await ask<Message>(http, 'POST', `${path}/messages`, draft));
+    if ('value' in outcome) {
+      receive(outcome.value);
+      return null;
     }
+    if (outcome.failure.code !== 'rate_limited') void catchUp();
+    return outcome.failure;
   }
 
-  function fail(cause: CallFailure, isAffected: (message: UnsentMessage) => boolean): void {
-    const wait = 'retryAfter' in cause && cause.retryAfter;
-    const failure = wait ? { ...cause, retryAt: Date.now() + wait * SECOND } : cause;
-    update({
-      unsent: state.unsent.map((each) => (isAffected(each) ? { ...each, failure } : each)),
-    });
-    if (!wait) void catchUp();
-  }
-
-  /** One at a time, so that messages are stored in the order they were written. */
-  function deliver(drafts: MessageDraft[]): Promise<void> {
-    update({ unsent: drafts.map((draft) => ({ ...draft, failure: null })) });
-    return (lastDelivery = lastDelivery.then(deliverWaiting));
-  }
+  const deliver = outbox(
+    () => state.unsent,
+    (unsent) => update({ unsent }),
+    transmit,
+  );
 
   const stopFrames = connection.onFrame((frame: ServerFrame) => {
     if (frame.type === 'message:new' && frame.message.sessionId === sessionId) {
@@ -210,6 +191,7 @@ export function openThread(options: ThreadOptions): Thread {
     if (next === 'down') update({ reconnecting: true });
     void catchUp();
   });
+  if (kept) update({ ...withMessages(kept.messages), status: kept.status, seen: kept.seen });
   void catchUp();
 
   return {
@@ -223,7 +205,7 @@ export function openThread(options: ThreadOptions): Thread {
     retry: () => deliver(state.unsent),
     discard,
     async loadEarlier() {
-      if (!state.hasEarlier) return;
+      if (!state.loaded || !state.hasEarlier) return;
       const query = `before=${state.messages[0]?.seq}`;
       const outcome = await ask<MessageList>(http, 'GET', `${path}/messages?${query}`);
       if ('value' in outcome) update(withMessages(outcome.value.messages));

@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 /** Passes TCP to a local port, and by the draws of `random` cuts, stalls or delays it. */
 export async function startLossyProxy(targetUrl: string, random: () => number) {
   const faults = { cuts: 0, stalls: 0, delays: 0 };
+  let silence = Promise.resolve();
   const sockets = new Set();
   let lossy = true;
 
@@ -15,6 +16,8 @@ export async function startLossyProxy(targetUrl: string, random: () => number) {
     async function forward(from, to) {
       let stalled = false;
       for await (const chunk of from) {
+        await silence;
+        if (client.readableEnded || client.destroyed) return;
         const draw = lossy ? random() : 1;
         if (stalled) continue;
         if (draw < 0.03) {
@@ -52,6 +55,8 @@ export async function startLossyProxy(targetUrl: string, random: () => number) {
   return {
     url: `http://127.0.0.1:${server.address().port}`,
     faults,
+    /** For a while nothing passes and nothing fails. Only clients that wait it out get through. */
+    goSilent: (milliseconds: number) => (silence = sleep(milliseconds)),
     /** No new faults. Connections that are already stalled stay so. */
     calm: () => void (lossy = false),
     close() {
