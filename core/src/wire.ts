@@ -1,4 +1,5 @@
 /** The answers of routes and the frames of the socket. docs/api.md describes them. */
+import type { Language } from './languages';
 import type { Phrase } from './locales/phrase';
 import type {
   Alert,
@@ -91,8 +92,8 @@ export interface FinderChat {
 
 export type HelloFrame =
   | { type: 'auth'; token: string }
-  | { type: 'auth'; finderToken: string }
-  | { type: 'watch'; shortCode: string };
+  | { type: 'auth'; finderToken: string; language?: Language }
+  | { type: 'watch'; shortCode: string; language?: Language };
 
 export type ClientFrame =
   | HelloFrame
@@ -108,6 +109,8 @@ export type ServerFrame =
   | { type: 'message:new'; message: Message; tagId?: string; alert?: Alert | null }
   | { type: 'message:seen'; sessionId: string; by: Side; seq: number }
   | { type: 'session:new'; sessionId: string; tagId: string }
+  /** For the owner: something else about the chat changed, such as its finder's language. */
+  | { type: 'session:changed'; sessionId: string }
   | { type: 'session:status'; sessionId: string; status: ChatStatus }
   /** A null page is a tag that is no longer active. */
   | { type: 'page:changed'; page: FinderPage | null }
