@@ -23,6 +23,10 @@ export const common = {
     hours: { one: '1 hour ago', other: '%{count} hours ago' },
     days: { one: '1 day ago', other: '%{count} days ago' },
   },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your tags still work, and finders can still write to you.',
+  },
   notFound: {
     title: 'Nothing here',
     body: 'This page does not exist.',
