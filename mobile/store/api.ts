@@ -3,7 +3,7 @@ import type { BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { isAxiosError } from 'axios';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { failureOf } from '@/services/api/failure';
-import type { Failure } from '@/services/api/failure';
+import type { Setback } from '@/services/api/failure';
 import { bearer, http } from '@/services/api/http';
 import { sessionEnded } from './session';
 import type { SessionState } from './session';
@@ -33,7 +33,7 @@ export async function requestAsOwner<Data>(
   }
 }
 
-const baseQuery: BaseQueryFn<Request, unknown, Failure> = (request, store) =>
+const baseQuery: BaseQueryFn<Request, unknown, Setback> = (request, store) =>
   requestAsOwner(store, {
     ...(typeof request === 'string' ? { url: request } : request),
     signal: store.signal,
