@@ -1,3 +1,4 @@
+import { LanguageSection } from '@/components/language/LanguageSection';
 import { Screen } from '@/components/layout/Screen';
 import { AlertsSection } from '@/components/settings/AlertsSection';
 import { AliasSection } from '@/components/settings/AliasSection';
@@ -22,6 +23,7 @@ export default function SettingsScreen() {
       ) : (
         <Skeleton heights={[120, 120, 100]} />
       )}
+      <LanguageSection />
       <CreditsSection />
       <LeaveSection />
     </Screen>
