@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@qr-tag/core/languages';
 import type { Language } from '@qr-tag/core/languages';
 import { createTranslator } from '@qr-tag/core/locales/translator';
 import type { Paths, PhraseOf, Values } from '@qr-tag/core/locales/translator';
@@ -5,13 +6,38 @@ import { en } from './en';
 
 export type StringKey = Paths<typeof en>;
 
-const translator = createTranslator<StringKey>({ en });
-const language: Language = 'en';
+/** On the web each of these is a file of its own, fetched only by those who read it. */
+const TABLES: Record<Language, () => Promise<object>> = {
+  en: async () => en,
+  es: async () => (await import('./es')).es,
+  pt: async () => (await import('./pt')).pt,
+  fr: async () => (await import('./fr')).fr,
+  de: async () => (await import('./de')).de,
+  it: async () => (await import('./it')).it,
+  ru: async () => (await import('./ru')).ru,
+  vi: async () => (await import('./vi')).vi,
+  ja: async () => (await import('./ja')).ja,
+  zh: async () => (await import('./zh')).zh,
+  ko: async () => (await import('./ko')).ko,
+  ar: async () => (await import('./ar')).ar,
+};
 
-// Most strings take no values, and a screen asks for dozens on each keystroke.
-const plainStrings: Partial<Record<StringKey, string>> = {};
+const translator = createTranslator<StringKey>({ en });
+let language: Language = 'en';
+
+// Most strings take no values, and a screen asks for dozens when it opens.
+let plainStrings: Partial<Record<StringKey, string>> = {};
 
 export const currentLanguage = (): Language => language;
+
+export const currentDirection = (): 'ltr' | 'rtl' => LANGUAGES[language].direction;
+
+/** What is drawn already keeps its words, so the app waits for this before it draws. */
+export async function loadLanguage(wanted: Language): Promise<void> {
+  translator.add(wanted, await TABLES[wanted]());
+  language = wanted;
+  plainStrings = {};
+}
 
 /** A server that is newer than this app may name a text that the app lacks. */
 export const isStringKey = translator.knows;

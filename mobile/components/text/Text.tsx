@@ -4,6 +4,7 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import { TYPE } from '@/constants/theme';
 import type { ColorName } from '@/constants/theme';
 import { useInks } from '@/hooks/usePalette';
+import { LINE_START } from '@/services/language/platform';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -34,6 +35,6 @@ export const Text = memo(function Text({
 const styles = StyleSheet.create({
   ...TYPE,
   // Without a minimum, a browser lets one long word push its row past the screen.
-  text: { minWidth: 0, textAlign: 'left' },
+  text: { minWidth: 0, textAlign: LINE_START },
   centered: { textAlign: 'center' },
 });

@@ -9,7 +9,6 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   offline: 'Offline, try again',
-  serverFault: 'The server could not do that. Try again.',
   loadFailed: 'Could not load this',
   counter: '%{length}/%{max}',
   list: '%{most} and %{last}',
@@ -26,6 +25,12 @@ export const common = {
   crash: {
     title: 'Something went wrong',
     body: 'Your tags still work, and finders can still write to you.',
+  },
+  language: {
+    title: 'Language',
+    device: 'Same as this device (%{name})',
+    note: 'Your emails come in this language too.',
+    notLoaded: 'That language could not be loaded. Check your connection and try again.',
   },
   notFound: {
     title: 'Nothing here',
