@@ -6,6 +6,7 @@ import type { Login } from './auth/logins';
 import { loginRoutes, signInRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import { inboxRoutes, messageRoutes } from './chats/routes';
+import { deletionRoutes } from './deletion/routes';
 import { notFound, unavailable } from './errors';
 import { finderRoutes } from './finder/routes';
 import { acceptJsonBodies } from './http/bodies';
@@ -42,6 +43,7 @@ const OWNER_ROUTES = [
   scanRoutes,
   labelRoutes,
   inboxRoutes,
+  deletionRoutes,
 ];
 
 /** The whole server, not yet listening and with its jobs not yet started. */

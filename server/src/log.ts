@@ -8,7 +8,7 @@ export interface Log {
 }
 
 /** `responseCode` is the number of a mail server's answer. */
-type Failure = NodeJS.ErrnoException & { responseCode?: number };
+type LibraryError = NodeJS.ErrnoException & { responseCode?: number };
 
 const REPEAT_PAUSE = 10_000;
 
@@ -23,12 +23,12 @@ export function createLog(print: Print): Log {
     warn,
     failure(during, error) {
       const known = error instanceof Refusal;
-      const cause = (known ? (error.cause ?? error) : error) as Failure;
+      const cause = (known ? (error.cause ?? error) : error) as LibraryError;
       const kind = [known && error.message, cause.name, cause.code, cause.responseCode];
       const line = `${during} failed: ${kind.filter(Boolean).join(' ')}`;
       // An outage fails every request in the same way, and must not fill the disk with it.
-      if (Date.now() - (lastPrinted.get(line) ?? 0) < REPEAT_PAUSE) return;
-      lastPrinted.set(line, Date.now());
+      if (performance.now() - (lastPrinted.get(line) ?? -Infinity) < REPEAT_PAUSE) return;
+      lastPrinted.set(line, performance.now());
       warn([line, ...(known ? [] : framesOf(cause))].join('\n'));
     },
   };

@@ -8,7 +8,7 @@ import { createLog } from './log';
 import type { Log, Print } from './log';
 import { openMailer } from './mail/mailer';
 import type { Mailer } from './mail/mailer';
-import { Hub } from './realtime/hub';
+import { Hub } from './events/hub';
 import { loadKeys } from './secrets';
 import type { Keys } from './secrets';
 import type { Settings } from './settings';

@@ -109,7 +109,9 @@ test('guesses count on every route that takes a code, and the limit has its page
 
 test('with the database down, the page says so and does not call the tag inactive', async () => {
   const { tag } = await server.ownerWithTag();
-  const down = vi.spyOn(server.services.db, 'execute').mockRejectedValue(unavailable('Down.'));
+  const down = vi.spyOn(server.services.db, 'selectFrom').mockImplementation(() => {
+    throw unavailable('Down.');
+  });
   const { status, text } = await server.finder(tag, PAGE).scan({ 'accept-language': 'es' });
   down.mockRestore();
   expect(status).toBe(503);

@@ -11,9 +11,10 @@ test('a database of a newer release is refused and left as it is', async () => {
   onTestFinished(() => server.stop());
   await server.ownerWithTag();
   const { db, settings } = server.services;
-  await db.write(async (tx) =>
-    tx.execute("insert into kysely_migration values ('999-future', '2999-01-01T00:00:00Z')", []),
-  );
+  await db
+    .insertInto('kysely_migration')
+    .values({ name: '999-future', timestamp: '2999' })
+    .execute();
   const before = await server.dump();
 
   const { dataDir, databaseUrl, sessionSecret } = settings;

@@ -1,18 +1,9 @@
-import { isOverdue } from '../billing/plan';
-import { lapse } from '../billing/lapse';
+import { isOverdue } from './plan';
+import { lapse } from './lapse';
 import type { Transaction } from '../db/database';
-import { query } from '../db/query';
 import type { Row } from '../db/tables';
 import { signedOut } from '../errors';
 import type { Services } from '../services';
-
-const lockOwner = query((db, { id }: { id: string }) =>
-  db
-    .updateTable('users')
-    .set((eb) => ({ saveCount: eb('saveCount', '+', 1) }))
-    .where('id', '=', id)
-    .returningAll(),
-);
 
 /**
  * A write to an account, its plan or its tags. One runs at a time per owner, so limits hold
@@ -24,7 +15,13 @@ export function writeAsOwner<Result>(
   work: (tx: Transaction, owner: Row<'users'>, now: number) => Promise<Result>,
 ): Promise<Result> {
   return services.db.write(async (tx) => {
-    const [owner] = await lockOwner(tx, { id: ownerId });
+    const owner = await tx
+      .updateTable('users')
+      .set((eb) => ({ saveCount: eb('saveCount', '+', 1) }))
+      .where('id', '=', ownerId)
+      .where('deletedAt', 'is', null)
+      .returningAll()
+      .executeTakeFirst();
     if (!owner) throw signedOut();
     const now = services.now();
     return work(tx, isOverdue(owner, now) ? await lapse(tx, owner, now) : owner, now);

@@ -1,8 +1,7 @@
 import type { User } from '@qr-tag/core/model';
 import type { ProfileEdit } from '@qr-tag/core/schemas';
-import { toPlan } from '../billing/plan';
+import { toPlan } from './plan';
 import type { Executor, Transaction } from '../db/database';
-import { query, rows } from '../db/query';
 import { toFlag, toIso } from '../db/tables';
 import type { Row } from '../db/tables';
 import { signedOut } from '../errors';
@@ -22,12 +21,13 @@ export function toUser(user: Row<'users'>, now: number): User {
   };
 }
 
-const selectUser = query((db, { id }: { id: string }) =>
-  db.selectFrom('users').selectAll().where('id', '=', id),
-);
-
 export async function findUser(db: Executor, id: string): Promise<Row<'users'>> {
-  const [user] = await selectUser(db, { id });
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
   if (!user) throw signedOut();
   return user;
 }
@@ -37,7 +37,7 @@ export async function updateUser(
   id: string,
   change: Partial<Row<'users'>>,
 ): Promise<Row<'users'>> {
-  await rows(tx, (db) => db.updateTable('users').set(change).where('id', '=', id));
+  await tx.updateTable('users').set(change).where('id', '=', id).execute();
   tx.tell({ to: `owner:${id}`, frame: { type: 'account:changed' } });
   return findUser(tx, id);
 }
@@ -64,23 +64,21 @@ export async function findOrCreateUser(
   now: number,
 ): Promise<string> {
   const id = newId();
-  const created = await rows(tx, (db) =>
-    db
-      .insertInto('users')
-      .values({ id, authSubject, email, createdAt: now })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id'),
-  );
+  const created = await tx
+    .insertInto('users')
+    .values({ id, authSubject, email, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
   if (created.length > 0) {
-    await rows(tx, (db) => db.insertInto('contacts').values({ ownerId: id }));
+    await tx.insertInto('contacts').values({ ownerId: id }).execute();
     return id;
   }
-  const [existing] = await rows(tx, (db) =>
-    db
-      .selectFrom('users')
-      .select('id')
-      .where((eb) => eb.or([eb('email', '=', email), eb('authSubject', '=', authSubject)])),
-  );
+  const existing = await tx
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.or([eb('email', '=', email), eb('authSubject', '=', authSubject)]))
+    .executeTakeFirst();
   if (!existing) throw signedOut();
   return existing.id;
 }

@@ -1,95 +1,109 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@qr-tag/core/limits';
 import type { Alert } from '@qr-tag/core/model';
+import type { Insertable } from 'kysely';
+import { batchedWrite } from '../db/batches';
 import type { Transaction } from '../db/database';
-import { query, rows } from '../db/query';
-import type { Row } from '../db/tables';
+import type { Flag, Tables } from '../db/tables';
+import { isDue, waitLeft } from '../limits/waits';
 import type { Services } from '../services';
-import { lockTag, saveActivity } from '../tags/activity';
-import type { Activity, LockedTag } from '../tags/activity';
+import { lockTags, saveActivity } from '../tags/activity';
+import type { LockedTag } from '../tags/activity';
 
 const CAP = MINUTE;
 const WAIT_FOR_ACK = 5 * SECOND;
+const NOTHING_HELD = { heldUntil: null, heldChatId: null, heldCity: null, heldAgain: 0 };
 
 /** A message when it has a chat, and otherwise a scan. */
 interface Cause {
   chatId: string | null;
   city: string | null;
+  again: Flag;
 }
 
-interface Raised<Sent extends Alert | null> {
-  alert: Sent;
-  /** The cap's new state, for the caller to save. */
-  cap: Partial<Activity>;
-}
+/** The alerts of one write. They are decided one by one, and stored together. */
+export class RaisedAlerts {
+  private readonly now: number;
+  private readonly emails: Insertable<Tables['alerts']>[] = [];
 
-const queueEmail = query(
-  (db, { id, tagId, ownerId, chatId, text, dueAt, createdAt }: Omit<Row<'alerts'>, 'attempts'>) =>
-    db.insertInto('alerts').values({ id, tagId, ownerId, chatId, text, dueAt, createdAt }),
-);
-
-/** The alert is null when the cap holds it back until the minute's end. */
-export async function raiseAlert(
-  tx: Transaction,
-  tag: LockedTag,
-  cause: Cause,
-  now: number,
-): Promise<Raised<Alert | null>> {
-  // A held message outranks a later scan.
-  const chatId = cause.chatId ?? tag.heldChatId;
-  const city = chatId ? null : cause.city;
-  const heldUntil = tag.lastAlertAt + CAP;
-  if (now >= heldUntil) return issueAlert(tx, tag, { chatId, city }, now);
-  return { alert: null, cap: { heldUntil, heldChatId: chatId, heldCity: city } };
-}
-
-async function issueAlert(
-  tx: Transaction,
-  { id: tagId, ownerId, name, emailAlerts }: LockedTag,
-  { chatId, city }: Cause,
-  now: number,
-): Promise<Raised<Alert>> {
-  // Starting with the time keeps new rows together at the table's end.
-  const id = `${now.toString(36)}-${randomUUID()}`;
-  const text = chatId
-    ? `New message about '${name}'`
-    : `Your tag '${name}' was scanned in ${city ?? 'Unknown city'}`;
-  if (emailAlerts) {
-    const dueAt = now + WAIT_FOR_ACK;
-    await queueEmail(tx, { id, tagId, ownerId, chatId, text, dueAt, createdAt: now });
+  constructor(now: number) {
+    this.now = now;
   }
-  return {
-    alert: { id, text, tagId, sessionId: chatId },
-    cap: { lastAlertAt: now, heldUntil: null, heldChatId: null, heldCity: null },
-  };
+
+  /** Changes the tag's activity. Null when the cap holds the alert back until the minute's end. */
+  raise(tag: LockedTag, cause: Cause): Alert | null {
+    // A held message outranks a later scan.
+    const chatId = cause.chatId ?? tag.heldChatId;
+    const { city, again } = chatId ? { city: null, again: 0 } : cause;
+    const heldUntil = tag.lastAlertAt + CAP;
+    Object.assign(tag, { heldUntil, heldChatId: chatId, heldCity: city, heldAgain: again });
+    return this.releaseIfDue(tag);
+  }
+
+  releaseIfDue(tag: LockedTag): Alert | null {
+    const { now } = this;
+    const { id: tagId, ownerId, name, heldUntil, heldChatId: chatId, heldAgain: again } = tag;
+    if (heldUntil === null || waitLeft(heldUntil - CAP, CAP, now) > 0) return null;
+    // Starting with the time keeps new rows together at the table's end.
+    const id = `${now.toString(36)}-${randomUUID()}`;
+    const text = chatId
+      ? `New message about '${name}'`
+      : `Your tag '${name}' was scanned in ${tag.heldCity ?? 'Unknown city'}`;
+    if (tag.emailAlerts) {
+      const dueAt = now + WAIT_FOR_ACK;
+      this.emails.push({ id, tagId, ownerId, chatId, text, again, dueAt, createdAt: now });
+    }
+    Object.assign(tag, NOTHING_HELD, { lastAlertAt: now });
+    return { id, text, tagId, sessionId: chatId };
+  }
+
+  async save(tx: Transaction): Promise<void> {
+    if (this.emails.length > 0) await tx.insertInto('alerts').values(this.emails).execute();
+  }
 }
 
-const RELEASE_BATCH = 200;
+const RELEASE_BATCH = 64;
 
 /** Sends the alerts whose minute has ended. True when more may be waiting. */
 export async function releaseHeldAlerts(services: Services): Promise<boolean> {
-  const now = services.now();
-  const due = await rows(services.db, (db) =>
-    db.selectFrom('tags').select('id').where('heldUntil', '<=', now).limit(RELEASE_BATCH),
-  );
-  const release = async (tx: Transaction, id: string): Promise<void> => {
-    const tag = await lockTag(tx, id);
-    // Another server may have been first.
-    if (!tag || tag.heldUntil === null || tag.heldUntil > now) return;
-    const held = { chatId: tag.heldChatId, city: tag.heldCity };
-    const { alert, cap } = await issueAlert(tx, tag, held, now);
-    await saveActivity(tx, tag, cap);
-    tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'alert:new', alert } });
-  };
-  await Promise.all(due.map(({ id }) => services.db.write((tx) => release(tx, id), [id])));
-  return due.length === RELEASE_BATCH;
+  const due = await services.db
+    .selectFrom('tags')
+    .select('id')
+    .where(isDue('heldUntil', CAP, services.now()))
+    .limit(RELEASE_BATCH)
+    .execute();
+  const ids = due.map(({ id }) => id);
+  if (ids.length === 0) return false;
+  await services.db.write(async (tx) => {
+    const tags = await lockTags(tx, ids);
+    const alerts = new RaisedAlerts(services.now());
+    for (const tag of tags.values()) {
+      // Another server may have been first.
+      const alert = alerts.releaseIfDue(tag);
+      if (alert) tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'alert:new', alert } });
+    }
+    await alerts.save(tx);
+    await saveActivity(tx, tags.values());
+    // A deleted tag that is still to be removed would otherwise stay first in line.
+    const deleted = ids.filter((id) => !tags.has(id));
+    if (deleted.length > 0) {
+      await tx.updateTable('tags').set({ heldUntil: null }).where('id', 'in', deleted).execute();
+    }
+  });
+  return ids.length === RELEASE_BATCH;
 }
 
-const deleteAlert = query((db, { id, ownerId }: { id: string; ownerId: string }) =>
-  db.deleteFrom('alerts').where('id', '=', id).where('ownerId', '=', ownerId),
+const deleteAlert = batchedWrite(
+  async (_: Services, tx, alerts: { id: string; ownerId: string }[]) => {
+    await tx
+      .deleteFrom('alerts')
+      .where((eb) => eb.or(alerts.map((alert) => eb.and(alert))))
+      .execute();
+    return alerts.map(() => undefined);
+  },
 );
 
 /** The alert has reached its owner, so no email is due. */
 export function acknowledgeAlert(services: Services, ownerId: string, id: string): Promise<void> {
-  return services.db.write(async (tx) => void (await deleteAlert(tx, { id, ownerId })), [id]);
+  return deleteAlert(services, { id, ownerId });
 }

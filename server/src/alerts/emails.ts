@@ -1,6 +1,6 @@
 import { DAY, MINUTE, SECOND } from '@qr-tag/core/limits';
 import { sql } from 'kysely';
-import { query, rows } from '../db/query';
+import type { Executor } from '../db/database';
 import type { Row } from '../db/tables';
 import { MAIL_CONNECTIONS } from '../mail/mailer';
 import type { Services } from '../services';
@@ -13,24 +13,24 @@ const CLAIM = MINUTE;
 const LONGEST_PAUSE = 5 * MINUTE;
 const GIVE_UP_AFTER = 3 * DAY;
 
-const selectDue = query((db, { now }: { now: number }) =>
+const selectDue = (db: Executor, { now }: { now: number }) =>
   db
     .selectFrom('alerts')
     .leftJoin('users', 'users.id', 'alerts.ownerId')
     .select(['alerts.id', 'email', 'emailAlerts'])
     .where('dueAt', '<=', now)
     .orderBy('dueAt')
-    .limit(BATCH),
-);
+    .limit(BATCH)
+    .execute();
 
-const claim = query((db, { id, now, until }: { id: string; now: number; until: number }) =>
+const claim = (db: Executor, { id, now, until }: { id: string; now: number; until: number }) =>
   db
     .updateTable('alerts')
     .set({ dueAt: until, attempts: sql`attempts + 1` })
     .where('id', '=', id)
     .where('dueAt', '<=', now)
-    .returningAll(),
-);
+    .returningAll()
+    .execute();
 
 /** Mails the alerts that no app acknowledged. True when more may be waiting. */
 export async function mailDueAlerts(services: Services): Promise<boolean> {
@@ -38,9 +38,8 @@ export async function mailDueAlerts(services: Services): Promise<boolean> {
   const due = await selectDue(services.db, { now });
   await Promise.all(
     due.map(async ({ id, email, emailAlerts }) => {
-      const [alert] = await services.db.write(
-        async (tx) => claim(tx, { id, now, until: now + CLAIM }),
-        [id],
+      const [alert] = await services.db.write(async (tx) =>
+        claim(tx, { id, now, until: now + CLAIM }),
       );
       if (!alert) return;
       const wanted = email && emailAlerts && now - alert.createdAt < GIVE_UP_AFTER;
@@ -66,7 +65,7 @@ async function tryMailing(services: Services, alert: Row<'alerts'>, to: string):
     services.log.failure('An alert email', error);
     const dueAt = services.now() + Math.min(2 ** alert.attempts * SECOND, LONGEST_PAUSE);
     await services.db.write((tx) =>
-      rows(tx, (db) => db.updateTable('alerts').set({ dueAt }).where('id', '=', alert.id)),
+      tx.updateTable('alerts').set({ dueAt }).where('id', '=', alert.id).execute(),
     );
     return false;
   }

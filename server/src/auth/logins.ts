@@ -2,8 +2,7 @@ import { DAY, SECOND } from '@qr-tag/core/limits';
 import type { SignedIn } from '@qr-tag/core/wire';
 import { jwtVerify, SignJWT } from 'jose';
 import { findUser, toUser } from '../account/users';
-import { query, rows } from '../db/query';
-import type { Transaction } from '../db/database';
+import type { Executor, Transaction } from '../db/database';
 import { signedOut } from '../errors';
 import { newId } from '../secrets';
 import type { Services } from '../services';
@@ -17,9 +16,8 @@ export interface Login {
   expiresAt: number;
 }
 
-const findLogin = query((db, { id }: { id: string }) =>
-  db.selectFrom('logins').select('userId').where('id', '=', id),
-);
+const findLogin = (db: Executor, { id }: { id: string }) =>
+  db.selectFrom('logins').select('userId').where('id', '=', id).execute();
 
 export async function authenticateOwner(services: Services, token: string): Promise<Login> {
   const { payload } = await jwtVerify<{ sid: string; exp: number }>(token, services.keys.signing, {
@@ -34,20 +32,22 @@ export async function authenticateOwner(services: Services, token: string): Prom
 
 export async function createLogin(tx: Transaction, ownerId: string, now: number): Promise<Login> {
   const login = { ownerId, loginId: newId(), expiresAt: now + TOKEN_LIFE };
-  await rows(tx, (db) =>
-    db
-      .insertInto('logins')
-      .values({ id: login.loginId, userId: ownerId, expiresAt: login.expiresAt }),
-  );
+  await tx
+    .insertInto('logins')
+    .values({ id: login.loginId, userId: ownerId, expiresAt: login.expiresAt })
+    .execute();
   return login;
 }
 
 export async function extendLogin(services: Services, login: Login): Promise<Login> {
   const expiresAt = services.now() + TOKEN_LIFE;
   const extended = await services.db.write((tx) =>
-    rows(tx, (db) =>
-      db.updateTable('logins').set({ expiresAt }).where('id', '=', login.loginId).returning('id'),
-    ),
+    tx
+      .updateTable('logins')
+      .set({ expiresAt })
+      .where('id', '=', login.loginId)
+      .returning('id')
+      .execute(),
   );
   if (extended.length === 0) throw signedOut();
   return { ...login, expiresAt };
@@ -67,7 +67,7 @@ export async function issueToken(services: Services, login: Login): Promise<Sign
 
 export function signOut(services: Services, { ownerId, loginId }: Login): Promise<void> {
   return services.db.write(async (tx) => {
-    await rows(tx, (db) => db.deleteFrom('logins').where('id', '=', loginId));
+    await tx.deleteFrom('logins').where('id', '=', loginId).execute();
     tx.tell({ dismiss: `owner:${ownerId}`, loginId });
   });
 }

@@ -1,6 +1,5 @@
 import { MINUTE } from '@qr-tag/core/limits';
 import type { Transaction } from '../db/database';
-import { rows } from '../db/query';
 import { rateLimited } from '../errors';
 import { Allowance } from '../limits/counters';
 import type { Counter } from '../limits/counters';
@@ -29,11 +28,10 @@ export function issueOneTimeToken(
       (await PER_NETWORK.spend(tx, fromNetwork, now)) ??
       (email ? await PER_EMAIL.spend(tx, emailCounter(services, email), now) : null);
     if (until) throw rateLimited('Too many sign-in requests.', until - now);
-    await rows(tx, (db) =>
-      db
-        .insertInto('oneTimeTokens')
-        .values({ hash: hashToken(token), email, expiresAt: now + LIFE }),
-    );
+    await tx
+      .insertInto('oneTimeTokens')
+      .values({ hash: hashToken(token), email, expiresAt: now + LIFE })
+      .execute();
     return token;
   });
 }
@@ -44,12 +42,11 @@ export async function spendOneTimeToken(
   token: string,
   now: number,
 ): Promise<{ email: string | null } | undefined> {
-  const [spent] = await rows(tx, (db) =>
-    db
-      .deleteFrom('oneTimeTokens')
-      .where('hash', '=', hashToken(token))
-      .where('expiresAt', '>', now)
-      .returning('email'),
-  );
+  const spent = await tx
+    .deleteFrom('oneTimeTokens')
+    .where('hash', '=', hashToken(token))
+    .where('expiresAt', '>', now)
+    .returning('email')
+    .executeTakeFirst();
   return spent;
 }

@@ -3,7 +3,6 @@ import { emailLinkSchema } from '@qr-tag/core/schemas';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import type { JWTPayload, JWTVerifyGetKey } from 'jose';
 import { findOrCreateUser } from '../account/users';
-import { rows } from '../db/query';
 import { refusal, unavailable } from '../errors';
 import type { Services } from '../services';
 import { createLogin } from './logins';
@@ -50,18 +49,19 @@ export function socialSignIn(services: Services): (idToken: string) => Promise<L
     return services.db.write(async (tx) => {
       const nonce = await spendOneTimeToken(tx, String(claims.nonce), now);
       if (nonce?.email !== null) throw refused();
-      const [known] = await rows(tx, (db) =>
-        db.selectFrom('identities').select('userId').where('subject', '=', subject),
-      );
+      const known = await tx
+        .selectFrom('identities')
+        .select('userId')
+        .where('subject', '=', subject)
+        .executeTakeFirst();
       const userId =
         known?.userId ??
         (await findOrCreateUser(tx, { authSubject: subject, email: verifiedEmail(claims) }, now));
-      await rows(tx, (db) =>
-        db
-          .insertInto('identities')
-          .values({ subject, userId })
-          .onConflict((conflict) => conflict.doNothing()),
-      );
+      await tx
+        .insertInto('identities')
+        .values({ subject, userId })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
       return createLogin(tx, userId, now);
     });
   };

@@ -4,11 +4,10 @@ import type { Plan, Product } from '@qr-tag/core/model';
 import { TRIAL_DAYS } from '@qr-tag/core/plans';
 import { writeAsOwner } from '../account/owner-write';
 import { updateUser } from '../account/users';
-import { rows } from '../db/query';
 import { refusal } from '../errors';
 import type { Services } from '../services';
-import { lapse } from './lapse';
-import { toPlan } from './plan';
+import { lapse } from '../account/lapse';
+import { toPlan } from '../account/plan';
 
 const PERIOD = { monthly: 30 * DAY, yearly: 365 * DAY };
 
@@ -46,9 +45,12 @@ export function cancel(services: Services, ownerId: string, immediately: boolean
 
 /** Plans run out whether or not their owner opens the app. */
 export async function lapseOverduePlans(services: Services): Promise<void> {
-  const overdue = await rows(services.db, (db) =>
-    db.selectFrom('users').select('id').where('planEndsAt', '<=', services.now()).limit(200),
-  );
+  const overdue = await services.db
+    .selectFrom('users')
+    .select('id')
+    .where('planEndsAt', '<=', services.now())
+    .limit(200)
+    .execute();
   // Every write as the owner begins by settling the plan.
   await Promise.all(overdue.map(({ id }) => writeAsOwner(services, id, async () => undefined)));
 }

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findUser } from '../account/users';
 import { parse } from '../http/input';
 import type { Services } from '../services';
-import { toPlan } from './plan';
+import { toPlan } from '../account/plan';
 import { cancel, purchase } from './purchases';
 
 export function billingRoutes(app: FastifyInstance, services: Services): void {

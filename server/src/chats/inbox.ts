@@ -4,8 +4,6 @@ import type { Chat, ChatStatus } from '@qr-tag/core/model';
 import type { ChatList } from '@qr-tag/core/wire';
 import type { InferResult } from 'kysely';
 import type { Executor } from '../db/database';
-import { rows } from '../db/query';
-import type { Builder } from '../db/query';
 import { toIso } from '../db/tables';
 import { notFound } from '../errors';
 import { PAGE_SIZE, pageOf } from '../http/paging';
@@ -16,7 +14,7 @@ import { lockChat } from './participants';
 const ARCHIVE_AFTER = 30 * DAY;
 export const CHAT_CURSOR = /^\d{1,15}\.[\w-]{1,64}$/;
 
-const ownedChats = (db: Builder, ownerId: string) =>
+const ownedChats = (db: Executor, ownerId: string) =>
   db
     .selectFrom('chats')
     .innerJoin('tags', 'tags.id', 'chats.tagId')
@@ -50,7 +48,7 @@ export async function readChat(
   id: string,
   now: number,
 ): Promise<Chat> {
-  const [row] = await rows(on, (db) => ownedChats(db, ownerId).where('chats.id', '=', id));
+  const row = await ownedChats(on, ownerId).where('chats.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('chat');
   return toChat(row, now);
 }
@@ -62,19 +60,17 @@ export async function listChats(
 ): Promise<ChatList> {
   const now = services.now();
   const [time = Number.MAX_SAFE_INTEGER, id = ''] = filter.cursor?.split('.') ?? [];
-  const found = await rows(services.db, (db) => {
-    const all = ownedChats(db, ownerId)
-      .where(
-        (eb) => eb.fn.coalesce('endedAt', eb.val(now)),
-        filter.archived ? '<=' : '>',
-        now - ARCHIVE_AFTER,
-      )
-      .where((eb) => eb(eb.refTuple('lastMessageAt', 'chats.id'), '<', eb.tuple(Number(time), id)))
-      .orderBy('lastMessageAt', 'desc')
-      .orderBy('chats.id', 'desc')
-      .limit(PAGE_SIZE + 1);
-    return filter.tagId ? all.where('tagId', '=', filter.tagId) : all;
-  });
+  const all = ownedChats(services.db, ownerId)
+    .where(
+      (eb) => eb.fn.coalesce('endedAt', eb.val(now)),
+      filter.archived ? '<=' : '>',
+      now - ARCHIVE_AFTER,
+    )
+    .where((eb) => eb(eb.refTuple('lastMessageAt', 'chats.id'), '<', eb.tuple(Number(time), id)))
+    .orderBy('lastMessageAt', 'desc')
+    .orderBy('chats.id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  const found = await (filter.tagId ? all.where('tagId', '=', filter.tagId) : all).execute();
   const { items, next } = pageOf(found, (last) => `${last.lastMessageAt}.${last.id}`);
   return { chats: items.map((row) => toChat(row, now)), next };
 }
@@ -92,9 +88,7 @@ export function setChatStatus(
       const endedAt = status === 'open' ? null : (chat.endedAt ?? now);
       // An ended chat needs no attention, and once archived its badge could not be found.
       const unread = status === 'open' ? chat.unread : 0;
-      await rows(tx, (db) =>
-        db.updateTable('chats').set({ status, endedAt, unread }).where('id', '=', id),
-      );
+      await tx.updateTable('chats').set({ status, endedAt, unread }).where('id', '=', id).execute();
       tellBothSides(tx, chat, { type: 'session:status', sessionId: id, status });
     }
     return readChat(tx, ownerId, id, now);

@@ -1,7 +1,5 @@
 import { authenticateOwner } from '../auth/logins';
 import type { Executor, Transaction } from '../db/database';
-import { query } from '../db/query';
-import type { Builder } from '../db/query';
 import type { Row } from '../db/tables';
 import { notFound, refusal } from '../errors';
 import { hashToken } from '../secrets';
@@ -16,12 +14,14 @@ export const finderOf = ({ id, tagId }: Row<'chats'>): Participant => ({
   tagId,
 });
 
-const byToken = query((db, { tokenHash }: { tokenHash: string }) =>
-  db.selectFrom('chats').selectAll().where('tokenHash', '=', tokenHash),
-);
-
 export async function findChatByToken(db: Executor, token: string): Promise<Row<'chats'> | null> {
-  const [chat] = await byToken(db, { tokenHash: hashToken(token) });
+  const chat = await db
+    .selectFrom('chats')
+    .innerJoin('users', 'users.id', 'chats.ownerId')
+    .selectAll('chats')
+    .where('tokenHash', '=', hashToken(token))
+    .where('users.deletedAt', 'is', null)
+    .executeTakeFirst();
   return chat ?? null;
 }
 
@@ -41,31 +41,41 @@ export async function authenticateParticipant(
     : finderOf(await authenticateFinder(services.db, token));
 }
 
-const chatById = (db: Builder, { id }: { id: string }) =>
-  db.selectFrom('chats').selectAll().where('id', '=', id);
-const selectChat = query(chatById);
-const selectChatLocked = query((db, values: { id: string }) =>
-  chatById(db, values).forNoKeyUpdate(),
-);
+export function takesPart(who: Participant, chat: Row<'chats'>): boolean {
+  return who.side === 'owner' ? chat.ownerId === who.ownerId : chat.id === who.chatId;
+}
 
-function onlyFor(participant: Participant, [chat]: Row<'chats'>[]): Row<'chats'> {
-  const takesPart =
-    participant.side === 'owner'
-      ? chat?.ownerId === participant.ownerId
-      : chat?.id === participant.chatId;
-  if (!chat || !takesPart) throw notFound('chat');
+function onlyFor(who: Participant, chat: Row<'chats'> | undefined): Row<'chats'> {
+  if (!chat || !takesPart(who, chat)) throw notFound('chat');
   return chat;
 }
 
 export async function findChat(db: Executor, who: Participant, id: string): Promise<Row<'chats'>> {
-  return onlyFor(who, await selectChat(db, { id }));
+  return onlyFor(
+    who,
+    await db.selectFrom('chats').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
 }
 
-/** Takes the chat's row, so that one write at a time numbers and limits its messages. */
+/** Takes the chats' rows, so that one write at a time numbers and limits a chat's messages. */
+export async function lockChats(
+  tx: Transaction,
+  ids: string[],
+): Promise<Map<string, Row<'chats'>>> {
+  const chats = await tx
+    .selectFrom('chats')
+    .selectAll()
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return new Map(chats.map((chat) => [chat.id, chat]));
+}
+
 export async function lockChat(
   tx: Transaction,
   who: Participant,
   id: string,
 ): Promise<Row<'chats'>> {
-  return onlyFor(who, await selectChatLocked(tx, { id }));
+  return onlyFor(who, (await lockChats(tx, [id])).get(id));
 }

@@ -4,9 +4,10 @@ import { bearerOf, idOf, isSet, parameter, parse } from '../http/input';
 import { ID } from '../secrets';
 import type { Services } from '../services';
 import { CHAT_CURSOR, listChats, readChat, setChatStatus } from './inbox';
-import { listMessages, markSeen, sendMessage } from './messages';
+import { listMessages, markSeen } from './messages';
 import type { MessageRange } from './messages';
 import { authenticateParticipant, findChat } from './participants';
+import { sendMessage } from './sending';
 
 export function inboxRoutes(app: FastifyInstance, services: Services): void {
   app.get('/chats', (request) =>

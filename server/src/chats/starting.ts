@@ -1,7 +1,6 @@
 import { DAY } from '@qr-tag/core/limits';
 import type { FinderChat } from '@qr-tag/core/wire';
 import type { Executor, Transaction } from '../db/database';
-import { rows } from '../db/query';
 import type { Row } from '../db/tables';
 import { rateLimited } from '../errors';
 import { Allowance } from '../limits/counters';
@@ -27,15 +26,14 @@ export interface Finder {
 }
 
 export async function isBlocked(on: Executor, chat: Row<'chats'>): Promise<boolean> {
-  const blocked = await rows(on, (db) =>
-    db
-      .selectFrom('chats')
-      .select('id')
-      .where('tagId', '=', chat.tagId)
-      .where('firstChatId', '=', chat.firstChatId)
-      .where('status', '=', 'blocked')
-      .limit(1),
-  );
+  const blocked = await on
+    .selectFrom('chats')
+    .select('id')
+    .where('tagId', '=', chat.tagId)
+    .where('firstChatId', '=', chat.firstChatId)
+    .where('status', '=', 'blocked')
+    .limit(1)
+    .execute();
   return blocked.length > 0;
 }
 
@@ -62,8 +60,9 @@ export function startChat(services: Services, tagId: string, finder: Finder): Pr
     const now = services.now();
     const number = await claimNumber(services, tx, tagId, finder.network, now);
     const id = newId();
-    await rows(tx, (db) =>
-      db.insertInto('chats').values({
+    await tx
+      .insertInto('chats')
+      .values({
         id,
         tagId,
         ownerId: tag.ownerId,
@@ -73,8 +72,8 @@ export function startChat(services: Services, tagId: string, finder: Finder): Pr
         status: 'open',
         createdAt: now,
         lastMessageAt: now,
-      }),
-    );
+      })
+      .execute();
     if (finder.scannedAt) await linkScanToChat(tx, tagId, finder.scannedAt, id);
     tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'session:new', sessionId: id, tagId } });
     return { id, finderToken };
@@ -88,14 +87,13 @@ async function claimNumber(
   network: string,
   now: number,
 ): Promise<number> {
-  const latest = await rows(tx, (db) =>
-    db
-      .selectFrom('chats')
-      .select(['number', 'createdAt'])
-      .where('tagId', '=', tagId)
-      .orderBy('number', 'desc')
-      .limit(CHATS_PER_DAY),
-  );
+  const latest = await tx
+    .selectFrom('chats')
+    .select(['number', 'createdAt'])
+    .where('tagId', '=', tagId)
+    .orderBy('number', 'desc')
+    .limit(CHATS_PER_DAY)
+    .execute();
   const counter = { scope: tagId, key: keys.digest(`chats ${tagId} ${network}`) };
   const until = Math.max(
     (latest[CHATS_PER_DAY - 1]?.createdAt ?? 0) + DAY,

@@ -1,45 +1,27 @@
-import type { LiveEvent } from '../realtime/events';
+import type { Kysely, Transaction as KyselyTransaction } from 'kysely';
+import type { LiveEvent } from '../events/events';
+import type { Tables } from './tables';
 
 export type Engine = 'sqlite' | 'postgres';
 
-export type Values = readonly unknown[];
+/** The database or a transaction, for a function that can read from either. */
+export type Executor = Kysely<Tables>;
 
-/** A statement, to be run once for each list of values. */
-export interface Step {
-  sql: string;
-  uses: Values[];
-}
-
-/** Runs compiled SQL. Build it with `query` or `rows`. */
-export interface Executor {
-  readonly engine: Engine;
-  execute(sql: string, parameters: Values): unknown[] | Promise<unknown[]>;
-}
-
-export interface Transaction extends Executor {
+export interface Transaction extends KyselyTransaction<Tables> {
   /** The event leaves after the commit, and never without it. */
   tell(event: LiveEvent): void;
 }
 
-export interface EventSink {
-  deliver(event: LiveEvent): void;
-  /** While events cannot arrive, a socket that stayed open would miss them unawares. */
-  setConnected(connected: boolean): void;
-}
+export type Work<Result> = (tx: Transaction) => Promise<Result>;
 
-/** Reads see committed rows only. */
-export interface Database extends Executor {
+export interface Database extends Kysely<Tables> {
   /**
-   * Resolves once the work is durable; if it throws, none of it is kept.
-   * The work may run more than once and must wait on nothing but its transaction.
-   *
-   * With `keys`, it shares its statements with other writes, which is several times cheaper. The
-   * keys name the rows that it competes for: two writes must have one in common if either can
-   * change a row that the other uses.
+   * Runs the work in a transaction, and resolves once that is on disk.
+   * An `impatient` write fails rather than wait long for a locked row.
    */
-  write<Result>(work: (tx: Transaction) => Promise<Result>, keys?: string[]): Promise<Result>;
+  write<Result>(work: Work<Result>, options?: { impatient: boolean }): Promise<Result>;
   close(): Promise<void>;
 }
 
-/** Past this many waiting reads, or writes, the next is refused, which bounds memory. */
+/** Past this many callers in one queue the next is refused, which bounds memory. */
 export const MAX_WAITING = 5000;

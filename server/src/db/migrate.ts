@@ -1,13 +1,17 @@
-import { Kysely, Migrator } from 'kysely';
-import type { Dialect } from 'kysely';
+import { Migrator } from 'kysely';
+import type { Kysely } from 'kysely';
 import { StartupError } from '../errors';
-import type { Engine } from './database';
+import type { Engine, Executor } from './database';
 import { firstRelease } from './migrations/001-first-release';
+import { deletionAndScans } from './migrations/002-deletion-and-scans';
 
 /** A released migration is never edited or renamed; add another. */
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-deletion-and-scans': deletionAndScans,
+};
 
-export async function migrate(dialect: Dialect, engine: Engine): Promise<void> {
+export async function migrate(database: Executor, engine: Engine): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, step]) => [
       name,
@@ -15,7 +19,7 @@ export async function migrate(dialect: Dialect, engine: Engine): Promise<void> {
     ]),
   );
   const { error } = await new Migrator({
-    db: new Kysely({ dialect }),
+    db: database,
     provider: { getMigrations: async () => migrations },
   }).migrateToLatest();
   if (error instanceof Error && /previously executed migration .+ is missing/.test(error.message)) {

@@ -26,6 +26,8 @@ export interface Tables {
     /** Counts the owner's saves, to order tags without trusting a clock. */
     saveCount: Generated<number>;
     createdAt: number;
+    /** Set while a deleted account's rows, or a deleted tag's, are being removed. */
+    deletedAt: number | null;
   };
   contacts: {
     ownerId: string;
@@ -69,6 +71,7 @@ export interface Tables {
     heldUntil: number | null;
     heldChatId: string | null;
     heldCity: string | null;
+    heldAgain: Generated<Flag>;
   };
   scans: {
     tagId: string;
@@ -77,6 +80,8 @@ export interface Tables {
     city: string | null;
     country: string | null;
     chatId: string | null;
+    /** The same browser has counted a scan before, so this one may be a restored tab. */
+    again: Generated<Flag>;
   };
   chats: {
     id: string;
@@ -112,6 +117,7 @@ export interface Tables {
     ownerId: string;
     chatId: string | null;
     text: string;
+    again: Generated<Flag>;
     attempts: Generated<number>;
     dueAt: number;
     createdAt: number;

@@ -3,21 +3,21 @@ import type { HeldChat } from '@qr-tag/finder/visit';
 import type { FastifyReply } from 'fastify';
 import { findChatByToken } from '../chats/participants';
 import { isBlocked } from '../chats/starting';
-import { query } from '../db/query';
+import type { Executor } from '../db/database';
 import { refusal } from '../errors';
 import type { Services } from '../services';
 import { setTagCookie } from './cookies';
 import { rememberBrowser } from './visit';
 import type { Visit } from './visit';
 
-const countReplies = query((db, { id, finderSeen }: { id: string; finderSeen: number }) =>
+const countReplies = (db: Executor, { id, finderSeen }: { id: string; finderSeen: number }) =>
   db
     .selectFrom('messages')
     .select((row) => row.fn.countAll().as('replies'))
     .where('chatId', '=', id)
     .where('seq', '>', finderSeen)
-    .where('sender', '=', 'owner'),
-);
+    .where('sender', '=', 'owner')
+    .execute();
 
 /** Names each field, since the row also holds the owner's id. */
 export async function toHeldChat(

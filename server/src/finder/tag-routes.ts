@@ -10,7 +10,7 @@ import { isPersonLooking } from '../scans/robots';
 import { codeOf, isMisspelt, JSON_ROUTE, redirect, refusalFor, rememberLanguage } from './context';
 import type { Finder } from './context';
 import { toHeldChat } from './held-chat';
-import { findTagByCode } from './lookup';
+import { findTagByCode } from '../tags/lookup';
 import { chosenLanguage, wantsPage } from './negotiation';
 import { tagContent } from './screens';
 import { countScan, openVisit, rememberBrowser } from './visit';

@@ -5,12 +5,13 @@ import { findChatByToken } from '../chats/participants';
 import { isBlocked, startChat } from '../chats/starting';
 import type { Row } from '../db/tables';
 import type { Caller } from '../limits/address';
+import { waitLeft } from '../limits/waits';
 import { ONE_PER_BROWSER, recentScanTime, recordScan } from '../scans/recording';
 import type { Services } from '../services';
 import type { PublicTag } from '../tags/pages';
 import { readVisitCookie, setTagCookie, visitCookie } from './cookies';
 import type { VisitCookie } from './cookies';
-import { findTagByCode } from './lookup';
+import { findTagByCode } from '../tags/lookup';
 
 /** One browser at one tag. */
 export interface Visit {
@@ -48,11 +49,12 @@ export async function countScan(
   reply: FastifyReply,
   { tag, caller, cookie, browser, chat }: Visit,
 ): Promise<void> {
-  if (cookie && services.now() < cookie.scannedAt + ONE_PER_BROWSER.window) return;
+  if (cookie && waitLeft(cookie.scannedAt, ONE_PER_BROWSER.window, services.now()) > 0) return;
   let scannedAt = cookie?.scannedAt ?? 0;
   try {
     const blocked = chat !== null && (await isBlocked(services.db, chat));
-    scannedAt = (await recordScan(services, tag, { caller, browser, blocked })) ?? scannedAt;
+    const scanner = { caller, browser, blocked, again: scannedAt > 0 };
+    scannedAt = (await recordScan(services, tag, scanner)) ?? scannedAt;
   } catch (error) {
     services.log.failure('Recording a scan', error);
   }
@@ -80,7 +82,7 @@ export async function startOrResumeChat(
   { tag, caller, cookie, browser, chat }: Visit,
 ): Promise<FinderChat> {
   const started = await startChat(services, tag.id, {
-    network: caller.network,
+    network: caller.site,
     browserSecret: cookie?.secret ?? null,
     token: chat?.finderToken ?? null,
     scannedAt: cookie?.scannedAt ?? (await recentScanTime(services, tag.id, browser)),

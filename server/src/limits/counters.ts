@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import type { Executor, Transaction } from '../db/database';
-import { query, rows } from '../db/query';
+import type { Row } from '../db/tables';
+import { waitLeft } from './waits';
 
 export interface Counter {
   scope: string;
@@ -8,71 +8,93 @@ export interface Counter {
   key: string;
 }
 
-const countUseWithin = (window: number) =>
-  query((db, { scope, key, expiresAt }: Counter & { expiresAt: number }) => {
-    const expired = sql`counters."expiresAt" <= excluded."expiresAt" - ${sql.lit(window)}`;
-    return db
-      .insertInto('counters')
-      .values({ scope, key, count: sql.lit(1), expiresAt })
-      .onConflict((conflict) =>
-        conflict.columns(['scope', 'key']).doUpdateSet({
-          count: sql`case when ${expired} then 1 else counters.count + 1 end`,
-          expiresAt: sql`case when ${expired} then excluded."expiresAt" else counters."expiresAt" end`,
-        }),
-      );
-  });
+/** A counter's state. */
+export type Tally = Row<'counters'>;
 
-const findReached = query(
-  (db, { scope, key, uses, now }: Counter & { uses: number; now: number }) =>
-    db
+const unused = ({ scope, key }: Counter): Tally => ({ scope, key, count: 0, expiresAt: 0 });
+
+/** Reads the counters together. The function that it returns gives one object for each. */
+export async function readTallies(
+  on: Executor,
+  counters: Counter[],
+): Promise<(counter: Counter) => Tally> {
+  const nameOf = ({ scope, key }: Counter): string => `${scope} ${key}`;
+  const tallies = new Map(counters.map((counter) => [nameOf(counter), unused(counter)]));
+  if (counters.length > 0) {
+    const stored = await on
       .selectFrom('counters')
-      .select('expiresAt')
-      .where('scope', '=', scope)
-      .where('key', '=', key)
-      .where('count', '>=', uses)
-      .where('expiresAt', '>', now),
-);
+      .selectAll()
+      .where((eb) => eb.or(counters.map(({ scope, key }) => eb.and({ scope, key }))))
+      .execute();
+    for (const tally of stored) tallies.set(nameOf(tally), tally);
+  }
+  return (counter) => tallies.get(nameOf(counter))!;
+}
 
-async function renewalAfter(on: Executor, { scope, key }: Counter, uses: number, now: number) {
-  const [reached] = await findReached(on, { scope, key, uses, now });
-  return reached?.expiresAt ?? null;
+export async function saveTallies(tx: Transaction, tallies: Tally[]): Promise<void> {
+  await tx
+    .insertInto('counters')
+    .values(tallies)
+    .onConflict((conflict) =>
+      conflict.columns(['scope', 'key']).doUpdateSet(({ ref }) => ({
+        count: ref('excluded.count'),
+        expiresAt: ref('excluded.expiresAt'),
+      })),
+    )
+    .execute();
 }
 
 /** At most `max` uses in a window that opens with the first of them. */
 export class Allowance {
   readonly window: number;
   private readonly max: number;
-  private readonly countUse: ReturnType<typeof countUseWithin>;
 
   constructor({ max, window }: { max: number; window: number }) {
     this.max = max;
     this.window = window;
-    this.countUse = countUseWithin(window);
+  }
+
+  private isRunning({ expiresAt }: Tally, now: number): boolean {
+    return waitLeft(expiresAt - this.window, this.window, now) > 0;
   }
 
   /** When a used-up allowance renews, or null while some of it is left. */
-  usedUpUntil(on: Executor, counter: Counter, now: number): Promise<number | null> {
-    return renewalAfter(on, counter, this.max, now);
+  usedUpUntil(tally: Tally, now: number): number | null {
+    return tally.count >= this.max && this.isRunning(tally, now) ? tally.expiresAt : null;
   }
 
-  /** Checks nothing: it is for a write that asked `usedUpUntil` while holding a lock. */
-  async count(tx: Transaction, { scope, key }: Counter, now: number): Promise<void> {
-    await this.countUse(tx, { scope, key, expiresAt: now + this.window });
+  /** Adds a use to the object, for a write that holds a lock over it and will save it. */
+  count(tally: Tally, now: number): Tally {
+    if (!this.isRunning(tally, now))
+      Object.assign(tally, { count: 0, expiresAt: now + this.window });
+    tally.count++;
+    return tally;
   }
 
-  /** Takes one use, and answers as `usedUpUntil` would have before. Counting locks the counter. */
+  /** Takes one use if there is one, and answers as `usedUpUntil` would have before. */
   async spend(tx: Transaction, counter: Counter, now: number): Promise<number | null> {
-    await this.count(tx, counter, now);
-    return renewalAfter(tx, counter, this.max + 1, now);
+    // Only a row that exists can be locked.
+    const tally = await tx
+      .insertInto('counters')
+      .values(unused(counter))
+      .onConflict((conflict) =>
+        conflict
+          .columns(['scope', 'key'])
+          .doUpdateSet(({ ref }) => ({ count: ref('counters.count') })),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const until = this.usedUpUntil(tally, now);
+    if (!until) await saveTallies(tx, [this.count(tally, now)]);
+    return until;
   }
 }
 
 export async function refund(tx: Transaction, { scope, key }: Counter): Promise<void> {
-  await rows(tx, (db) =>
-    db
-      .updateTable('counters')
-      .set((eb) => ({ count: eb('count', '-', 1) }))
-      .where('scope', '=', scope)
-      .where('key', '=', key),
-  );
+  await tx
+    .updateTable('counters')
+    .set((eb) => ({ count: eb('count', '-', 1) }))
+    .where('scope', '=', scope)
+    .where('key', '=', key)
+    .execute();
 }

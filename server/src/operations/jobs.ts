@@ -1,11 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@qr-tag/core/limits';
 import { releaseHeldAlerts } from '../alerts/alerts';
 import { mailDueAlerts } from '../alerts/emails';
 import { lapseOverduePlans } from '../billing/purchases';
+import { purgeDeleted } from '../deletion/purge';
 import type { Sockets } from '../realtime/sockets';
 import type { Services } from '../services';
-import { sweepExpired } from './sweep';
+import { counterSweeper, sweepSignIns } from './sweep';
 
 interface Job {
   name: string;
@@ -27,7 +28,9 @@ export function backgroundJobs(services: Services, sockets: Sockets): Jobs {
     { name: 'Ending plans', pause: SECOND, run: () => lapseOverduePlans(services) },
     { name: 'Releasing alerts', pause: SECOND / 2, run: () => releaseHeldAlerts(services) },
     { name: 'Mailing alerts', pause: SECOND / 2, run: () => mailDueAlerts(services) },
-    { name: 'Sweeping', pause: 30 * SECOND, run: () => sweepExpired(services) },
+    { name: 'Removing deleted records', pause: SECOND, run: () => purgeDeleted(services) },
+    { name: 'Sweeping sign-ins', pause: 30 * SECOND, run: () => sweepSignIns(services) },
+    { name: 'Sweeping counters', pause: 30 * SECOND, run: counterSweeper(services) },
     { name: 'Checking sockets', pause: SECOND, run: sockets.patrol },
   ];
   const stopping = new AbortController();
@@ -35,8 +38,8 @@ export function backgroundJobs(services: Services, sockets: Sockets): Jobs {
   let loops: Promise<void>[] = [];
 
   async function finish(job: Job): Promise<void> {
-    let more = true;
-    while (more && !signal.aborted) more = (await job.run()) === true;
+    // SQLite answers without leaving the event loop's turn, so a long job would keep requests out.
+    while (!signal.aborted && (await job.run()) === true) await nextTurn();
   }
 
   async function loop(job: Job): Promise<void> {

@@ -24,7 +24,7 @@ export function statusRoutes(app: FastifyInstance, services: Services): void {
     if (!hub.connected) throw unavailable('The server hears no events from its database.');
     // Only a real write shows a full disk or a read-only database. Parallel checks share one.
     probe ??= db
-      .write((tx) => UNLIMITED.count(tx, PROBE, services.now()))
+      .write((tx) => UNLIMITED.spend(tx, PROBE, services.now()))
       .finally(() => (probe = null));
     await withinPatience(probe);
     // Tags and chats work without mail, so its failure is reported but is no reason for a 503.

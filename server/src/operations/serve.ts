@@ -1,7 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { reachOf } from '@qr-tag/core/reach';
 import { buildApp } from '../app';
-import { rows } from '../db/query';
 import { StartupError } from '../errors';
 import { openServices } from '../services';
 import type { Services } from '../services';
@@ -42,9 +41,11 @@ export async function serve(settings: Settings): Promise<void> {
 }
 
 async function warnAboutUrl({ db, log, settings: { publicUrl } }: Services): Promise<void> {
-  const others = await rows(db, (builder) =>
-    builder.selectFrom('tagOrigins').select('url').where('url', '<>', publicUrl),
-  );
+  const others = await db
+    .selectFrom('tagOrigins')
+    .select('url')
+    .where('url', '<>', publicUrl)
+    .execute();
   for (const { url } of others) {
     log.warn(
       `Warning: PUBLIC_URL is ${publicUrl}, but tags were made under ${url}. ` +

@@ -1,8 +1,9 @@
 import { messageSchema } from '@qr-tag/core/schemas';
 import type { ServerFrame } from '@qr-tag/core/wire';
 import { acknowledgeAlert } from '../alerts/alerts';
-import { ChatEnded, sendMessage } from '../chats/messages';
+import { ChatEnded } from '../chats/messages';
 import type { Participant } from '../chats/participants';
+import { sendMessage } from '../chats/sending';
 import { notFound, refusal } from '../errors';
 import { toRefusal } from '../http/failures';
 import { parse } from '../http/input';

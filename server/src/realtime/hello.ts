@@ -4,9 +4,9 @@ import { authenticateOwner } from '../auth/logins';
 import { authenticateFinder, finderOf } from '../chats/participants';
 import type { Participant } from '../chats/participants';
 import { signedOut } from '../errors';
-import { findTagByCode } from '../finder/lookup';
+import { findTagByCode } from '../tags/lookup';
 import type { Services } from '../services';
-import type { Topic } from './events';
+import type { Topic } from '../events/events';
 import { OpenPage } from './open-page';
 
 export interface Admission {

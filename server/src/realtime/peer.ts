@@ -3,10 +3,10 @@ import { WebSocket } from 'ws';
 import type { Participant } from '../chats/participants';
 import { toRefusal } from '../http/failures';
 import type { Services } from '../services';
-import type { Topic } from './events';
+import type { Topic } from '../events/events';
 import { answerFrame } from './frames';
 import { admit } from './hello';
-import type { Listener } from './hub';
+import type { Listener } from '../events/hub';
 import type { OpenPage } from './open-page';
 
 const HELLO_TIMEOUT = 10_000;

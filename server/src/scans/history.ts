@@ -1,7 +1,6 @@
 import type { Scan } from '@qr-tag/core/model';
 import type { ScanList } from '@qr-tag/core/wire';
 import type { Executor, Transaction } from '../db/database';
-import { query, rows } from '../db/query';
 import { toIso } from '../db/tables';
 import type { Row } from '../db/tables';
 import { PAGE_SIZE, pageOf } from '../http/paging';
@@ -12,24 +11,21 @@ export function toScan({ tagId, seq, at, city, country, chatId }: Row<'scans'>):
   return { id: `${tagId}-${seq}`, tagId, at: toIso(at), city, country, sessionId: chatId };
 }
 
-const selectPage = query((db, { tagId, at, seq }: Pick<Row<'scans'>, 'tagId' | 'at' | 'seq'>) =>
-  db
-    .selectFrom('scans')
-    .selectAll()
-    .where('tagId', '=', tagId)
-    .where((eb) => eb(eb.refTuple('at', 'seq'), '<', eb.tuple(at, seq)))
-    .orderBy('at', 'desc')
-    .orderBy('seq', 'desc')
-    .limit(PAGE_SIZE + 1),
-);
-
 export async function listScans(
   db: Executor,
   tagId: string,
   cursor: string | null,
 ): Promise<ScanList> {
   const [at = Number.MAX_SAFE_INTEGER, seq = 0] = cursor?.split('.').map(Number) ?? [];
-  const found = await selectPage(db, { tagId, at, seq });
+  const found = await db
+    .selectFrom('scans')
+    .selectAll()
+    .where('tagId', '=', tagId)
+    .where((eb) => eb(eb.refTuple('at', 'seq'), '<', eb.tuple(at, seq)))
+    .orderBy('at', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
   const { items, next } = pageOf(found, (last) => `${last.at}.${last.seq}`);
   return { scans: items.map(toScan), next };
 }
@@ -40,22 +36,21 @@ export async function linkScanToChat(
   at: number,
   chatId: string,
 ): Promise<void> {
-  await rows(tx, (db) =>
-    db
-      .updateTable('scans')
-      .set({ chatId })
-      .where('tagId', '=', tagId)
-      .where('at', '=', at)
-      .where(
-        'seq',
-        '=',
-        db
-          .selectFrom('scans')
-          .select('seq')
-          .where('tagId', '=', tagId)
-          .where('at', '=', at)
-          .where('chatId', 'is', null)
-          .limit(1),
-      ),
-  );
+  await tx
+    .updateTable('scans')
+    .set({ chatId })
+    .where('tagId', '=', tagId)
+    .where('at', '=', at)
+    .where(
+      'seq',
+      '=',
+      tx
+        .selectFrom('scans')
+        .select('seq')
+        .where('tagId', '=', tagId)
+        .where('at', '=', at)
+        .where('chatId', 'is', null)
+        .limit(1),
+    )
+    .execute();
 }

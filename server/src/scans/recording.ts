@@ -1,13 +1,14 @@
 import { HOUR, MINUTE } from '@qr-tag/core/limits';
-import { raiseAlert } from '../alerts/alerts';
+import { RaisedAlerts } from '../alerts/alerts';
+import { batchedWrite } from '../db/batches';
 import type { Transaction } from '../db/database';
-import { query } from '../db/query';
+import { toFlag } from '../db/tables';
 import type { Row } from '../db/tables';
 import type { Caller } from '../limits/address';
-import { Allowance } from '../limits/counters';
-import type { Counter } from '../limits/counters';
+import { Allowance, readTallies, saveTallies } from '../limits/counters';
+import type { Counter, Tally } from '../limits/counters';
 import type { Services } from '../services';
-import { lockTag, saveActivity } from '../tags/activity';
+import { lockTags, saveActivity } from '../tags/activity';
 import type { PublicTag } from '../tags/pages';
 import { toScan } from './history';
 
@@ -18,17 +19,27 @@ export interface Scanner {
   caller: Caller;
   /** Tells this browser from others, for this tag. */
   browser: string;
+  /** This browser has counted a scan of this tag before. */
+  again: boolean;
   /** A blocked finder's scans are recorded, but raise no alert. */
   blocked: boolean;
 }
 
-const insertScan = query((db, { tagId, at, seq, city, country }: Row<'scans'>) =>
-  db.insertInto('scans').values({ tagId, at, seq, city, country }),
-);
+interface PageLoad extends Pick<Scanner, 'again' | 'blocked'> {
+  tagId: string;
+  place: ReturnType<Services['cityOf']> | null;
+  fromBrowser: Counter;
+  fromNetwork: Counter;
+}
 
 /** Each key includes the tag, so that no two rows link one finder across tags. */
-function browserCounter({ keys }: Services, tagId: string, browser: string): Counter {
-  return { scope: tagId, key: keys.digest(`browser ${tagId} ${browser}`) };
+function counterOf({ keys }: Services, tagId: string, kind: string, who: string): Counter {
+  return { scope: tagId, key: keys.digest(`${kind} ${tagId} ${who}`) };
+}
+
+function countedAt(ofBrowser: Tally, now: number): number | null {
+  const until = ONE_PER_BROWSER.usedUpUntil(ofBrowser, now);
+  return until && until - ONE_PER_BROWSER.window;
 }
 
 /** When this browser's scan was counted, if that was in the last 10 minutes. */
@@ -37,51 +48,66 @@ export async function recentScanTime(
   tagId: string,
   browser: string,
 ): Promise<number | null> {
-  const counter = browserCounter(services, tagId, browser);
-  const until = await ONE_PER_BROWSER.usedUpUntil(services.db, counter, services.now());
-  return until && until - ONE_PER_BROWSER.window;
+  const counter = counterOf(services, tagId, 'browser', browser);
+  const tallyOf = await readTallies(services.db, [counter]);
+  return countedAt(tallyOf(counter), services.now());
 }
+
+async function storeScans(
+  services: Services,
+  tx: Transaction,
+  loads: PageLoad[],
+): Promise<(number | null)[]> {
+  const tagIds = loads.map(({ tagId }) => tagId);
+  const counters = loads.flatMap((load) => [load.fromBrowser, load.fromNetwork]);
+  const tags = await lockTags(tx, tagIds);
+  const tallyOf = await readTallies(tx, counters);
+
+  const at = services.now();
+  const alerts = new RaisedAlerts(at);
+  const scans: Row<'scans'>[] = [];
+  const counted = new Set<Tally>();
+  const times = loads.map(({ tagId, place, fromBrowser, fromNetwork, again, blocked }) => {
+    const tag = tags.get(tagId);
+    const [ofBrowser, ofNetwork] = [tallyOf(fromBrowser), tallyOf(fromNetwork)];
+    const earlier = countedAt(ofBrowser, at);
+    if (!tag || earlier || PER_NETWORK.usedUpUntil(ofNetwork, at)) return earlier;
+
+    counted.add(ONE_PER_BROWSER.count(ofBrowser, at)).add(PER_NETWORK.count(ofNetwork, at));
+    // Private Mode may have come on since the page was read.
+    const { city = null, country = null } = (tag.privateMode ? null : place) ?? {};
+    const seq = tag.scanCount + 1;
+    const scan = { tagId, at, seq, city, country, chatId: null, again: toFlag(again) };
+    scans.push(scan);
+    Object.assign(tag, { scanCount: seq, lastScanAt: at, lastScanCity: city });
+    const alert = blocked ? null : alerts.raise(tag, scan);
+    tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'scan:new', scan: toScan(scan), alert } });
+    return at;
+  });
+
+  if (scans.length > 0) {
+    await tx.insertInto('scans').values(scans).execute();
+    await saveTallies(tx, [...counted]);
+    await saveActivity(tx, tags.values());
+    await alerts.save(tx);
+  }
+  return times;
+}
+
+const storeScan = batchedWrite(storeScans);
 
 /** Returns the time of the scan that stands for this load, or null when none was counted. */
 export function recordScan(
   services: Services,
   { id: tagId, privateMode }: PublicTag,
-  { caller, browser, blocked }: Scanner,
+  { caller, browser, again, blocked }: Scanner,
 ): Promise<number | null> {
-  const place = privateMode ? null : services.cityOf(caller.address);
-  const fromBrowser = browserCounter(services, tagId, browser);
-  const fromNetwork = {
-    scope: tagId,
-    key: services.keys.digest(`scans ${tagId} ${caller.network}`),
-  };
-
-  async function store(tx: Transaction): Promise<number | null> {
-    const at = services.now();
-    const [tag, countedUntil, networkFullUntil] = await Promise.all([
-      lockTag(tx, tagId),
-      ONE_PER_BROWSER.usedUpUntil(tx, fromBrowser, at),
-      PER_NETWORK.usedUpUntil(tx, fromNetwork, at),
-    ]);
-    if (!tag) return null;
-    if (countedUntil) return countedUntil - ONE_PER_BROWSER.window;
-    if (networkFullUntil) return null;
-
-    await ONE_PER_BROWSER.count(tx, fromBrowser, at);
-    await PER_NETWORK.count(tx, fromNetwork, at);
-    // Private Mode may have come on since the page was read.
-    const { city = null, country = null } = (tag.privateMode ? null : place) ?? {};
-    const scan = { tagId, at, seq: tag.scanCount + 1, city, country, chatId: null };
-    await insertScan(tx, scan);
-    const { alert = null, cap } = blocked ? {} : await raiseAlert(tx, tag, scan, at);
-    await saveActivity(tx, tag, {
-      scanCount: scan.seq,
-      lastScanAt: at,
-      lastScanCity: city,
-      ...cap,
-    });
-    tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'scan:new', scan: toScan(scan), alert } });
-    return at;
-  }
-
-  return services.db.write(store, [tagId]);
+  return storeScan(services, {
+    tagId,
+    place: privateMode ? null : services.cityOf(caller.address),
+    fromBrowser: counterOf(services, tagId, 'browser', browser),
+    fromNetwork: counterOf(services, tagId, 'scans', caller.network),
+    again,
+    blocked,
+  });
 }

@@ -1,48 +1,51 @@
 /** The part of a tag's row that finders change: its scans, and the cap on its alerts. */
 import type { Transaction } from '../db/database';
-import { query } from '../db/query';
 import type { Row } from '../db/tables';
+import { updateEach } from '../db/update-each';
 
-const ACTIVITY = [
-  'scanCount',
-  'lastScanAt',
-  'lastScanCity',
-  'lastAlertAt',
-  'heldUntil',
-  'heldChatId',
-  'heldCity',
-] as const;
+const ACTIVITY = {
+  scanCount: 'bigint',
+  lastScanAt: 'bigint',
+  lastScanCity: 'text',
+  lastAlertAt: 'bigint',
+  heldUntil: 'bigint',
+  heldChatId: 'text',
+  heldCity: 'text',
+  heldAgain: 'bigint',
+} as const;
+const COLUMNS = Object.keys(ACTIVITY) as (keyof typeof ACTIVITY)[];
 
-export type Activity = Pick<Row<'tags'>, (typeof ACTIVITY)[number]>;
+export type Activity = Pick<Row<'tags'>, keyof typeof ACTIVITY>;
 
-const selectLocked = query((db, { id }: { id: string }) =>
-  db
+const selectLocked = (tx: Transaction, ids: string[]) =>
+  tx
     .selectFrom('tags')
     .innerJoin('users', 'users.id', 'tags.ownerId')
-    .select(['tags.id', 'ownerId', 'name', 'privateMode', 'emailAlerts', ...ACTIVITY])
-    .where('tags.id', '=', id)
-    .forNoKeyUpdate('tags'),
-);
+    .select(['tags.id', 'ownerId', 'name', 'privateMode', 'emailAlerts', ...COLUMNS])
+    .where('tags.id', 'in', ids)
+    .where('users.deletedAt', 'is', null)
+    // Writes that take their locks in one order cannot deadlock.
+    .orderBy('tags.id')
+    .forNoKeyUpdate('tags')
+    .execute();
 
-const update = query((db, tag: Activity & { id: string }) =>
-  db
-    .updateTable('tags')
-    .set(Object.fromEntries(ACTIVITY.map((column) => [column, tag[column]])))
-    .where('id', '=', tag.id),
-);
+/** A write changes its activity in place, and then calls `saveActivity`. */
+export type LockedTag = Awaited<ReturnType<typeof selectLocked>>[number] & { stored: Activity };
 
-export type LockedTag = Awaited<ReturnType<typeof selectLocked>>[number];
-
-/** Takes the tag's row, so that one write at a time counts its scans, chats and alerts. */
-export async function lockTag(tx: Transaction, id: string): Promise<LockedTag | undefined> {
-  return (await selectLocked(tx, { id }))[0];
+/**
+ * Takes the tags' rows, so that one write at a time counts a tag's scans, chats and alerts.
+ * A write that also locks chats takes their tags first.
+ */
+export async function lockTags(tx: Transaction, ids: string[]): Promise<Map<string, LockedTag>> {
+  const rows = ids.length > 0 ? await selectLocked(tx, ids) : [];
+  return new Map(rows.map((row) => [row.id, { ...row, stored: row }]));
 }
 
-export async function saveActivity(
-  tx: Transaction,
-  tag: LockedTag,
-  change: Partial<Activity>,
-): Promise<void> {
-  const changed = { ...tag, ...change };
-  if (ACTIVITY.some((column) => changed[column] !== tag[column])) await update(tx, changed);
+export async function lockTag(tx: Transaction, id: string): Promise<LockedTag | undefined> {
+  return (await lockTags(tx, [id])).get(id);
+}
+
+export function saveActivity(tx: Transaction, tags: Iterable<LockedTag>): Promise<void> {
+  const changed = [...tags].filter((tag) => COLUMNS.some((name) => tag[name] !== tag.stored[name]));
+  return updateEach(tx, 'tags', ACTIVITY, changed);
 }

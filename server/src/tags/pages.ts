@@ -2,9 +2,8 @@
 import type { FinderPage } from '@qr-tag/core/model';
 import { finderPage } from '@qr-tag/core/visibility';
 import type { InferResult } from 'kysely';
+import { batched } from '../db/batches';
 import type { Executor } from '../db/database';
-import { query } from '../db/query';
-import type { Builder } from '../db/query';
 import { refusal } from '../errors';
 import { toVisibility } from './grid';
 
@@ -19,7 +18,8 @@ export interface PublicTag {
 
 export const inactiveTag = (): Error => refusal('not_found', 'This tag is no longer active.');
 
-const withContact = (db: Builder) =>
+/** A deleted account has no contact details, so its tags are not found. */
+const withContact = (db: Executor) =>
   db
     .selectFrom('tags')
     .innerJoin('contacts', 'contacts.ownerId', 'tags.ownerId')
@@ -34,18 +34,17 @@ function toPublicTag(row: InferResult<ReturnType<typeof withContact>>[number]): 
   return { id, ownerId, shortCode, privateMode, page };
 }
 
-const byCode = query((db, { shortCode }: { shortCode: string }) =>
-  withContact(db).where('shortCode', '=', shortCode),
-);
-const byId = query((db, { id }: { id: string }) => withContact(db).where('id', '=', id));
-
-export async function findPublicTag(db: Executor, shortCode: string): Promise<PublicTag | null> {
-  const [row] = await byCode(db, { shortCode });
-  return row ? toPublicTag(row) : null;
+export async function findPublicTags(
+  db: Executor,
+  by: 'id' | 'shortCode',
+  keys: string[],
+): Promise<Map<string, PublicTag>> {
+  const found = await withContact(db).where(by, 'in', keys).execute();
+  return new Map(found.map((row) => [row[by], toPublicTag(row)]));
 }
 
-export async function findPage(db: Executor, id: string): Promise<FinderPage> {
-  const [row] = await byId(db, { id });
-  if (!row) throw inactiveTag();
-  return toPublicTag(row).page;
-}
+/** Batched, because one edit has every open page of its owner read again. */
+export const findPage = batched(async (db: Executor, ids: string[]) => {
+  const tags = await findPublicTags(db, 'id', ids);
+  return ids.map((id) => tags.get(id)?.page ?? inactiveTag());
+});

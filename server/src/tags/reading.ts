@@ -2,10 +2,8 @@ import type { Tag } from '@qr-tag/core/model';
 import { tagUrl } from '@qr-tag/core/short-code';
 import type { TagList } from '@qr-tag/core/wire';
 import { findUser } from '../account/users';
-import { toPlan } from '../billing/plan';
+import { toPlan } from '../account/plan';
 import type { Executor } from '../db/database';
-import { query } from '../db/query';
-import type { Builder } from '../db/query';
 import { toIso } from '../db/tables';
 import type { Row } from '../db/tables';
 import { notFound } from '../errors';
@@ -15,7 +13,7 @@ import { toVisibility } from './grid';
 
 export type OwnedTag = Row<'tags'> & { unreadChats: number | null };
 
-const ownedTags = (db: Builder, ownerId: string) =>
+const ownedTags = (db: Executor, ownerId: string) =>
   db
     .selectFrom('tags')
     .selectAll()
@@ -29,25 +27,24 @@ const ownedTags = (db: Builder, ownerId: string) =>
     )
     .where('ownerId', '=', ownerId);
 
-const selectTag = query((db, { ownerId, id }: { ownerId: string; id: string }) =>
-  ownedTags(db, ownerId).where('id', '=', id),
-);
+const selectTag = (db: Executor, { ownerId, id }: { ownerId: string; id: string }) =>
+  ownedTags(db, ownerId).where('id', '=', id).execute();
 
-const selectPage = query((db, { ownerId, before }: { ownerId: string; before: number }) =>
+const selectPage = (db: Executor, { ownerId, before }: { ownerId: string; before: number }) =>
   ownedTags(db, ownerId)
     .where('firstSave', '<', before)
     .orderBy('firstSave', 'desc')
-    .limit(PAGE_SIZE + 1),
-);
+    .limit(PAGE_SIZE + 1)
+    .execute();
 
-const selectLastSaved = query((db, { ownerId }: { ownerId: string }) =>
+const selectLastSaved = (db: Executor, { ownerId }: { ownerId: string }) =>
   db
     .selectFrom('tags')
     .select('id')
     .where('ownerId', '=', ownerId)
     .orderBy('lastSave', 'desc')
-    .limit(1),
-);
+    .limit(1)
+    .execute();
 
 export async function findOwnedTag(db: Executor, ownerId: string, id: string): Promise<OwnedTag> {
   const [tag] = await selectTag(db, { ownerId, id });

@@ -1,10 +1,13 @@
-import { newTagSchema, tagEditSchema } from '@qr-tag/core/schemas';
+import { contactSchema, newTagSchema, tagEditSchema } from '@qr-tag/core/schemas';
 import type { FastifyInstance } from 'fastify';
+import { writeAsOwner } from '../account/owner-write';
 import { idOf, parameter, parse } from '../http/input';
 import type { Services } from '../services';
-import { deleteTag } from './deletion';
+import { findContact, saveContact } from './contact';
 import { listTags, readTag } from './reading';
 import { createTag, editTag } from './saving';
+
+const contactEditSchema = contactSchema();
 
 export function tagRoutes(app: FastifyInstance, services: Services): void {
   app.get('/tags', (request) =>
@@ -24,8 +27,13 @@ export function tagRoutes(app: FastifyInstance, services: Services): void {
     editTag(services, request.login.ownerId, idOf(request), parse(tagEditSchema, request.body)),
   );
 
-  app.delete('/tags/:id', async (request, reply) => {
-    await deleteTag(services, request.login.ownerId, idOf(request));
-    return reply.code(204).send();
+  app.get('/me/contact', ({ login }) => findContact(services.db, login.ownerId));
+
+  app.patch('/me/contact', ({ login, body }) => {
+    const edit = parse(contactEditSchema, body);
+    return writeAsOwner(services, login.ownerId, async (tx, { id }, now) => {
+      await saveContact(tx, id, now, edit);
+      return findContact(tx, id);
+    });
   });
 }

@@ -4,11 +4,10 @@ import type { Tag } from '@qr-tag/core/model';
 import { mayAddTag } from '@qr-tag/core/plans';
 import type { NewTag, TagEdit } from '@qr-tag/core/schemas';
 import { SHORT_CODE_LENGTH, shortCodeFrom } from '@qr-tag/core/short-code';
-import { clearedChannels, saveContact } from '../account/contact';
+import { clearedChannels, saveContact } from './contact';
 import { writeAsOwner } from '../account/owner-write';
-import { toPlan } from '../billing/plan';
+import { toPlan } from '../account/plan';
 import type { Transaction } from '../db/database';
-import { rows } from '../db/query';
 import { toFlag } from '../db/tables';
 import type { Row } from '../db/tables';
 import { refusal } from '../errors';
@@ -53,23 +52,21 @@ function applyEdit(base: Details, edit: NewTag | TagEdit, owner: Row<'users'>): 
 }
 
 async function issueShortCode(tx: Transaction): Promise<string> {
-  const [issued] = await rows(tx, (db) =>
-    db
-      .insertInto('issuedCodes')
-      .values({ shortCode: shortCodeFrom(randomBytes(SHORT_CODE_LENGTH)) })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('shortCode'),
-  );
+  const issued = await tx
+    .insertInto('issuedCodes')
+    .values({ shortCode: shortCodeFrom(randomBytes(SHORT_CODE_LENGTH)) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('shortCode')
+    .executeTakeFirst();
   return issued?.shortCode ?? issueShortCode(tx);
 }
 
 async function checkRoomForTag(tx: Transaction, owner: Row<'users'>, now: number): Promise<void> {
-  const [{ count } = { count: 0 }] = await rows(tx, (db) =>
-    db
-      .selectFrom('tags')
-      .select(db.fn.countAll<number>().as('count'))
-      .where('ownerId', '=', owner.id),
-  );
+  const [{ count } = { count: 0 }] = await tx
+    .selectFrom('tags')
+    .select(tx.fn.countAll<number>().as('count'))
+    .where('ownerId', '=', owner.id)
+    .execute();
   if (!mayAddTag(toPlan(owner, now).plan, count)) {
     throw refusal('plan_limit', 'The free plan has one tag. Premium has as many as you need.');
   }
@@ -83,13 +80,12 @@ export function createTag(
 ): Promise<{ tag: Tag; repeated: boolean }> {
   return writeAsOwner(services, ownerId, async (tx, owner, now) => {
     const clientId = input.clientId ?? null;
-    const [first] = await rows(tx, (db) =>
-      db
-        .selectFrom('tags')
-        .select('id')
-        .where('ownerId', '=', ownerId)
-        .where('clientId', '=', clientId),
-    );
+    const first = await tx
+      .selectFrom('tags')
+      .select('id')
+      .where('ownerId', '=', ownerId)
+      .where('clientId', '=', clientId)
+      .executeTakeFirst();
     if (first) return { tag: await readTag(services, tx, ownerId, first.id), repeated: true };
 
     await checkRoomForTag(tx, owner, now);
@@ -106,13 +102,12 @@ export function createTag(
       updatedAt: now,
     };
     await saveContact(tx, ownerId, now, input.contact);
-    await rows(tx, (db) => db.insertInto('tags').values(row));
-    await rows(tx, (db) =>
-      db
-        .insertInto('tagOrigins')
-        .values({ url: services.settings.publicUrl })
-        .onConflict((conflict) => conflict.doNothing()),
-    );
+    await tx.insertInto('tags').values(row).execute();
+    await tx
+      .insertInto('tagOrigins')
+      .values({ url: services.settings.publicUrl })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     tx.tell({ to: `owner:${ownerId}`, frame: { type: 'tag:changed', tagId: row.id } });
     return { tag: await readTag(services, tx, ownerId, row.id), repeated: false };
   });
@@ -149,7 +144,7 @@ export function editTag(
       lastSave: locked ? current.lastSave : owner.saveCount,
       updatedAt: now,
     };
-    await rows(tx, (db) => db.updateTable('tags').set(change).where('id', '=', id));
+    await tx.updateTable('tags').set(change).where('id', '=', id).execute();
     await saveContact(tx, ownerId, now, edit.contact);
     tx.tell({ reread: `page:${id}` });
     tx.tell({ to: `owner:${ownerId}`, frame: { type: 'tag:changed', tagId: id } });

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { buildApp } from '../../src/app';
 import { openServices } from '../../src/services';
@@ -64,8 +65,8 @@ export async function startTestServer(env = {}) {
         ? "select tablename as name from pg_tables where schemaname = 'public'"
         : "select name from sqlite_master where type = 'table'";
       const tables = {};
-      for (const { name } of await services.db.execute(list, [])) {
-        tables[name] = await services.db.execute(`select * from "${name}"`, []);
+      for (const { name } of (await sql.raw(list).execute(services.db)).rows) {
+        tables[name] = await services.db.selectFrom(name).selectAll().execute();
       }
       return tables;
     },

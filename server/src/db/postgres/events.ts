@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import pg from 'pg';
-import type { LiveEvent } from '../../realtime/events';
-import type { EventSink, Step } from '../database';
+import type { EventSink, LiveEvent } from '../../events/events';
+import type { Executor } from '../database';
 
 const CHANNEL = 'qr_luggage_tag';
 const CHECK_EVERY = 1000;
@@ -9,9 +10,10 @@ const CHECK_EVERY = 1000;
  * Sends events to every server when their transaction commits. PostgreSQL takes 8,000 bytes each;
  * the largest event is a message of 1,000 emoji, at under 5,000.
  */
-export function announce(events: LiveEvent[]): Step {
-  const uses = events.map((event) => [JSON.stringify(event)]);
-  return { sql: `select pg_notify('${CHANNEL}', $1)`, uses };
+export async function announce(tx: Executor, events: LiveEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  await sql`select count(pg_notify(${CHANNEL}, event::text))
+    from json_array_elements(${JSON.stringify(events)}) as event`.execute(tx);
 }
 
 /** Keeps one connection listening, and returns the function that stops it. */

@@ -1,15 +1,17 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-import { SqliteDialect } from 'kysely';
+import { Kysely } from 'kysely';
+import type { EventSink } from '../../events/events';
 import { threadPath } from '../../paths';
-import type { Database, EventSink } from '../database';
+import type { Database, Work } from '../database';
 import { migrate } from '../migrate';
-import { queueReads } from '../read-queue';
-import { queueWrites } from '../write-queue';
+import type { Tables } from '../tables';
+import { transact } from '../transaction';
 import type { CheckpointTask } from './checkpoint-worker';
 import { connect } from './connection';
-import { sessionsOn } from './sessions';
+import { sqliteDialect } from './dialect';
+import { lockFolder } from './folder-lock';
 
 export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'qr-luggage-tag.sqlite');
@@ -27,19 +29,23 @@ function startCheckpoints(workerData: CheckpointTask): () => Promise<unknown> {
 export async function openSqlite(dataDir: string, sink: EventSink): Promise<Database> {
   const file = sqliteFile(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const unlock = lockFolder(dataDir);
   // SQLite would create the file readable by every user of the machine.
   const descriptor = openSync(file, 'a', 0o600);
   const connection = connect(file);
+  // Reads and writes take turns on one connection, and so share its cache.
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(connection) });
   // In this order, because closing any descriptor of a file drops the process's locks on it.
   const close = (): void => {
     connection.close();
     closeSync(descriptor);
+    unlock();
   };
   try {
     connection.pragma('journal_mode = WAL');
     // Kysely opens no transaction for SQLite, and half a migration would never start again.
     connection.exec('begin immediate');
-    await migrate(new SqliteDialect({ database: connection }), 'sqlite');
+    await migrate(db, 'sqlite');
     connection.exec('commit');
   } catch (error) {
     close();
@@ -47,17 +53,16 @@ export async function openSqlite(dataDir: string, sink: EventSink): Promise<Data
   }
 
   const stopCheckpoints = startCheckpoints({ file, descriptor });
-  const { begin, read } = sessionsOn(connection, sink);
-  const { write, drain } = queueWrites({ runsInParallel: false, begin });
-
-  return {
-    engine: 'sqlite',
-    execute: queueReads(read),
-    write,
-    async close() {
-      await drain();
-      await stopCheckpoints();
-      close();
+  return Object.assign(db, {
+    async write<Result>(work: Work<Result>): Promise<Result> {
+      const { result, events } = await transact(db, work);
+      for (const event of events) sink.deliver(event);
+      return result;
     },
-  };
+    async close() {
+      await stopCheckpoints();
+      // Taking a turn lets the callers before it finish.
+      await db.connection().execute(async () => close());
+    },
+  });
 }

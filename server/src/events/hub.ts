@@ -1,5 +1,4 @@
-import type { EventSink } from '../db/database';
-import type { LiveEvent, Topic } from './events';
+import type { EventSink, LiveEvent, Topic } from './events';
 
 export interface Listener {
   readonly loginId: string | null;

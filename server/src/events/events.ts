@@ -10,3 +10,10 @@ export type LiveEvent =
   | { reread: Topic }
   /** Closes the topic's sockets: those of one login, or all of them. */
   | { dismiss: Topic; loginId?: string };
+
+/** Where the database hands over events once they are committed. */
+export interface EventSink {
+  deliver(event: LiveEvent): void;
+  /** While events cannot arrive, a socket that stayed open would miss them unawares. */
+  setConnected(connected: boolean): void;
+}

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import { updateUser } from '../account/users';
+import { updateUser } from './users';
 import type { Transaction } from '../db/database';
-import { rows } from '../db/query';
 import type { Row } from '../db/tables';
 
 /** Ends Premium. A tag that leaves Private Mode is unticked, so nothing appears unasked. */
@@ -10,14 +9,13 @@ export async function lapse(
   owner: Row<'users'>,
   now: number,
 ): Promise<Row<'users'>> {
-  const exposed = await rows(tx, (db) =>
-    db
-      .updateTable('tags')
-      .set({ privateMode: 0, grid: 0, version: sql`version + 1`, updatedAt: now })
-      .where('ownerId', '=', owner.id)
-      .where('privateMode', '=', 1)
-      .returning('id'),
-  );
+  const exposed = await tx
+    .updateTable('tags')
+    .set({ privateMode: 0, grid: 0, version: sql`version + 1`, updatedAt: now })
+    .where('ownerId', '=', owner.id)
+    .where('privateMode', '=', 1)
+    .returning('id')
+    .execute();
   if (exposed.length > 0) tx.tell({ reread: `pages:${owner.id}` });
   return updateUser(tx, owner.id, {
     planSource: 'none',

@@ -3,14 +3,15 @@ import type { Channel, Contact } from '@qr-tag/core/model';
 import type { ContactEdit } from '@qr-tag/core/schemas';
 import { sql } from 'kysely';
 import type { Executor, Transaction } from '../db/database';
-import { rows } from '../db/query';
 import { signedOut } from '../errors';
-import { cellsOfChannels } from '../tags/grid';
+import { cellsOfChannels } from './grid';
 
 export async function findContact(on: Executor, ownerId: string): Promise<Contact> {
-  const [contact] = await rows(on, (db) =>
-    db.selectFrom('contacts').select(CHANNELS).where('ownerId', '=', ownerId),
-  );
+  const contact = await on
+    .selectFrom('contacts')
+    .select(CHANNELS)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst();
   if (!contact) throw signedOut();
   return contact;
 }
@@ -27,16 +28,15 @@ export async function saveContact(
   edit: ContactEdit = {},
 ): Promise<void> {
   if (CHANNELS.every((channel) => edit[channel] === undefined)) return;
-  await rows(tx, (db) => db.updateTable('contacts').set(edit).where('ownerId', '=', ownerId));
+  await tx.updateTable('contacts').set(edit).where('ownerId', '=', ownerId).execute();
   const cleared = cellsOfChannels(clearedChannels(edit));
   if (cleared !== 0) {
-    await rows(tx, (db) =>
-      db
-        .updateTable('tags')
-        .set({ grid: sql`grid & ${~cleared}`, version: sql`version + 1`, updatedAt: now })
-        .where('ownerId', '=', ownerId)
-        .where(sql`(grid & ${cleared})`, '<>', 0),
-    );
+    await tx
+      .updateTable('tags')
+      .set({ grid: sql`grid & ${~cleared}`, version: sql`version + 1`, updatedAt: now })
+      .where('ownerId', '=', ownerId)
+      .where(sql`(grid & ${cleared})`, '<>', 0)
+      .execute();
   }
   tx.tell({ reread: `pages:${ownerId}` });
   tx.tell({ to: `owner:${ownerId}`, frame: { type: 'account:changed' } });
