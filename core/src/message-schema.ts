@@ -4,7 +4,7 @@ import { MAX_LENGTH } from './limits';
 import { QUICK_REPLY_TEXT } from './quick-replies';
 import type { QuickReply } from './quick-replies';
 import { plainCharacters } from './text';
-import { PLACE_KINDS, WHEREABOUTS_LENGTH, WHEREABOUTS_STATES } from './whereabouts';
+import { isCalendarDay, PLACE_KINDS, WHEREABOUTS_LENGTH, WHEREABOUTS_STATES } from './whereabouts';
 
 const BODY_MISSING = 'Write a message first.';
 
@@ -19,8 +19,7 @@ const calendarDay = () =>
     .transform(blankToAbsent)
     .test({
       message: 'Use a date such as 2027-01-15.',
-      // Reading it back refuses other formats, and also 30 February.
-      test: (day) => day === undefined || new Date(day).toJSON()?.slice(0, 10) === day,
+      test: (day) => day === undefined || isCalendarDay(day),
     });
 
 const onlyIfHandedIn = {

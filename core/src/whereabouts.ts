@@ -27,3 +27,6 @@ export interface Whereabouts {
   /** A calendar day as YYYY-MM-DD. Format it in UTC, or it shifts by a day in the Americas. */
   keptUntil?: string;
 }
+
+/** Reading it back refuses any format but YYYY-MM-DD, and also 30 February. */
+export const isCalendarDay = (day: string): boolean => new Date(day).toJSON()?.slice(0, 10) === day;
