@@ -1,4 +1,5 @@
 /** The product's records as they travel over the wire. Times are ISO 8601 strings. */
+import type { Language } from './languages';
 import type { QuickReply } from './quick-replies';
 import type { Whereabouts } from './whereabouts';
 
@@ -43,6 +44,8 @@ export interface User extends Plan {
   /** Null after a social sign-in that gave no verified email. */
   email: string | null;
   alias: string;
+  /** The language of the owner's mails. */
+  language: Language;
   pushEnabled: boolean;
   emailAlerts: boolean;
   /** A lapse switched Private Mode off, and the owner has not dismissed the notice. */
