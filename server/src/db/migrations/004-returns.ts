@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import type { Kysely } from 'kysely';
+
+export async function returns(db: Kysely<unknown>): Promise<void> {
+  const chats = db.schema.alterTable('chats');
+  const steps = [
+    chats.addColumn('language', 'text'),
+    chats.addColumn('city', 'text'),
+    chats.addColumn('networkKey', 'text'),
+    chats.addColumn('placedAt', 'bigint', (column) => column.notNull().defaultTo(0)),
+    db.schema.alterTable('messages').addColumn('whereabouts', 'text'),
+    db.schema.createIndex('chats_firstChatId').on('chats').column('firstChatId'),
+    db.schema
+      .createIndex('chats_keyed')
+      .on('chats')
+      .column('placedAt')
+      .where(sql.ref('networkKey'), 'is not', null),
+    db.schema
+      .createIndex('chats_empty')
+      .on('chats')
+      .column('createdAt')
+      .where(sql.ref('lastSeq'), '=', 0),
+    db.schema
+      .createIndex('messages_whereabouts')
+      .on('messages')
+      .columns(['chatId', 'seq'])
+      .where(sql.ref('whereabouts'), 'is not', null),
+  ];
+  for (const step of steps) await step.execute();
+
+  await sql`update chats set "placedAt" = "createdAt"`.execute(db);
+  // In the first format a block could leave the same browser's other chats open.
+  await sql`update chats
+    set status = 'blocked', unread = 0, "endedAt" = coalesce("endedAt", "lastMessageAt")
+    where "firstChatId" in (select "firstChatId" from chats where status = 'blocked')`.execute(db);
+}
