@@ -1,3 +1,4 @@
+import type { Language } from '@qr-tag/core/languages';
 import type { ChatStatus, ItemType, Mode, Plan, Side } from '@qr-tag/core/model';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import type { Generated, Selectable } from 'kysely';
@@ -14,6 +15,8 @@ export interface Tables {
     authSubject: string;
     email: string | null;
     alias: Generated<string>;
+    /** The language of the owner's mails. */
+    language: Generated<Language>;
     planSource: Generated<Plan['planSource']>;
     /** Billing periods count from here. */
     billedFrom: number | null;
@@ -37,9 +40,27 @@ export interface Tables {
     address: string | null;
   };
   identities: { subject: string; userId: string };
-  logins: { id: string; userId: string; expiresAt: number };
-  /** Sign-in links, which have an email, and OpenID nonces, which have none. */
-  oneTimeTokens: { hash: string; email: string | null; expiresAt: number };
+  logins: {
+    id: string;
+    userId: string;
+    kind: Generated<'app' | 'browser' | 'unknown'>;
+    system: string | null;
+    browser: string | null;
+    signedInAt: Generated<number>;
+    lastUsedAt: Generated<number>;
+    expiresAt: number;
+  };
+  /** Mailed links and codes, which have an email, and OpenID nonces, which have none. */
+  oneTimeTokens: {
+    hash: string;
+    email: string | null;
+    /** Set when the code confirms a new address for this account. */
+    userId: string | null;
+    requestHash: string | null;
+    codeHash: string | null;
+    triesLeft: Generated<number>;
+    expiresAt: number;
+  };
   /** Outlives tags and accounts, so that a printed code never points at someone else. */
   issuedCodes: { shortCode: string };
   /** Each PUBLIC_URL that a tag was made under. */
