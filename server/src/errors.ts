@@ -11,6 +11,7 @@ const STATUS: Record<ErrorCode, number> = {
   unauthorized: 401,
   plan_limit: 402,
   forbidden: 403,
+  sign_in_again: 403,
   not_found: 404,
   stale_edit: 409,
   chat_ended: 409,

@@ -5,6 +5,7 @@ export const errors = {
     unauthorized: 'Sign in to continue.',
     link_expired: 'This link no longer works. Ask for a new one.',
     forbidden: 'This server does not allow that.',
+    sign_in_again: 'This needs a sign-in within the last 10 minutes. Sign in again first.',
     plan_limit: 'That needs Premium.',
     not_found: 'This no longer exists.',
     stale_edit: 'This was changed elsewhere since you opened it.',
