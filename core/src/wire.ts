@@ -19,6 +19,7 @@ export type ErrorCode =
   | 'unauthorized'
   | 'link_expired'
   | 'forbidden'
+  | 'sign_in_again'
   | 'plan_limit'
   | 'not_found'
   | 'stale_edit'
