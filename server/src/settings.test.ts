@@ -41,6 +41,10 @@ test.each([
     { OIDC_ISSUER: 'http://id.example.com', OIDC_CLIENT_ID: 'app' },
     /^OIDC_ISSUER must start with https/,
   ],
+  [{ OIDC_CLIENT_SECRET: 'secret' }, /^OIDC_CLIENT_SECRET needs/],
+  [{ ALLOWED_EMAILS: 'example.com' }, /^ALLOWED_EMAILS must/],
+  [{ ALLOWED_EMAILS: '*@example.com' }, /^ALLOWED_EMAILS must/],
+  [{ ALLOWED_EMAILS: ',' }, /^ALLOWED_EMAILS must/],
   [{ SIMULATED_PURCHASES: 'no' }, /^SIMULATED_PURCHASES must/],
   [{ PORT: '0', SMTP_URL: 'mail' }, /^PORT must.*\nSMTP_URL must/],
 ])('%j is refused by name', (env, fault) => {

@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import proxyAddr from '@fastify/proxy-addr';
+import { email } from '@qr-tag/core/fields';
 import { reachOf } from '@qr-tag/core/reach';
+import { plainCharacters } from '@qr-tag/core/text';
 import type { ServerInfo } from '@qr-tag/core/wire';
 import { StartupError } from './errors';
 
@@ -16,6 +18,10 @@ export interface Settings {
   mailFrom: string;
   trustedProxies: string[];
   social: ServerInfo['social'];
+  /** It is kept apart from `social`, which anyone may read. */
+  socialSecret: string | null;
+  /** The addresses and `@domains` that may make an account, or null for anyone. */
+  allowedEmails: string[] | null;
   simulatedPurchases: boolean;
 }
 
@@ -68,8 +74,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     proxies || !isPublic,
     'TRUST_PROXY is required with a public PUBLIC_URL: the address of your proxy, or "none".',
   );
-  const trustedProxies =
-    proxies?.toLowerCase() === 'none' ? [] : (proxies?.match(/[^\s,]+/g) ?? []);
+  const trustedProxies = proxies?.toLowerCase() === 'none' ? [] : entriesOf(proxies ?? '');
   demand(
     areAddresses(trustedProxies),
     'TRUST_PROXY must be "none", or addresses and ranges such as 127.0.0.1,10.0.0.0/8.',
@@ -84,6 +89,15 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   demand(
     !issuer || issuer.startsWith('https:') || reachOf(issuer) !== 'public',
     'OIDC_ISSUER must start with https://.',
+  );
+  const socialSecret = read('OIDC_CLIENT_SECRET');
+  demand(!socialSecret || clientId, 'OIDC_CLIENT_SECRET needs OIDC_ISSUER and OIDC_CLIENT_ID.');
+
+  const allowed = read('ALLOWED_EMAILS');
+  const allowedEmails = allowed ? entriesOf(plainCharacters(allowed).toLowerCase()) : null;
+  demand(
+    !allowedEmails || (allowedEmails.length > 0 && allowedEmails.every(isEmailOrDomain)),
+    'ALLOWED_EMAILS must list addresses and domains, such as ana@example.com,@example.org.',
   );
 
   const purchases = read('SIMULATED_PURCHASES')?.toLowerCase() ?? 'on';
@@ -104,8 +118,19 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
       issuer && clientId
         ? { issuer, clientId, label: read('OIDC_LABEL') ?? new URL(issuer).hostname }
         : null,
+    socialSecret,
+    allowedEmails,
     simulatedPurchases: purchases === 'on',
   };
+}
+
+function entriesOf(list: string): string[] {
+  return list.match(/[^\s,;]+/g) ?? [];
+}
+
+function isEmailOrDomain(entry: string): boolean {
+  // A star is legal in an address, so "*@example.org" would silently admit nobody.
+  return !entry.includes('*') && email().isValidSync(entry.replace(/^@/, 'anyone@'));
 }
 
 function areAddresses(list: string[]): boolean {

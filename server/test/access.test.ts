@@ -76,6 +76,7 @@ const ANSWERS = {
   cookie: { nobody: 403, otherOwner: 403, otherFinder: 'ok', finder: 'ok' },
   link: { nobody: 400, otherOwner: 400, otherFinder: 400, finder: 'ok' },
   idToken: { nobody: 401, otherOwner: 401, otherFinder: 401, finder: 'ok' },
+  code: { nobody: 401, otherOwner: 400, otherFinder: 401, finder: 401 },
   chatLink: { nobody: 401, otherOwner: 401, otherFinder: 'ok', finder: 'ok' },
 };
 // These tests do not build the owner app. Without its files, its routes let everyone in to a 404.
@@ -94,8 +95,8 @@ test.each(Object.keys(ROUTES))('%s lets in only those it is for', async (name) =
   const needsSecret = ['link', 'idToken', 'chatLink'].includes(access);
 
   for (const { who, token, credentials } of await strangersTo(scene)) {
-    let sent = body?.({ ...scene, email: `${who}@example.com` });
-    if (needsSecret) sent = { [Object.keys(sent)[0]]: token };
+    let sent = body?.(scene);
+    if (needsSecret) sent = { ...sent, [Object.keys(sent)[0]]: token };
     const stranger = server.stranger(credentials || {});
     const answers = [await stranger.call(method, path, sent)];
     if (method === 'GET') answers.push(await stranger.call('HEAD', path));
@@ -116,7 +117,7 @@ test.each(Object.keys(ROUTES))('%s lets in only those it is for', async (name) =
   // The same request works for those it is for, so the refusals were no slip of the test's.
   const asFinder = await server.stranger(scene.chat.credentials).call(method, path, body?.(scene));
   expect(outcomeOf(asFinder)).toBe(ANSWERS[access].finder);
-  if (['account', 'record', 'chat'].includes(access)) {
+  if (['account', 'record', 'chat', 'code'].includes(access)) {
     expect(outcomeOf(await scene.owner.call(method, path, body?.(scene)))).toBe('ok');
   }
 });

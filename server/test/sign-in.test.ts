@@ -35,8 +35,9 @@ test('known and unknown emails get the same answer, and the Host header builds n
   const ask = (address) =>
     server.stranger({ host: 'other.example' }).post('/auth/email-link', { email: address });
   const [known, unknown] = [await ask(' KNOWN@Example.com '), await ask('unknown@example.com')];
-  expect([known.status, known.text]).toEqual([202, '{}']);
-  expect([unknown.status, unknown.text]).toEqual([202, '{}']);
+  for (const { status, body } of [known, unknown]) {
+    expect([status, body]).toEqual([202, { requestId: expect.any(String) }]);
+  }
   const [start, token] = (await server.mailbox.signInLink(email)).split('#token=');
   expect(start).toBe(`${server.services.settings.publicUrl}/app/verify`);
   expect((await verify(token)).body.user.id).toBe(user.id);
@@ -85,6 +86,17 @@ test('the profile takes an alias and switches, but never a plan', async () => {
   });
   expect((await owner.patch('/me', { plan: 'premium' })).body.error.fields).toHaveProperty('plan');
   expect((await owner.patch('/me', {})).body).toMatchObject({ alias: 'Ana', plan: 'free' });
+});
+
+test('an account starts in English, and its sign-in mail follows the language it is given', async () => {
+  const owner = await server.signIn();
+  expect(owner.user.language).toBe('en');
+  expect((await owner.patch('/me', { language: 'xx' })).status).toBe(400);
+  expect((await owner.patch('/me', { language: 'ja' })).body.language).toBe('ja');
+  await owner.post('/auth/email-link', { email: owner.email });
+  const [, token] = /lang=ja#token=(\S+)/.exec((await server.mailbox.take(owner.email)).text);
+  const borrowedComputer = await owner.post('/auth/verify', { token, language: 'de' });
+  expect(borrowedComputer.body.user.language).toBe('ja');
 });
 
 describe('with no SMTP server', () => {

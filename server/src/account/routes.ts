@@ -1,4 +1,4 @@
-import { profileSchema } from '@qr-tag/core/schemas';
+import { profileSchema } from '@qr-tag/core/account';
 import type { FastifyInstance } from 'fastify';
 import { parse } from '../http/input';
 import type { Services } from '../services';

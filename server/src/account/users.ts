@@ -1,11 +1,11 @@
+import type { ProfileEdit } from '@qr-tag/core/account';
+import { phrase } from '@qr-tag/core/locales/phrase';
 import type { User } from '@qr-tag/core/model';
-import type { ProfileEdit } from '@qr-tag/core/schemas';
-import { toPlan } from './plan';
 import type { Executor, Transaction } from '../db/database';
 import { toFlag, toIso } from '../db/tables';
 import type { Row } from '../db/tables';
-import { signedOut } from '../errors';
-import { newId } from '../secrets';
+import { refusal } from '../errors';
+import { toPlan } from './plan';
 
 export function toUser(user: Row<'users'>, now: number): User {
   return {
@@ -13,6 +13,7 @@ export function toUser(user: Row<'users'>, now: number): User {
     authSubject: user.authSubject,
     email: user.email,
     alias: user.alias,
+    language: user.language,
     ...toPlan(user, now),
     pushEnabled: user.pushEnabled === 1,
     emailAlerts: user.emailAlerts === 1,
@@ -28,7 +29,7 @@ export async function findUser(db: Executor, id: string): Promise<Row<'users'>> 
     .where('id', '=', id)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
-  if (!user) throw signedOut();
+  if (!user) throw refusal('unauthorized', phrase('account.deleted'));
   return user;
 }
 
@@ -51,34 +52,9 @@ export function updateProfile(
     toFlag(edit[name] ?? user[name] === 1);
   return updateUser(tx, user.id, {
     alias: edit.alias ?? user.alias,
+    language: edit.language ?? user.language,
     pushEnabled: flag('pushEnabled'),
     emailAlerts: flag('emailAlerts'),
     lapseNotice: flag('lapseNotice'),
   });
-}
-
-/** An account with the same email is joined, whichever way it first signed in. */
-export async function findOrCreateUser(
-  tx: Transaction,
-  { authSubject, email }: Pick<Row<'users'>, 'authSubject' | 'email'>,
-  now: number,
-): Promise<string> {
-  const id = newId();
-  const created = await tx
-    .insertInto('users')
-    .values({ id, authSubject, email, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute();
-  if (created.length > 0) {
-    await tx.insertInto('contacts').values({ ownerId: id }).execute();
-    return id;
-  }
-  const existing = await tx
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.or([eb('email', '=', email), eb('authSubject', '=', authSubject)]))
-    .executeTakeFirst();
-  if (!existing) throw signedOut();
-  return existing.id;
 }

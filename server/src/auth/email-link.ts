@@ -1,43 +1,50 @@
-import { findOrCreateUser } from '../account/users';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { CodeRequest, CodeRequested } from '@qr-tag/core/account';
+import { phrase } from '@qr-tag/core/locales/phrase';
+import { findOrCreateUser, findUserByEmail, isAllowed } from '../account/signing-up';
+import type { Delivery, Mail } from '../mail/mailer';
 import { refusal } from '../errors';
-import { refund } from '../limits/counters';
 import type { Services } from '../services';
+import { signInLetter } from './letters';
 import { createLogin } from './logins';
-import type { Login } from './logins';
-import { emailCounter, issueOneTimeToken, spendOneTimeToken } from './one-time-tokens';
+import type { Arrival, Login } from './logins';
+import { mailCode } from './mailed-codes';
+import { spendMailedToken } from './one-time-tokens';
 
-/** Never looks for an account, so known and unknown emails cannot be told apart. */
-export async function mailSignInLink(
-  services: Services,
-  email: string,
-  network: string,
-): Promise<void> {
-  const token = await issueOneTimeToken(services, network, email);
-  const text = [
-    'Open this link to sign in to QR Luggage Tag:',
-    `${services.settings.publicUrl}/app/verify#token=${token}`,
-    'It works once, for 10 minutes. If you did not ask for it, ignore this mail.',
-  ].join('\n\n');
-  try {
-    await services.mailer.send({ to: email, subject: 'Sign in to QR Luggage Tag', text });
-  } catch (error) {
-    // Trying during an outage must not lock the owner out once it is over.
-    await services.db.write((tx) => refund(tx, emailCounter(services, email)));
-    throw error;
+type MailSignIn = (request: CodeRequest, network: string) => Promise<CodeRequested>;
+
+/** Known, unknown and disallowed addresses all get the same answer. The last get no mail. */
+export function signInMailer(services: Services): MailSignIn {
+  const { db, mailer, settings } = services;
+  let latest: { delivery: Delivery | 'slow'; took: number } = { delivery: 'sent', took: 0 };
+
+  async function send(mail: Mail): Promise<Delivery | 'slow'> {
+    const start = performance.now();
+    const delivery = await mailer.sendNow(mail);
+    if (delivery !== 'refused') latest = { delivery, took: performance.now() - start };
+    return delivery;
   }
+
+  /** A quicker answer, or a good one during an outage, would show who is on the list. */
+  const pretendToSend = (): Promise<Delivery | 'slow'> => sleep(latest.took, latest.delivery);
+
+  return (request, network) =>
+    mailCode(services, request, { network, userId: null }, async (secrets) => {
+      const owner = await findUserByEmail(db, request.email);
+      if (!owner && !isAllowed(settings, request.email)) return pretendToSend();
+      const language = request.language ?? owner?.language ?? 'en';
+      return send({ to: request.email, ...signInLetter(language, settings.publicUrl, secrets) });
+    });
 }
 
-export function signInWithLink(services: Services, token: string): Promise<Login> {
+/** Takes the hash of a link's token, or the one that a typed code stands for. */
+export function signInByMail(services: Services, hash: string, arrival: Arrival): Promise<Login> {
   const now = services.now();
   return services.db.write(async (tx) => {
-    const email = (await spendOneTimeToken(tx, token.trim(), now))?.email;
-    if (!email) {
-      throw refusal(
-        'link_expired',
-        'This link was already used or has expired. Ask for a new one.',
-      );
-    }
-    const ownerId = await findOrCreateUser(tx, { authSubject: `email:${email}`, email }, now);
-    return createLogin(tx, ownerId, now);
+    const email = await spendMailedToken(tx, hash, now);
+    if (!email) throw refusal('link_expired', phrase('errors.code.link_expired'));
+    const newcomer = { authSubject: `email:${email}`, email, language: arrival.language };
+    const ownerId = await findOrCreateUser(tx, services, newcomer);
+    return createLogin(tx, ownerId, arrival.device, now);
   });
 }

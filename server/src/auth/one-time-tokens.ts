@@ -1,24 +1,27 @@
-import { MINUTE } from '@qr-tag/core/limits';
+import { CODE_LIFE } from '@qr-tag/core/account';
+import { phrase } from '@qr-tag/core/locales/phrase';
 import type { Transaction } from '../db/database';
+import type { Row } from '../db/tables';
 import { rateLimited } from '../errors';
 import { Allowance } from '../limits/counters';
 import type { Counter } from '../limits/counters';
+import { mailboxOf } from '../mail/mailbox';
 import { hashToken, newToken } from '../secrets';
 import type { Services } from '../services';
 
-const LIFE = 10 * MINUTE;
-const PER_NETWORK = new Allowance({ max: 60, window: LIFE });
-const PER_EMAIL = new Allowance({ max: 5, window: LIFE });
+const PER_NETWORK = new Allowance({ max: 60, window: CODE_LIFE });
+const PER_MAILBOX = new Allowance({ max: 5, window: CODE_LIFE });
 
 export function emailCounter({ keys }: Services, email: string): Counter {
-  return { scope: 'sign-in', key: keys.digest(`email ${email}`) };
+  return { scope: 'sign-in', key: keys.digest(`email ${mailboxOf(email)}`) };
 }
 
-/** A sign-in link's token when given an email, and otherwise an OpenID nonce. */
+/** The token of a mail when given an email, and otherwise an OpenID nonce. */
 export function issueOneTimeToken(
   services: Services,
   network: string,
   email: string | null,
+  code: Partial<Row<'oneTimeTokens'>> = {},
 ): Promise<string> {
   const token = newToken();
   const now = services.now();
@@ -26,27 +29,45 @@ export function issueOneTimeToken(
   return services.db.write(async (tx) => {
     const until =
       (await PER_NETWORK.spend(tx, fromNetwork, now)) ??
-      (email ? await PER_EMAIL.spend(tx, emailCounter(services, email), now) : null);
-    if (until) throw rateLimited('Too many sign-in requests.', until - now);
+      (email ? await PER_MAILBOX.spend(tx, emailCounter(services, email), now) : null);
+    if (until) throw rateLimited(phrase('errors.tooManySignIns'), until - now);
     await tx
       .insertInto('oneTimeTokens')
-      .values({ hash: hashToken(token), email, expiresAt: now + LIFE })
+      .values({ ...code, hash: hashToken(token), email, expiresAt: now + CODE_LIFE })
       .execute();
     return token;
   });
 }
 
-/** Undefined for a token that is unknown, used or expired. */
-export async function spendOneTimeToken(
+/**
+ * Spends every link and code that was mailed to the same address as this one, and gives that
+ * address. It gives null for a token that is unknown, used or expired.
+ */
+export async function spendMailedToken(
   tx: Transaction,
-  token: string,
+  hash: string,
   now: number,
-): Promise<{ email: string | null } | undefined> {
+): Promise<string | null> {
+  const itsAddress = tx
+    .selectFrom('oneTimeTokens')
+    .select('email')
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now);
   const spent = await tx
     .deleteFrom('oneTimeTokens')
-    .where('hash', '=', hashToken(token))
+    .where('email', '=', itsAddress)
+    .returning(['hash', 'email'])
+    .execute();
+  return spent.find((token) => token.hash === hash)?.email ?? null;
+}
+
+/** False for a nonce that is unknown, used or expired. */
+export async function spendNonce(tx: Transaction, nonce: string, now: number): Promise<boolean> {
+  const { numDeletedRows } = await tx
+    .deleteFrom('oneTimeTokens')
+    .where('hash', '=', hashToken(nonce))
+    .where('email', 'is', null)
     .where('expiresAt', '>', now)
-    .returning('email')
-    .executeTakeFirst();
-  return spent;
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0n;
 }

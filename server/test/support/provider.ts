@@ -1,10 +1,15 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
 import Provider from 'oidc-provider';
 import { afterAll } from 'vitest';
 import { freePort } from './ports';
+
+const codeVerifier = 'v'.repeat(43);
+const challenge = {
+  codeChallenge: hash('sha256', codeVerifier, 'base64url'),
+  codeChallengeMethod: 'S256',
+};
 
 /** An OpenID provider publishes the keys. Tests hold its private key, to make tokens it never would. */
 export async function useProvider() {
@@ -12,19 +17,41 @@ export async function useProvider() {
   const issuer = `http://127.0.0.1:${port}`;
   const { privateKey } = await generateKeyPair('RS256', { extractable: true });
   const jwks = { keys: [{ ...(await exportJWK(privateKey)), kid: 'first' }] };
-  const provider = createServer(
-    new Provider(issuer, { jwks, features: { devInteractions: { enabled: false } } }).callback(),
-  );
-  await once(provider.listen(port, '127.0.0.1'), 'listening');
-  afterAll(() => void provider.close());
+  const redirectUri = 'https://tags.example.com/app/sign-in';
+  const provider = new Provider(issuer, {
+    jwks,
+    clients: [{ client_id: 'tags', client_secret: 'secret', redirect_uris: [redirectUri] }],
+    features: { devInteractions: { enabled: false } },
+    findAccount: (_context, sub) => ({ accountId: sub, claims: () => ({ sub }) }),
+    ttl: { Grant: 3600, AuthorizationCode: 600, AccessToken: 3600, IdToken: 3600 },
+  });
+  const listener = provider.listen(port, '127.0.0.1');
+  await once(listener, 'listening');
+  afterAll(() => void listener.close());
+  const nonceOf = async (server) => (await server.stranger().post('/auth/nonce')).body.nonce;
 
   return {
     issuer,
     settings: { OIDC_ISSUER: issuer, OIDC_CLIENT_ID: 'tags', OIDC_LABEL: 'Work' },
     async claimsFor(server, changes = {}) {
-      const { nonce } = (await server.stranger().post('/auth/nonce')).body;
+      const nonce = await nonceOf(server);
       const exp = Math.floor(server.services.now() / 1000) + 300;
       return { iss: issuer, aud: 'tags', sub: randomUUID(), nonce, exp, ...changes };
+    },
+    /** What the app holds after a visit to the provider's pages, for a server with the secret. */
+    async grantFor(server) {
+      const nonce = await nonceOf(server);
+      const visitor = { accountId: randomUUID(), clientId: 'tags' };
+      const grant = new provider.Grant(visitor);
+      grant.addOIDCScope('openid');
+      const granted = { ...visitor, grantId: await grant.save(), scope: 'openid' };
+      const code = await new provider.AuthorizationCode({
+        ...granted,
+        redirectUri,
+        nonce,
+        ...challenge,
+      }).save();
+      return { code, codeVerifier, redirectUri, nonce };
     },
     sign: (payload, key = privateKey) =>
       new SignJWT(payload).setProtectedHeader({ alg: 'RS256', kid: 'first' }).sign(key),

@@ -1,5 +1,6 @@
 /** Every route, with who may call it and a request that works. */
 import { randomUUID } from 'node:crypto';
+import { mailCode } from '../../src/auth/mailed-codes';
 import { issueOneTimeToken } from '../../src/auth/one-time-tokens';
 import { readManifest } from '../../src/finder/assets';
 import { ownerClient } from './clients';
@@ -18,9 +19,11 @@ export interface Route {
   /**
    * `open`: anyone. `account`: any owner, for their own account. `record`: its owner alone.
    * `chat`: its two sides. `cookie`: a finder's browser, for its own chat.
-   * `link`, `idToken`, `chatLink`: whoever has the secret that is the body's only field.
+   * `link`, `idToken`, `chatLink`: whoever has the secret that is the body's first field.
+   * `code`: the owner who asked for the code in the body.
    */
-  access: 'open' | 'account' | 'record' | 'chat' | 'cookie' | 'link' | 'idToken' | 'chatLink';
+  access:
+    'open' | 'account' | 'record' | 'chat' | 'cookie' | 'link' | 'idToken' | 'chatLink' | 'code';
   body?: (scene) => object;
   query?: string[];
   /** Its body is a form, whose unknown fields are ignored. */
@@ -44,6 +47,11 @@ const tagFields = {
   visibility: { normal: [], traveling: ['email'], lost: ['phone'] },
   contact,
 };
+const codeRequest = () => ({
+  email: `${randomUUID()}@example.com`,
+  requestId: randomUUID(),
+  language: 'pt',
+});
 export const someMessage = () => ({ clientId: randomUUID(), body: 'Hello', quickReply: null });
 
 export const ROUTES: Record<string, Route> = {
@@ -52,19 +60,35 @@ export const ROUTES: Record<string, Route> = {
   'GET /app': { access: 'open' },
   'GET /app/*': { access: 'open' },
 
-  'POST /auth/email-link': { access: 'open', body: ({ email }) => ({ email }) },
+  'POST /auth/email-link': { access: 'open', body: codeRequest },
   'POST /auth/nonce': { access: 'open' },
   'POST /auth/verify': { access: 'link', body: ({ link }) => ({ token: link }) },
   'POST /auth/social': { access: 'idToken', body: ({ idToken }) => ({ idToken }) },
+  'POST /auth/social/start': { access: 'open' },
+  'GET /auth/social/phone': { access: 'open', query: ['code', 'state'] },
+  'POST /auth/social/code': { access: 'idToken', body: ({ grant }) => grant },
+  // The id that an owner's other devices can see must end nothing.
+  'POST /auth/revoke': { access: 'open', body: ({ device }) => ({ sid: device.id }) },
   'POST /auth/refresh': { access: 'account' },
   'POST /auth/sign-out': { access: 'account' },
 
   'GET /me': { access: 'account' },
   'PATCH /me': {
     access: 'account',
-    body: () => ({ alias: 'Ana', pushEnabled: false, emailAlerts: false, lapseNotice: false }),
+    body: () => ({
+      alias: 'Ana',
+      language: 'pt',
+      pushEnabled: false,
+      emailAlerts: false,
+      lapseNotice: false,
+    }),
   },
   'DELETE /me': { access: 'account' },
+  'GET /me/logins': { access: 'account' },
+  'DELETE /me/logins': { access: 'account' },
+  'DELETE /me/logins/:id': { access: 'record' },
+  'POST /me/email': { access: 'account', body: codeRequest },
+  'POST /me/email/verify': { access: 'code', body: ({ typedCode }) => typedCode },
   'GET /me/contact': { access: 'account' },
   'PATCH /me/contact': { access: 'account', body: () => contact },
   'GET /billing/plan': { access: 'account' },
@@ -110,10 +134,10 @@ export const ROUTES: Record<string, Route> = {
 };
 
 /** The method, and the path to the scene's records or with `other` in place of its parameter. */
-export function targetOf(name: string, { tag, chat, script }, other?: string) {
+export function targetOf(name: string, { tag, chat, device, script }, other?: string) {
   const [method, pattern] = name.split(' ');
   const values = {
-    ':id': pattern.startsWith('/tags') ? tag.id : chat.id,
+    ':id': { tags: tag, chats: chat, me: device }[pattern.split('/')[1]]?.id,
     ':shortCode': tag.shortCode,
     ':name': script,
     '*': 'messages',
@@ -124,7 +148,7 @@ export function targetOf(name: string, { tag, chat, script }, other?: string) {
 /** A server, and a way to set up on it all that the requests of `ROUTES` refer to. */
 export async function useScenes() {
   const provider = await useProvider();
-  const server = useTestServer(provider.settings);
+  const server = useTestServer({ ...provider.settings, OIDC_CLIENT_SECRET: 'secret' });
   const [script] = Object.values(readManifest().scripts);
   const linkFor = (email: string) => issueOneTimeToken(server.services, randomUUID(), email);
 
@@ -142,15 +166,32 @@ export async function useScenes() {
     return { ...chat, credentials: { authorization: chat.headers.authorization, cookie } };
   }
 
+  /** The code that would give the owner a new address, again without the mail. */
+  async function codeFor(owner) {
+    const request = codeRequest();
+    const typed = { requestId: request.requestId, code: '' };
+    const asker = { network: randomUUID(), userId: owner.user.id };
+    await mailCode(server.services, request, asker, async ({ code }) => {
+      typed.code = code;
+      return 'sent';
+    });
+    return typed;
+  }
+
   async function newScene() {
     const owner = await signIn();
     await owner.buy('monthly');
     const tag = await owner.createTag(PRIVATE);
     const chat = await finderAt(tag);
     await chat.say(FIRST_MESSAGE);
-    const email = `${randomUUID()}@example.com`;
-    const idToken = await provider.sign(await provider.claimsFor(server));
-    return { owner, tag, chat, script, email, link: await linkFor(email), idToken };
+    const [device] = (await owner.get('/me/logins')).body.logins;
+    const [link, typedCode, idToken, grant] = await Promise.all([
+      linkFor(`${randomUUID()}@example.com`),
+      codeFor(owner),
+      provider.claimsFor(server).then(provider.sign),
+      provider.grantFor(server),
+    ]);
+    return { owner, tag, chat, device, script, link, typedCode, idToken, grant };
   }
 
   return { server, signIn, finderAt, newScene };
