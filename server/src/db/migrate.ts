@@ -5,12 +5,14 @@ import type { Engine, Executor } from './database';
 import { firstRelease } from './migrations/001-first-release';
 import { deletionAndScans } from './migrations/002-deletion-and-scans';
 import { account } from './migrations/007-account';
+import { returns } from './migrations/004-returns';
 
 /** A released migration is never edited or renamed; add another. */
 const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-deletion-and-scans': deletionAndScans,
   '007-account': account,
+  '004-returns': returns,
 };
 
 export async function migrate(database: Executor, engine: Engine): Promise<void> {

@@ -121,6 +121,12 @@ export interface Tables {
     unread: Generated<number>;
     createdAt: number;
     lastMessageAt: number;
+    /** The language of the finder's page, and the city of their scan. */
+    language: Language | null;
+    city: string | null;
+    /** When it took one of the tag's places, and for a day a keyed hash of the finder's network. */
+    placedAt: Generated<number>;
+    networkKey: string | null;
   };
   messages: {
     chatId: string;
@@ -129,6 +135,8 @@ export interface Tables {
     sender: Side;
     body: string;
     quickReply: QuickReply | null;
+    /** `Whereabouts` as JSON. */
+    whereabouts: string | null;
     sentAt: number;
   };
   /** Alerts that go out by email at `dueAt` unless an app acknowledges them first. */
