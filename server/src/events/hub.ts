@@ -2,6 +2,8 @@ import type { EventSink, LiveEvent, Topic } from './events';
 
 export interface Listener {
   readonly loginId: string | null;
+  /** False for a page that only watches its tag. */
+  readonly takesPart: boolean;
   push(json: string): void;
   rereadPage(): void;
   /** Closes for good. */
@@ -21,8 +23,9 @@ export class Hub implements EventSink {
     const listeners = [...(this.topics.get(topic) ?? []), listener];
     this.topics.set(topic, listeners);
     const kind = topic.slice(0, topic.indexOf(':')) as keyof typeof MAX_LISTENERS;
-    // The oldest is the likeliest to be dead.
-    if (listeners.length > MAX_LISTENERS[kind]) listeners[0]?.sendAway();
+    if (listeners.length <= MAX_LISTENERS[kind]) return;
+    // The oldest is the likeliest to be dead. Anyone can watch, so watchers never displace a chat.
+    (listeners.find(({ takesPart }) => !takesPart) ?? listeners[0])?.sendAway();
   }
 
   leave(topic: Topic, listener: Listener): void {
