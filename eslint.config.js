@@ -19,6 +19,38 @@ const zones = Object.entries(MAY_IMPORT).map(([name, allowed]) => ({
   message: `${name} may import ${allowed.join(' and ') || 'no other package'}.`,
 }));
 
+/** The server's folders. Each may import only those before it. */
+const SERVER_LAYERS = [
+  'events',
+  'db',
+  'http',
+  'limits',
+  'cities',
+  'mail',
+  'account',
+  'auth',
+  'billing',
+  'tags',
+  'alerts',
+  'scans',
+  'chats',
+  'reply-emails',
+  'labels',
+  'deletion',
+  'owner-app',
+  'realtime',
+  'finder',
+  'operations',
+];
+
+zones.push(
+  ...SERVER_LAYERS.slice(0, -1).map((name, position) => ({
+    target: `server/src/${name}`,
+    from: SERVER_LAYERS.slice(position + 1).map((later) => `server/src/${later}`),
+    message: `${name} may import only the folders before it in SERVER_LAYERS.`,
+  })),
+);
+
 export default defineConfig(
   globalIgnores(['dist', 'data', 'test-results', '**/.expo', 'mobile/{dist,ios,android}']),
   {

@@ -2,6 +2,7 @@ import { CLOSE_REFUSED } from '@qr-tag/core/wire';
 import { WebSocket } from 'ws';
 import type { Participant } from '../chats/participants';
 import { toRefusal } from '../http/failures';
+import { waitLeft } from '../limits/waits';
 import type { Services } from '../services';
 import type { Topic } from '../events/events';
 import { answerFrame } from './frames';
@@ -26,8 +27,8 @@ export class Peer extends WebSocket implements Listener {
   private participant: Participant | null = null;
   private page: OpenPage | null = null;
   private topics: Topic[] | null = null;
-  /** Until the hello, its deadline; after it, the token's. */
-  private expiresAt = 0;
+  private openedAt = 0;
+  private expiresAt = Infinity;
   private alive = true;
   private recentFrames = 0;
   private waitingTasks = 0;
@@ -38,12 +39,16 @@ export class Peer extends WebSocket implements Listener {
   start(services: Services, network: string): void {
     this.services = services;
     this.network = network;
-    this.expiresAt = services.now() + HELLO_TIMEOUT;
+    this.openedAt = services.now();
     this.on('message', this.receive);
     this.on('pong', this.noteAlive);
     this.on('ping', this.countFrame);
     this.on('error', this.leaveTopics);
     this.on('close', this.leaveTopics);
+  }
+
+  get takesPart(): boolean {
+    return this.participant !== null;
   }
 
   push(json: string): void {
@@ -76,8 +81,9 @@ export class Peer extends WebSocket implements Listener {
   }
 
   closeIfExpired(now: number): void {
+    const isSilent = !this.topics && waitLeft(this.openedAt, HELLO_TIMEOUT, now) === 0;
     // Not a refusal: a slow client may say hello next time, and an app may hold a newer token.
-    if (now >= this.expiresAt) this.end(CLOSE_POLICY);
+    if (isSilent || now >= this.expiresAt) this.end(CLOSE_POLICY);
   }
 
   beat(): void {

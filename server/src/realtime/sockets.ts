@@ -3,6 +3,8 @@ import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
 import { refusal, unavailable } from '../errors';
 import { refuseOnSocket } from '../http/failures';
+import { declineUpgrade } from '../http/upgrade';
+import { waitLeft } from '../limits/waits';
 import type { Services } from '../services';
 import { HEARTBEAT, Peer } from './peer';
 
@@ -42,9 +44,7 @@ export function serveSockets(server: Server, services: Services): Sockets {
   );
 
   server.on('upgrade', (request: IncomingMessage, socket: Duplex, head: Buffer) => {
-    if (request.url?.split('?')[0] !== '/ws') {
-      return refuseOnSocket(socket, refusal('bad_input', 'Only /ws takes an Upgrade header.'));
-    }
+    if (request.url?.split('?')[0] !== '/ws') return declineUpgrade(server, request, head);
     const { network } = services.callerOf(request);
     const others = perNetwork.get(network) ?? 0;
     if (others >= MAX_SOCKETS_PER_NETWORK || sockets.clients.size >= MAX_SOCKETS) {
@@ -60,7 +60,7 @@ export function serveSockets(server: Server, services: Services): Sockets {
   return {
     patrol() {
       const now = services.now();
-      const beatIsDue = now - lastBeat >= HEARTBEAT;
+      const beatIsDue = waitLeft(lastBeat, HEARTBEAT, now) === 0;
       if (beatIsDue) lastBeat = now;
       for (const peer of sockets.clients) {
         peer.closeIfExpired(now);

@@ -16,7 +16,7 @@ export const postgresPrograms = [
 ].find((folder) => existsSync(join(folder, 'initdb')));
 
 /** PostgreSQL refuses to run as root. */
-function unprivileged() {
+export function unprivileged() {
   if (process.getuid?.() !== 0) return {};
   const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };
