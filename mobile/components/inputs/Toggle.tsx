@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/text/Icon';
-import { ON_CARD, SIZE } from '@/constants/theme';
+import { DISABLED, ON_CARD, SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 import { feelSelection } from '@/services/display/haptics';
 
@@ -12,10 +12,12 @@ interface ToggleProps {
   onChange: (value: boolean) => void;
   /** Disabled, with a padlock. */
   locked?: boolean;
+  /** Disabled for a moment, as while its form is saved. */
+  disabled?: boolean;
   hint?: string;
 }
 
-export function Toggle({ label, value, onChange, locked, hint }: ToggleProps) {
+export function Toggle({ label, value, onChange, locked, disabled, hint }: ToggleProps) {
   const styles = useStyles();
   const flip = (): void => {
     feelSelection();
@@ -27,9 +29,9 @@ export function Toggle({ label, value, onChange, locked, hint }: ToggleProps) {
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      disabled={locked}
+      disabled={locked || disabled}
       onPress={flip}
-      style={styles.target}
+      style={[styles.target, disabled && DISABLED]}
     >
       <View style={[styles.track, value && styles.on, locked && styles.locked]}>
         <View style={[styles.thumb, locked && styles.lockedThumb]} />
