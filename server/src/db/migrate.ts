@@ -4,6 +4,7 @@ import { StartupError } from '../errors';
 import type { Engine, Executor } from './database';
 import { firstRelease } from './migrations/001-first-release';
 import { deletionAndScans } from './migrations/002-deletion-and-scans';
+import { edits } from './migrations/003-edits';
 import { account } from './migrations/007-account';
 import { returns } from './migrations/004-returns';
 
@@ -11,6 +12,7 @@ import { returns } from './migrations/004-returns';
 const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-deletion-and-scans': deletionAndScans,
+  '003-edits': edits,
   '007-account': account,
   '004-returns': returns,
 };

@@ -74,12 +74,15 @@ export interface Tables {
     itemType: ItemType;
     description: string;
     mode: Mode;
+    /** It counts only while the tag is Lost, and `inMode` in tags/changes.ts keeps it. */
+    modeBeforeLost: Generated<Exclude<Mode, 'lost'>>;
     privateMode: Flag;
     lostMessage: string;
     reward: string;
     /** The visibility rules, a bit per cell: see tags/grid.ts. */
     grid: number;
     version: number;
+    lastEditId: string | null;
     firstSave: number;
     lastSave: number;
     createdAt: number;
