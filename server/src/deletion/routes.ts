@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { demandFreshSignIn } from '../auth/logins';
 import { idOf } from '../http/input';
 import type { Services } from '../services';
 import { deleteAccount, deleteTag } from './deleting';
@@ -10,6 +11,7 @@ export function deletionRoutes(app: FastifyInstance, services: Services): void {
   });
 
   app.delete('/me', async ({ login }, reply) => {
+    demandFreshSignIn(services, login);
     await deleteAccount(services, login.ownerId);
     return reply.code(204).send();
   });
