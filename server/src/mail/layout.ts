@@ -1,8 +1,8 @@
 /** The one look of every mail: plain text, and HTML that loads nothing from anywhere. */
 import { html } from '@qr-tag/finder/html';
 import type { Html } from '@qr-tag/finder/html';
-import { LANGUAGES } from '@qr-tag/finder/languages';
-import type { Language } from '@qr-tag/finder/languages';
+import { LANGUAGES } from '@qr-tag/core/languages';
+import type { Language } from '@qr-tag/core/languages';
 
 interface Link {
   label: string;
