@@ -3,14 +3,14 @@
  * so a page's fixed ends are compressed once and its short middle goes between them as it is.
  */
 import { constants, crc32, deflateRawSync } from 'node:zlib';
+import { perLanguage } from '@qr-tag/core/languages';
+import type { Language } from '@qr-tag/core/languages';
 import { closing, middle, opening } from './document';
-import type { Content, Manifest } from './document';
-import { perLanguage } from './languages';
-import type { Language } from './languages';
+import type { Content, Manifest, PageKind } from './document';
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
-/** In bytes. Past this, compressing the middle saves the finder more time than it costs. */
-const LONGEST_STORED = 4096;
+/** In bytes. A page with only a name is shorter, and a longer one has no room in the budget. */
+const LONGEST_STORED = 1200;
 // A flush ends on a whole byte and leaves the stream open for another block.
 const UNFINISHED = { finishFlush: constants.Z_SYNC_FLUSH };
 
@@ -43,11 +43,13 @@ function joiner(openingText: string, closingText: string): Join {
 export type Assemble = (language: Language, content: Content, gzip: boolean) => Buffer;
 
 export function assembler(manifest: Manifest): Assemble {
-  const [scripted, still] = [true, false].map((hasScript) =>
-    perLanguage((language) =>
-      joiner(opening(language, manifest, hasScript), closing(language, hasScript)),
-    ),
-  ) as [Record<Language, Join>, Record<Language, Join>];
+  const joinersFor = (kind: PageKind): Record<Language, Join> =>
+    perLanguage((language) => joiner(opening(language, manifest, kind), closing(language, kind)));
+  const joiners = {
+    scripted: joinersFor('scripted'),
+    codeForm: joinersFor('codeForm'),
+    notice: joinersFor('notice'),
+  };
   return (language, content, gzip) =>
-    (content.visit ? scripted : still)[language](Buffer.from(middle(content)), gzip);
+    joiners[content.kind][language](Buffer.from(middle(content)), gzip);
 }

@@ -1,14 +1,17 @@
 /**
- * A page is three pieces. The opening and the closing depend only on the language,
- * so the server builds and compresses them once.
+ * A page is three pieces. The opening and the closing depend only on the language and the kind
+ * of page, so the server builds and compresses them once.
  */
+import { LANGUAGE_CODES, LANGUAGES } from '@qr-tag/core/languages';
+import type { Language } from '@qr-tag/core/languages';
 import { html } from './html';
 import type { Html } from './html';
 import { iconSheet } from './icons';
-import { LANGUAGE_CODES, LANGUAGES } from './languages';
-import type { Language } from './languages';
+import { WORDS } from './languages';
+import type { Scene } from './scene';
+import { CODE_FORM_ID } from './templates/notices';
 import { icon } from './templates/parts';
-import type { Visit } from './visit';
+import { threeSteps } from './templates/tag';
 
 export const SCRIPT_ROUTE = '/finder';
 
@@ -19,15 +22,19 @@ export interface Manifest {
   scripts: Record<Language, string>;
 }
 
+export type PageKind = 'scripted' | 'codeForm' | 'notice';
+
 export interface Content {
+  kind: PageKind;
   title: string;
   screen: Html;
-  /** What the script starts from, or null for a page that needs none. */
-  visit: Visit | null;
+  /** What the script starts from. */
+  scene?: Scene;
 }
 
-export function opening(language: Language, manifest: Manifest, scripted: boolean): string {
-  const { words, direction } = LANGUAGES[language];
+export function opening(language: Language, manifest: Manifest, kind: PageKind): string {
+  const words = WORDS[language];
+  const { direction } = LANGUAGES[language];
   const source = `${SCRIPT_ROUTE}/${manifest.scripts[language]}`;
   const head = html`<meta charset="utf-8" />
     <meta
@@ -40,35 +47,49 @@ export function opening(language: Language, manifest: Manifest, scripted: boolea
     <meta property="og:title" content="${words.title}" />
     <meta property="og:description" content="${words.anonymous}" />
     <link rel="icon" href="data:," />
-    ${scripted && html`<script defer src="${source}"></script>`}`;
+    ${kind === 'scripted' && html`<script defer src="${source}"></script>`}`;
   return `<!doctype html><html lang="${language}" dir="${direction}"><head>${head.markup}<style>${manifest.style}</style>`;
 }
 
-export function middle({ title, screen, visit }: Content): string {
+export function middle({ title, screen, scene }: Content): string {
   // With no < in it, nothing in the data can end its element.
-  const data = visit && JSON.stringify(visit).replace(/</g, '\\u003c');
-  const handover = data ? `<script id="visit" type="application/json">${data}</script>` : '';
+  const data = scene && JSON.stringify(scene).replace(/</g, '\\u003c');
+  const handover = data ? `<script id="scene" type="application/json">${data}</script>` : '';
   return `${html`<title>${title}</title>`.markup}</head><body>${screen.markup}${handover}`;
 }
 
-export function closing(language: Language, scripted: boolean): string {
-  const { words, name } = LANGUAGES[language];
-  const choices = LANGUAGE_CODES.map(
-    (code) =>
-      html`<a
-        class="chip"
-        href="?lang=${code}"
-        lang="${code}"
-        aria-current="${String(code === language)}"
-        >${LANGUAGES[code].name}</a
-      >`,
-  );
-  const footer = html`<footer class="hint">
-    ${scripted && html`<p>${words.cityNote}</p>`}
-    <details>
-      <summary aria-label="${words.language}: ${name}">${icon('globe')}${name}</summary>
-      <nav aria-label="${words.language}">${choices}</nav>
-    </details>
-  </footer>`;
-  return `${footer.markup}${iconSheet(scripted).markup}</body></html>`;
+function languageChoice(code: Language, current: Language, kind: PageKind): Html {
+  const { name } = LANGUAGES[code];
+  const chip = html`class="chip" lang="${code}" aria-current="${String(code === current)}"`;
+  return kind === 'codeForm'
+    ? html`<button
+        ${chip}
+        form="${CODE_FORM_ID}"
+        formaction="?"
+        formnovalidate
+        name="switch"
+        value="${code}"
+      >
+        ${name}
+      </button>`
+    : html`<a ${chip} href="?lang=${code}">${name}</a>`;
+}
+
+export function closing(language: Language, kind: PageKind): string {
+  const words = WORDS[language];
+  const { name } = LANGUAGES[language];
+  const scripted = kind === 'scripted';
+  const choices = LANGUAGE_CODES.map((code) => languageChoice(code, language, kind));
+  const end = html`${scripted && threeSteps(words)}
+    <footer class="hint">
+      ${scripted && html`<p>${words.served.cityNote}</p>`}
+      <details>
+        <summary aria-label="${words.served.language}: ${name}">
+          ${icon('globe')}<span>${name}</span>
+        </summary>
+        <nav aria-label="${words.served.language}">${choices}</nav>
+      </details>
+    </footer>
+    ${iconSheet(scripted)}`;
+  return `${end.markup}</body></html>`;
 }

@@ -1,3 +1,6 @@
+import { perLanguage } from '@qr-tag/core/languages';
+import { PAGE_WORDS } from '@qr-tag/core/page-words';
+import { PHRASES } from '@qr-tag/core/phrases';
 import { ar } from './languages/ar';
 import { de } from './languages/de';
 import { en } from './languages/en';
@@ -11,31 +14,27 @@ import { ru } from './languages/ru';
 import { vi } from './languages/vi';
 import { zh } from './languages/zh';
 
-/** English comes first, so it answers a browser that accepts any language. */
-export const LANGUAGES = {
-  en: { name: 'English', direction: 'ltr', words: en },
-  es: { name: 'Español', direction: 'ltr', words: es },
-  pt: { name: 'Português', direction: 'ltr', words: pt },
-  fr: { name: 'Français', direction: 'ltr', words: fr },
-  de: { name: 'Deutsch', direction: 'ltr', words: de },
-  it: { name: 'Italiano', direction: 'ltr', words: it },
-  ru: { name: 'Русский', direction: 'ltr', words: ru },
-  vi: { name: 'Tiếng Việt', direction: 'ltr', words: vi },
-  ja: { name: '日本語', direction: 'ltr', words: ja },
-  zh: { name: '中文', direction: 'ltr', words: zh },
-  ko: { name: '한국어', direction: 'ltr', words: ko },
-  ar: { name: 'العربية', direction: 'rtl', words: ar },
-} as const;
+const OWN_WORDS = { ar, de, en, es, fr, it, ja, ko, pt, ru, vi, zh };
 
-export type Language = keyof typeof LANGUAGES;
+/** The finder's own words, with those that the owner's app shows too. */
+export const WORDS = perLanguage((language) => ({
+  language,
+  ...PAGE_WORDS[language],
+  ...PHRASES[language].phrases,
+  ...OWN_WORDS[language],
+}));
 
-export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
+export type ServedWords = typeof WORDS.en;
 
-export function isLanguage(value: unknown): value is Language {
-  return typeof value === 'string' && Object.hasOwn(LANGUAGES, value);
-}
+/** The words of the screens that the script draws too. */
+export type Words = Omit<ServedWords, 'served' | 'ownerAlerted' | 'noWait' | 'byEmail'>;
 
-export function perLanguage<Value>(make: (language: Language) => Value): Record<Language, Value> {
-  const entries = LANGUAGE_CODES.map((language) => [language, make(language)]);
-  return Object.fromEntries(entries) as Record<Language, Value>;
+export function scriptWords({
+  served,
+  ownerAlerted,
+  noWait,
+  byEmail,
+  ...words
+}: ServedWords): Words {
+  return words;
 }

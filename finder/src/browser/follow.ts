@@ -5,30 +5,38 @@ import type { CallFailure } from '@qr-tag/core/chat/delivery';
 import { openThread } from '@qr-tag/core/chat/thread';
 import type { Thread } from '@qr-tag/core/chat/thread';
 import { DEFAULT_TIMING } from '@qr-tag/core/chat/timing';
+import type { Language } from '@qr-tag/core/languages';
 import type { FinderPage } from '@qr-tag/core/model';
-import type { FinderChat } from '@qr-tag/core/wire';
 import { uuidFrom } from '@qr-tag/core/uuid';
-import { tagPath } from '../visit';
-import type { HeldChat, TagState, Visit } from '../visit';
+import type { FinderChat, MessageDraft } from '@qr-tag/core/wire';
+import { tagPath } from '../paths';
+import type { HeldChat, Scene, TagState } from '../scene';
 import { httpAs } from './http';
-import { load } from './saved';
 
 export interface Followed {
-  /** Null once the tag is no longer active. */
-  page: FinderPage | null;
+  page: FinderPage;
+  isActive: boolean;
   chat: HeldChat | null;
   thread: Thread | null;
   cookiesRefused: boolean;
   /** Starts a chat, or finds the one that this browser already holds. */
   start(): Promise<CallFailure | null>;
   resume(finderToken: string): Promise<CallFailure | null>;
+  /** With no address, the emails stop. */
+  setReplyEmail(email?: string): Promise<CallFailure | null>;
   /** For when the page comes to the foreground or the network changes. */
   wake(): void;
 }
 
 /** Keeps the page and the chat current: by socket while there is one, and by polling otherwise. */
-export function follow({ code, page, chat }: Visit, changed: () => void): Followed {
+export function follow(
+  { code, page, chat }: Scene,
+  language: Language,
+  restored: MessageDraft[],
+  changed: () => void,
+): Followed {
   const http = httpAs(null);
+  const route = (name: string): string => `${tagPath(code)}/${name}?lang=${language}`;
   let connection: Connection;
   let nextRead: ReturnType<typeof setTimeout> | undefined;
   /** Counts news, so that a slow read cannot bring back what was hidden or replaced since. */
@@ -36,11 +44,22 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
 
   const followed: Followed = {
     page,
+    isActive: true,
     chat: null,
     thread: null,
     cookiesRefused: false,
     start: () => enter('chat', {}),
     resume: (finderToken) => enter('resume', { finderToken }),
+    async setReplyEmail(email) {
+      const held = followed.chat as HeldChat;
+      const body = email === undefined ? undefined : { email };
+      const path = `/chats/${held.id}/reply-email`;
+      const outcome = await ask(httpAs(held.finderToken), body ? 'PUT' : 'DELETE', path, body);
+      if ('value' in outcome) hold({ ...held, replyEmail: email });
+      // The server may have tidied the address, or stored it although its answer was lost.
+      void read();
+      return 'failure' in outcome ? outcome.failure : null;
+    },
     wake() {
       connection.wake();
       followed.thread?.catchUp();
@@ -50,8 +69,11 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
 
   function show(next: FinderPage | null): void {
     revision++;
-    followed.page = next;
-    if (!next) disconnect();
+    if (next) followed.page = next;
+    else {
+      followed.isActive = false;
+      disconnect();
+    }
     changed();
   }
 
@@ -62,16 +84,22 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
 
   function listen(held: HeldChat | null): void {
     revision++;
+    let wasInterrupted = false;
     connection = connect({
       serverUrl: location.origin,
       hello: () =>
-        held ? { type: 'auth', finderToken: held.finderToken } : { type: 'watch', shortCode: code },
+        held
+          ? { type: 'auth', finderToken: held.finderToken, language }
+          : { type: 'watch', shortCode: code, language },
     });
     connection.onFrame((frame) => {
       if ('page' in frame && frame.page !== undefined) show(frame.page);
+      // The owner may have reopened an earlier chat, which puts the finder back in it.
+      if (frame.type === 'session:status') void read();
     });
     connection.onState((state) => {
-      if (state === 'down' || state === 'refused') void read();
+      if (state === 'live' ? held && wasInterrupted : state !== 'connecting') void read();
+      wasInterrupted = state === 'down';
     });
     followed.chat = held;
     followed.thread =
@@ -82,15 +110,19 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
         connection,
         http: httpAs(held.finderToken),
         newId: () => uuidFrom(crypto.getRandomValues(new Uint8Array(16))),
-        restored: load(held.id).unsent,
+        restored: followed.thread?.state().unsent ?? restored,
       });
     followed.thread?.subscribe(changed);
   }
 
   function hold(held: HeldChat): void {
-    if (held.id === followed.chat?.id) return;
-    disconnect();
-    listen(held);
+    if (held.id === followed.chat?.id) followed.chat = held;
+    else {
+      disconnect();
+      listen(held);
+      // This tells whether the browser kept the chat's cookie.
+      void read();
+    }
   }
 
   function readLater(pause: number): void {
@@ -103,30 +135,29 @@ export function follow({ code, page, chat }: Visit, changed: () => void): Follow
 
   async function read(): Promise<void> {
     clearTimeout(nextRead);
-    if (!followed.page) return;
+    if (!followed.isActive) return;
     const askedAt = revision;
     const askedWith = followed.chat;
-    const outcome = await ask<TagState>(http, 'GET', `${tagPath(code)}/state`);
+    const outcome = await ask<TagState>(http, 'GET', route('state'));
     if ('failure' in outcome) {
       if (outcome.failure.code === 'not_found') return show(null);
       return readLater(DEFAULT_TIMING.longestRetry);
     }
     readLater(DEFAULT_TIMING.poll);
-    const isCurrent = askedAt === revision;
-    if (followed.page && askedWith === followed.chat) {
-      followed.cookiesRefused = askedWith !== null && outcome.value.chat === null;
-      // Another tab may have started a chat.
-      if (outcome.value.chat) hold(outcome.value.chat);
-    }
-    if (isCurrent) show(outcome.value.page);
-    else changed();
+    if (askedAt === revision) show(outcome.value.page);
+    if (!followed.isActive || askedWith !== followed.chat) return;
+    followed.cookiesRefused = askedWith !== null && outcome.value.chat === null;
+    // Another tab may have started a chat. Without the cookie, only the token can ask about it.
+    if (outcome.value.chat) hold(outcome.value.chat);
+    else if (askedWith) await followed.resume(askedWith.finderToken);
+    changed();
   }
 
-  async function enter(route: 'chat' | 'resume', body: object): Promise<CallFailure | null> {
-    const outcome = await ask<FinderChat>(http, 'POST', `${tagPath(code)}/${route}`, body);
-    if ('value' in outcome) hold({ ...outcome.value, status: 'open', unread: 0 });
-    void read();
-    return 'failure' in outcome ? outcome.failure : null;
+  async function enter(name: 'chat' | 'resume', body: object): Promise<CallFailure | null> {
+    const outcome = await ask<FinderChat>(http, 'POST', route(name), body);
+    if ('failure' in outcome) return outcome.failure;
+    hold({ status: 'open', unread: 0, ...outcome.value });
+    return null;
   }
 
   listen(chat);

@@ -1,10 +1,11 @@
 const keyOf = (node: Node): string => node.nodeName + ((node as Element).id ?? '');
 
 function copyAttributes(shown: Element, next: Element): void {
-  // Whether a details element is open is the reader's choice.
+  // The reader opens a details element, and their typing sets a field's height and value.
+  const readersOwn = ['open', 'style', shown === document.activeElement && 'value'];
   for (const name of new Set([...shown.getAttributeNames(), ...next.getAttributeNames()])) {
     const value = next.getAttribute(name);
-    if (name === 'open' || value === shown.getAttribute(name)) continue;
+    if (readersOwn.includes(name) || value === shown.getAttribute(name)) continue;
     if (value === null) shown.removeAttribute(name);
     else shown.setAttribute(name, value);
   }
@@ -15,13 +16,14 @@ function copyAttributes(shown: Element, next: Element): void {
  * scroll position stay. A library for this would take a tenth of the page's size budget.
  */
 export function morph(shown: Node, next: Node): void {
-  // Writing to the field would break a word that an input method is still composing.
-  if (shown.isEqualNode(next) || shown instanceof HTMLTextAreaElement) return;
+  if (shown.isEqualNode(next)) return;
   if (!(shown instanceof Element)) {
     shown.nodeValue = next.nodeValue;
     return;
   }
   copyAttributes(shown, next as Element);
+  // Writing to the field would break a word that an input method is still composing.
+  if (shown instanceof HTMLTextAreaElement) return;
   const unmatched = Array.from(shown.childNodes);
   for (const child of Array.from(next.childNodes)) {
     const index = unmatched.findIndex((each) => keyOf(each) === keyOf(child));

@@ -1,188 +1,155 @@
-import type { CallFailure } from '@qr-tag/core/chat/delivery';
-import type { QuickReply } from '@qr-tag/core/quick-replies';
-import { cleanText } from '@qr-tag/core/text';
-import type { Words } from '../languages/en';
-import { draftProblem, failureText } from '../problems';
-import { chatPath, tagPath } from '../visit';
-import type { Visit } from '../visit';
+import { SECOND } from '@qr-tag/core/limits';
+import { failureComplaint } from '../complaints';
+import { html } from '../html';
+import type { Words } from '../languages';
+import { stepPath, tagPath } from '../paths';
+import type { Complaints, Scene, Step, Typed } from '../scene';
 import { follow } from './follow';
-import { copyPrivateLink, draftField, fitToText, markBusy, paint, showNewest } from './paint';
+import { copyPrivateLink, find, paint, showDraft, whileBusy } from './paint';
+import { keepingPlace, noteRepliesInView, showFirstUnseen, unseenReplies } from './reading';
 import { load, save } from './saved';
-import { currentScreen } from './screen';
+import { currentScreen, linkSecret } from './screen';
 import type { Tab } from './screen';
+import { writingActions } from './writing';
+import type { Actions } from './writing';
 
 export interface Page {
-  /** By the `data-action` of what was tapped. Each gets that element's `value`. */
-  actions: Record<string, (value: string) => unknown>;
-  type(text: string): void;
+  actions: Actions;
+  type(typed: Typed): void;
   /** Shows what the address bar names, which may be a private link. */
   followAddress(): void;
+  /** The address of what is on screen, in another language. */
+  addressIn(language: string): string;
+  noteReading(): void;
   wake(): void;
-  /** What an address needs in order to lead back to the chat. Nothing, while cookies work. */
-  fragment(): string;
 }
 
-/** Apps add short fragments of their own to links, and a pasted link may end in punctuation. */
-const linkSecret = (): string => /^#([\w-]{8,})/.exec(location.hash)?.[1] ?? '';
+export function openPage(words: Words, first: Scene): Page {
+  const { code, step, complaints } = first;
+  const saved = load(code, first.chat?.id);
+  const followed = follow(first, words.language, saved.unsent, render);
+  const typed = { ...saved.typed, ...first.typed };
+  const tab: Tab = { step, complaints, typed, linkCopied: false };
+  const chosenLanguage = /lang=(\w+)/.exec(location.search)?.[1];
+  let nextTick: ReturnType<typeof setTimeout> | undefined;
 
-export function openPage(words: Words, first: Visit): Page {
-  const { code } = first;
-  const followed = follow(first, render);
-  const tab: Tab = {
-    inChat: first.transcript !== null,
-    // The finder may have begun to type before the script arrived.
-    text: draftField()?.value ?? '',
-    problem: first.problem,
-    linkCopied: false,
-  };
-  const query = /lang=\w+/.exec(location.search)?.[0];
-  let savedChatId: string | undefined;
-  let isEntering = false;
-
-  const fragment = (): string => (followed.cookiesRefused ? `#${followed.chat?.finderToken}` : '');
-
-  function address(): string {
-    const path = tab.inChat ? chatPath(code) : tagPath(code);
-    return `${path}${query ? `?${query}` : ''}${tab.inChat ? fragment() : ''}`;
+  /** Without cookies, only the private link leads back to the chat after a reload. */
+  function address(language = chosenLanguage): string {
+    const url = new URL(stepPath(code, tab.step), location.origin);
+    if (language) url.searchParams.set('lang', language);
+    if (followed.cookiesRefused) url.hash = String(followed.chat?.finderToken);
+    return url.href;
   }
 
-  function keepDrafts(): void {
-    const { chat, thread, page } = followed;
-    if (!chat || !thread) return;
-    if (chat.id !== savedChatId) tab.text ||= load(chat.id).text;
-    savedChatId = chat.id;
-    save(
-      chat.id,
-      page ? { text: tab.text, unsent: thread.state().unsent } : { text: '', unsent: [] },
-    );
+  function keepUnsent(): void {
+    save(code, { typed: tab.typed, unsent: followed.thread?.state().unsent ?? saved.unsent });
+  }
+
+  /** The details go at once. The server's page, which also takes another code, follows. */
+  function showInactive(): void {
+    save(code, { typed: {}, unsent: [] });
+    paint(html`<main id="notice"><h1>${words.inactive}</h1></main>`);
+    location.reload();
   }
 
   function render(): void {
-    keepDrafts();
+    const { isActive, thread, cookiesRefused } = followed;
+    if (!isActive) return showInactive();
+    keepUnsent();
     const { title, screen } = currentScreen(words, first, followed, tab);
     document.title = title;
-    paint(screen);
-    const field = draftField();
-    if (field && field.value !== tab.text) field.value = tab.text;
-    if (field) fitToText(field);
-    if (tab.inChat && !document.hidden) followed.thread?.markSeen(Infinity);
-    if (tab.inChat && !isEntering && fragment() && !location.hash) {
-      history.replaceState(null, '', address());
-    }
+    keepingPlace(() => paint(screen));
+    showDraft(tab.typed.body);
+    if (cookiesRefused && !location.hash) history.replaceState(tab.step, '', address());
+    clearTimeout(nextTick);
+    if (find('.countdown')) nextTick = setTimeout(render, SECOND);
+    thread?.markSeen((unseenReplies(thread)[0]?.seq ?? Infinity) - 1);
+    noteReading();
   }
 
-  function go(inChat: boolean, how: 'pushState' | 'replaceState'): void {
-    tab.inChat = inChat;
-    tab.problem = null;
-    history[how](null, '', address());
+  function noteReading(): void {
+    if (followed.thread && noteRepliesInView(followed.thread)) render();
+  }
+
+  function go(next: Step, how: 'pushState' | 'replaceState' = 'replaceState'): void {
+    tab.step = next;
+    history[how](next, '', address());
+    complain({});
+    showFirstUnseen(followed.thread);
+  }
+
+  function complain(next: Complaints): void {
+    tab.complaints = next;
     render();
+    find('[aria-invalid]')?.focus();
   }
 
-  function complain(problem: string | null): void {
-    tab.problem = problem;
-    render();
-  }
+  const start = (): Promise<void> =>
+    whileBusy(async () => {
+      const failure = await followed.start();
+      if (failure) complain({ action: failureComplaint(words, failure, 'tooManyChats') });
+      else go('chat', tab.step === 'tag' ? 'pushState' : 'replaceState');
+    });
 
-  async function enter(attempt: () => Promise<CallFailure | null>): Promise<CallFailure | null> {
-    isEntering = true;
-    markBusy(true);
-    const failure = await attempt();
-    isEntering = false;
-    markBusy(false);
-    return failure;
-  }
-
-  async function start(): Promise<void> {
-    if (isEntering) return;
-    const failure = await enter(followed.start);
-    if (failure) complain(failureText(words, failure, 'tooManyChats'));
-    else go(true, tab.inChat ? 'replaceState' : 'pushState');
-  }
-
-  async function resume(finderToken: string): Promise<void> {
-    if (isEntering) return;
-    const failure = await enter(() => followed.resume(finderToken));
-    if (failure && !['unauthorized', 'bad_input'].includes(failure.code)) {
-      // The secret stays in the address bar, so that the next attempt can use it.
-      return complain(failureText(words, failure, 'tooManyCodes'));
-    }
-    go(!failure, 'replaceState');
-    if (failure) complain(words.linkInvalid);
-  }
-
-  function open(): unknown {
-    if (followed.chat) return go(true, 'pushState');
-    const secret = linkSecret();
-    return secret ? resume(secret) : start();
-  }
-
-  async function send(): Promise<void> {
-    const { thread } = followed;
-    const typed = tab.text;
-    tab.problem = draftProblem(words, typed);
-    // Tapping the button must not put the keyboard away.
-    draftField()?.focus();
-    if (tab.problem || !thread) return render();
-    tab.text = '';
-    const delivery = thread.send({ body: cleanText(typed) });
-    const draft = thread.state().unsent.slice(-1)[0];
-    showNewest();
-    const failure = await delivery;
-    const isRefused = failure?.code === 'rate_limited' || failure?.code === 'chat_ended';
-    // Back in the field, the text can grow during the wait or go to a new chat.
-    if (isRefused && draft && tab.text === '') {
-      tab.text = typed;
-      if (failure.code === 'rate_limited') {
-        tab.problem = failureText(words, failure, 'tooManyMessages');
+  const resume = (): Promise<void> =>
+    whileBusy(async () => {
+      const failure = await followed.resume(linkSecret());
+      tab.linkCopied = false;
+      if (!failure) return go('chat');
+      if (!['unauthorized', 'bad_input'].includes(failure.code)) {
+        // The secret stays in the address bar, so that the next attempt can use it.
+        return complain({ action: failureComplaint(words, failure, 'tooManyCodes') });
       }
-      thread.discard(draft.clientId);
-    }
-  }
-
-  function sendQuickReply(key: string): void {
-    tab.problem = null;
-    void followed.thread?.send({ quickReply: key as QuickReply });
-    showNewest();
-  }
+      go('tag');
+      complain({ action: { text: words.linkInvalid } });
+    });
 
   function followAddress(): void {
+    const { chat } = followed;
     const secret = linkSecret();
-    if (secret && secret !== followed.chat?.finderToken) return void resume(secret);
-    go(
-      followed.chat !== null && (secret !== '' || location.pathname === chatPath(code)),
-      'replaceState',
-    );
+    if (!chat) return void (secret ? resume() : go('tag'));
+    // Another chat's secret stays in the address bar, which makes the screen ask about it.
+    if (secret && secret !== chat.finderToken) return render();
+    go((history.state as Step | null) ?? (secret ? 'chat' : step));
   }
 
   if (linkSecret()) followAddress();
-  else history.replaceState(null, '', address());
+  // A posted form leaves an address that a reload would post to again.
+  else if (location.pathname !== tagPath(code)) history.replaceState(step, '', address());
   render();
 
   return {
     actions: {
-      open,
+      ...writingActions(words, followed, tab, complain, go),
+      open: () => (followed.chat ? go('chat', 'pushState') : linkSecret() ? resume() : start()),
       start,
-      send,
-      back: () => go(false, 'pushState'),
-      quickReply: sendQuickReply,
-      retry: () => followed.thread?.retry(),
-      discard: (clientId) => followed.thread?.discard(clientId),
+      resume,
+      go: (next) => go(next as Step, 'pushState'),
       earlier: () => followed.thread?.loadEarlier(),
+      showUnseen: () => showFirstUnseen(followed.thread),
       copyLink() {
         tab.linkCopied = copyPrivateLink();
         render();
       },
     },
-    type(text) {
-      tab.text = text;
-      if (tab.problem) return complain(null);
-      keepDrafts();
+    type(change) {
+      Object.assign(tab.typed, change);
+      keepUnsent();
+      showDraft(tab.typed.body);
+      const [field] = Object.keys(change);
+      const name = (field === 'body' ? 'action' : field) as keyof Complaints;
+      const complaint = tab.complaints[name];
+      // Typing corrects a mistake, but it does not shorten a wait.
+      if (!complaint || complaint.retryAt) return;
+      delete tab.complaints[name];
+      render();
     },
     followAddress,
+    addressIn: address,
+    noteReading,
     wake() {
       if (!document.hidden) followed.wake();
       render();
     },
-    fragment,
   };
 }

@@ -1,27 +1,52 @@
-/** What was typed and not yet stored. It stays in this tab, and only until it is sent. */
+/**
+ * What was written and not yet stored, kept only until it is sent. A draft stays in its tab.
+ * A message that the finder believed to be on its way outlasts the tab.
+ */
 import type { MessageDraft } from '@qr-tag/core/wire';
+import type { Typed } from '../scene';
 
 export interface Saved {
-  text: string;
+  typed: Typed;
   unsent: MessageDraft[];
 }
 
+type Place = 'sessionStorage' | 'localStorage';
+
+/** The messages that this tab has held. Any others in storage are another tab's. */
+const held = new Set<string>();
+
 // A browser that refuses cookies throws at any use of storage, and the page must go on.
-export function load(chatId: string): Saved {
+function read<Value>(place: Place, key: string): Value | null {
   try {
-    const saved = sessionStorage.getItem(chatId);
-    if (saved) return JSON.parse(saved) as Saved;
+    return JSON.parse(String(window[place].getItem(key))) as Value | null;
   } catch {
-    // The draft then lasts as long as the page.
+    return null;
   }
-  return { text: '', unsent: [] };
 }
 
-export function save(chatId: string, saved: Saved): void {
+function write(place: Place, key: string, value: object): void {
   try {
-    if (saved.text === '' && saved.unsent.length === 0) sessionStorage.removeItem(chatId);
-    else sessionStorage.setItem(chatId, JSON.stringify(saved));
+    if (Object.values(value).some(Boolean)) window[place].setItem(key, JSON.stringify(value));
+    else window[place].removeItem(key);
   } catch {
-    // The draft then lasts as long as the page.
+    // What was written then lasts as long as the page.
   }
+}
+
+const unsentFor = (code: string): MessageDraft[] => read('localStorage', code) ?? [];
+
+export function load(code: string, chatId = ''): Saved {
+  // Release 0.1.0 kept both in the tab, under the chat's id.
+  const released = read<{ text: string; unsent: MessageDraft[] }>('sessionStorage', chatId);
+  write('sessionStorage', chatId, {});
+  return released
+    ? { typed: { body: released.text }, unsent: released.unsent }
+    : { typed: read('sessionStorage', code) ?? {}, unsent: unsentFor(code) };
+}
+
+export function save(code: string, { typed, unsent }: Saved): void {
+  for (const { clientId } of unsent) held.add(clientId);
+  const ofOtherTabs = unsentFor(code).filter(({ clientId }) => !held.has(clientId));
+  write('localStorage', code, [...ofOtherTabs, ...unsent]);
+  write('sessionStorage', code, typed);
 }

@@ -1,21 +1,22 @@
-import type { ThreadState } from '@qr-tag/core/chat/thread';
+import type { Thread } from '@qr-tag/core/chat/thread';
 import type { Html } from '../html';
-import type { Words } from '../languages/en';
+import type { Words } from '../languages';
+import type { HeldChat, Scene, Transcript } from '../scene';
 import { chatScreen } from '../templates/chat';
-import { inactiveScreen } from '../templates/notices';
+import { otherChatScreen } from '../templates/leaving';
 import { tagScreen, titleOf } from '../templates/tag';
-import type { HeldChat, Transcript, Visit } from '../visit';
 import type { Followed } from './follow';
+import { unseenReplies } from './reading';
 
 /** What only this tab knows. */
-export interface Tab {
-  inChat: boolean;
-  text: string;
-  problem: string | null;
+export interface Tab extends Pick<Scene, 'step' | 'typed' | 'complaints'> {
   linkCopied: boolean;
 }
 
-const NOTHING_YET: Transcript = { messages: [], hasEarlier: false, seenByOwner: 0 };
+const NOTHING_YET: Transcript = { messages: [], seenByOwner: 0 };
+
+/** Apps add short fragments of their own to links, and a pasted link may end in punctuation. */
+export const linkSecret = (): string => /^#([\w-]{8,})/.exec(location.hash)?.[1] ?? '';
 
 const clock = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat => {
   const { lang } = document.documentElement;
@@ -31,46 +32,39 @@ function timeOf(sentAt: string): string {
   return (date.toDateString() === new Date().toDateString() ? timeToday : timeAndDay).format(date);
 }
 
-function currentChat(held: HeldChat, thread: ThreadState | undefined): HeldChat {
-  if (!thread?.loaded) return held;
-  const { messages, seen, status } = thread;
-  const unread = messages.filter(({ sender, seq }) => sender === 'owner' && seq > seen.finder);
-  return { ...held, status: status === 'gone' ? 'closed' : status, unread: unread.length };
+function currentChat(held: HeldChat, thread: Thread): HeldChat {
+  const { loaded, status } = thread.state();
+  if (!loaded) return held;
+  const unread = unseenReplies(thread).length;
+  return { ...held, status: status === 'gone' ? 'closed' : status, unread };
 }
 
 /** `first` is what the server drew. It stays on screen until the thread has loaded. */
 export function currentScreen(
   words: Words,
-  first: Visit,
-  { page, chat: held, thread, cookiesRefused }: Followed,
+  first: Scene,
+  { page, chat: held, thread }: Followed,
   tab: Tab,
 ): { title: string; screen: Html } {
-  if (!page) return { title: words.title, screen: inactiveScreen(words) };
-  const state = thread?.state();
-  const chat = held && currentChat(held, state);
-  const title = titleOf(words, tab.inChat && !document.hidden ? 0 : (chat?.unread ?? 0));
-  const visit = { code: first.code, page, chat, transcript: null, problem: tab.problem };
-  if (!tab.inChat || !chat || !state) return { title, screen: tagScreen(words, visit) };
+  const base = { ...first, ...tab, page };
+  if (!held || !thread) return { title: words.title, screen: tagScreen(words, base) };
 
-  const { loaded, messages, hasEarlier, seen, unsent, reconnecting } = state;
+  const { loaded, messages, seen, unsent, reconnecting } = thread.state();
+  const chat = currentChat(held, thread);
   const drawn = (chat.id === first.chat?.id && first.transcript) || NOTHING_YET;
-  const transcript = loaded ? { messages, hasEarlier, seenByOwner: seen.owner } : drawn;
+  const transcript = loaded ? { messages, seenByOwner: seen.owner } : drawn;
   const isDrawn = (clientId: string): boolean =>
     transcript.messages.some((message) => message.clientId === clientId);
-  const screen = chatScreen(
-    words,
-    { ...visit, chat, transcript },
-    {
-      origin: location.origin,
-      draft: { text: tab.text, formId: '' },
-      timeOf,
-      live: {
-        unsent: unsent.filter(({ clientId }) => !isDrawn(clientId)),
-        reconnecting,
-        cookiesRefused,
-        linkCopied: tab.linkCopied,
-      },
-    },
-  );
-  return { title, screen };
+  const live = {
+    unsent: unsent.filter(({ clientId }) => !isDrawn(clientId)),
+    reconnecting,
+    linkCopied: tab.linkCopied,
+  };
+  const scene = { ...base, chat, transcript, origin: location.origin, formId: '', timeOf, live };
+  const title = titleOf(words, chat.unread);
+  if (linkSecret() && linkSecret() !== chat.finderToken) {
+    return { title, screen: otherChatScreen(words, scene) };
+  }
+  if (tab.step !== 'tag') return { title, screen: chatScreen(words, scene) };
+  return { title, screen: tagScreen(words, scene, unsent.filter(({ failure }) => failure).length) };
 }

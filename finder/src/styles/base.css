@@ -47,6 +47,7 @@ body {
 }
 
 body {
+  position: relative;
   display: flex;
   flex-direction: column;
   max-width: 34rem;
@@ -65,12 +66,12 @@ body {
 
 main {
   flex: 1 0 auto;
-  padding: 36px 14px 14px;
+  padding: 14px;
 }
 
 h1 {
   margin-bottom: 14px;
-  font-size: 1.875rem;
+  font-size: 1.75rem;
   line-height: 1.2;
 }
 
@@ -152,101 +153,4 @@ textarea {
   font-size: 0.875rem;
   text-align: center;
   text-wrap: balance;
-}
-
-.primary,
-.round,
-.disc,
-.chip,
-summary {
-  display: inline-flex;
-  align-items: center;
-  justify-content: center;
-  min-height: 44px;
-  border-radius: 28px;
-}
-
-.primary {
-  width: 100%;
-  min-height: 54px;
-  padding: 8px 18px;
-  background: var(--accent);
-  color: var(--on-accent);
-  font-size: 1.0625rem;
-  font-weight: 600;
-}
-
-.primary svg,
-.plea svg,
-summary svg {
-  margin-inline-end: 8px;
-}
-
-.round {
-  flex: none;
-  width: 48px;
-  min-height: 48px;
-  padding: 0;
-}
-
-.round svg {
-  margin: 0;
-  font-size: 18px;
-}
-
-a.round,
-.chip,
-.disc {
-  border: 1px solid var(--line);
-  background: var(--control);
-  color: var(--text);
-}
-
-.chip {
-  margin: 3px;
-  padding: 4px 14px;
-  font-size: 0.9375rem;
-}
-
-[aria-current='true'] {
-  background: var(--text);
-  color: var(--ground);
-}
-
-[dir='rtl'] .round svg,
-[dir='rtl'] span + svg {
-  transform: scaleX(-1);
-}
-
-summary {
-  text-decoration: underline;
-}
-
-summary::-webkit-details-marker {
-  display: none;
-}
-
-footer {
-  position: relative;
-  padding: 14px 14px 8px;
-}
-
-/* The switch ends the page, so its list opens upward, where it is seen without scrolling. */
-[open] > nav {
-  position: absolute;
-  right: 14px;
-  bottom: 50px;
-  left: 14px;
-  padding: 10px;
-  border: 1px solid var(--line);
-  border-radius: 16px;
-  background: var(--raised);
-  box-shadow: 0 4px 24px #0003;
-}
-
-#problem:not(:empty) {
-  padding: 8px 14px;
-  color: var(--error);
-  font-weight: 600;
-  text-align: center;
 }

@@ -1,38 +1,9 @@
 #chat {
-  display: flex;
   flex: 1 1 0;
-  flex-direction: column;
-  padding: 0;
 }
 
 #chat > * {
   flex: none;
-}
-
-#chat ~ footer {
-  display: none;
-}
-
-header {
-  display: flex;
-  align-items: center;
-  padding: 14px 14px 8px;
-}
-
-header h1 {
-  margin: 0 10px;
-  overflow: hidden;
-  font-size: 1.3125rem;
-  line-height: 1.4;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
-/* Cut a long name at its own end, whichever way it is written. */
-header bdi {
-  display: block;
-  overflow: inherit;
-  text-overflow: inherit;
 }
 
 #connection:not(:empty) {
@@ -50,23 +21,34 @@ header bdi {
   flex-direction: column-reverse;
   min-height: 6rem;
   overflow-y: auto;
+  overflow-anchor: none;
   outline-offset: -2px;
 }
 
 #scroller > div {
+  display: flex;
+  flex-direction: column;
   flex: 1 0 auto;
   padding: 4px 14px 8px;
 }
 
-/* Earlier messages come in below this, and the reader's place is with the later ones. */
-#scroller .hint {
-  overflow-anchor: none;
+#leaving {
+  margin-top: 10px;
+  padding: 16px 16px 6px;
 }
 
-#private[open] p {
-  margin: 6px 0 12px;
+#leaving h2,
+#leaving > div {
+  margin-bottom: 8px;
+  font-size: 0.9375rem;
 }
 
+#leaving b {
+  display: inline-block;
+  max-width: 100%;
+}
+
+#leaving input,
 #link {
   font-size: 1rem;
 }
@@ -99,64 +81,75 @@ header bdi {
   text-align: start;
 }
 
+#log .from-finder .card {
+  width: 85%;
+  padding: 12px 16px;
+  border-color: var(--line);
+  background: var(--surface);
+  color: var(--text);
+  white-space: normal;
+}
+
+.card svg {
+  margin-inline-end: 4px;
+  vertical-align: top;
+}
+
+.card b {
+  display: block;
+  margin-top: 4px;
+  font-size: 1.125rem;
+}
+
+.card span {
+  display: inline-block;
+  width: 50%;
+  padding-top: 8px;
+  padding-inline-end: 8px;
+  vertical-align: top;
+}
+
 #log .unsent .typed {
   background: var(--warm);
   color: var(--on-warm);
 }
 
-.failure {
-  color: var(--error);
-  font-weight: 600;
+#marker {
+  position: relative;
 }
 
-.begun #guidance:not(:empty),
-#ending:not(:empty) {
-  padding: 14px 18px;
-  border: 1px solid var(--line);
-  border-radius: 16px;
-  background: var(--surface);
-  text-align: center;
-}
-
-#guidance:not(:empty) {
-  margin-top: 16px;
+#unseen {
+  position: absolute;
+  bottom: 8px;
+  left: 15%;
+  width: 70%;
+  min-height: 44px;
+  box-shadow: 0 4px 24px #0003;
   font-size: 0.9375rem;
-  text-align: center;
-}
-
-.blank #guidance:not(:empty) {
-  font-size: 1.125rem;
-  font-weight: 600;
 }
 
 #ending:not(:empty) {
   margin: 8px 14px 14px;
+  padding: 14px 18px;
+  border: 1px solid var(--line);
+  border-radius: 16px;
+  background: var(--surface);
   font-weight: 600;
+  text-align: center;
 }
 
 #ending form {
   margin-top: 12px;
 }
 
-#shortcuts {
+.shortcuts {
   display: flex;
   padding: 2px 11px;
   overflow-x: auto;
 }
 
-#shortcuts .chip {
+.shortcuts .chip {
   flex: none;
-}
-
-/* Before the first message there is room to show every quick reply at once. */
-@media (min-height: 32em) {
-  .blank #shortcuts {
-    flex-wrap: wrap;
-  }
-
-  .blank #shortcuts .chip {
-    max-width: 96%;
-  }
 }
 
 #refresh {

@@ -1,3 +1,5 @@
 @import './base.css';
+@import './controls.css';
 @import './tag.css';
+@import './steps.css';
 @import './chat.css';

@@ -1,3 +1,52 @@
+.mark {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  color: var(--accent-text);
+  font-weight: 600;
+}
+
+#tag {
+  flex: none;
+}
+
+.hero {
+  margin-top: 14px;
+  padding: 18px;
+  border-radius: 16px;
+  background: var(--raised);
+  text-align: center;
+}
+
+.hero + .rows {
+  margin-top: 14px;
+}
+
+aside {
+  display: none;
+}
+
+#tag ~ aside {
+  display: block;
+  flex: 1 0 auto;
+  padding: 0 14px;
+  counter-reset: step;
+}
+
+aside p::before {
+  flex: none;
+  width: 1.5em;
+  margin-inline-end: 12px;
+  border: 2px solid;
+  border-radius: 50%;
+  font-size: 0.75rem;
+  font-weight: 600;
+  line-height: 1.5;
+  text-align: center;
+  content: counter(step);
+  counter-increment: step;
+}
+
 h1.long {
   font-size: 1.375rem;
 }
@@ -9,14 +58,15 @@ h1.long {
 }
 
 #tag .hint {
-  margin: 10px 0 22px;
+  margin-top: 10px;
 }
 
 .plea,
 .waiting {
   margin-bottom: 16px;
-  padding: 18px;
+  padding: 14px;
   border-radius: 16px;
+  text-align: start;
 }
 
 .plea {
@@ -41,9 +91,7 @@ h1.long {
 }
 
 .waiting {
-  padding: 12px 18px;
   border: 2px solid var(--accent);
-  background: var(--raised);
 }
 
 .count {
@@ -69,7 +117,8 @@ h1.long {
   list-style: none;
 }
 
-.rows li + li {
+.rows li + li,
+.field + .field {
   border-top: 1px solid var(--line);
 }
 
@@ -87,30 +136,37 @@ h1.long {
 }
 
 #notice {
-  padding-top: 14vh;
   text-align: center;
 }
 
+#notice .disc {
+  margin-top: 6vh;
+}
+
 #notice h1 {
-  margin: 18px 0 12px;
+  margin: 8px 0 12px;
   font-size: 1.375rem;
   text-wrap: balance;
 }
 
-#notice > .primary,
-#notice > form,
-#notice form > .primary {
+#notice .primary,
+#notice textarea,
+#code-form,
+.link {
   margin-top: 18px;
 }
 
 .disc {
-  width: 80px;
-  height: 80px;
+  width: 64px;
+  height: 64px;
+  margin: 4px 0 8px;
   border-radius: 50%;
-  font-size: 28px;
+  background: var(--warm);
+  color: var(--accent-text);
+  font-size: 24px;
 }
 
-label {
+#notice label {
   display: block;
   margin-bottom: 6px;
   font-weight: 600;
@@ -122,8 +178,4 @@ label {
   letter-spacing: 0.15em;
   text-align: center;
   text-transform: uppercase;
-}
-
-#code[aria-invalid='true'] {
-  border-color: var(--error);
 }

@@ -1,50 +1,42 @@
-import type { FinderPage } from '@qr-tag/core/model';
+import { CHANNELS } from '@qr-tag/core/model';
+import type { Channel, FinderPage } from '@qr-tag/core/model';
 import { html } from '../html';
 import type { Html } from '../html';
-import type { IconName } from '../icons';
-import type { Words } from '../languages/en';
+import type { Words } from '../languages';
 import { icon } from './parts';
 
-// Calling codes are prefix-free: these have one or two digits, and all others have three.
-const CALLING_CODE = /^\+(?:[17]|2[07]|3[0-469]|4[^2]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
+/** Numbers arrive grouped for reading. */
+const digitsOf = (number: string): string => number.replace(/\D/g, '');
 
-/** Groups digits for reading. Each country's own grouping would need more data than the page. */
-export function groupedPhone(e164: string): string {
-  const callingCode = CALLING_CODE.exec(e164)?.[0] ?? '';
-  const groups = e164.slice(callingCode.length).match(/\d{4}(?=(?:\d{4})?$)|\d{1,3}/g) ?? [];
-  return [callingCode, ...groups].join(' ');
+const LINKS: Record<Channel, ((value: string) => string) | null> = {
+  phone: (number) => `tel:+${digitsOf(number)}`,
+  // An address may hold ? and &, which would otherwise add recipients or text to the mail.
+  email: (address) => `mailto:${encodeURIComponent(address).replace('%40', '@')}`,
+  whatsapp: (number) => `https://wa.me/${digitsOf(number)}`,
+  address: null,
+};
+
+function contactRow(words: Words, channel: Channel, value: string): Html {
+  const label = words.channels[channel];
+  const href = LINKS[channel]?.(value);
+  return href
+    ? html`<a href="${href}">
+        ${icon(channel)}
+        <span>${label} <bdi dir="ltr">${value}</bdi></span>
+        ${icon('next')}
+      </a>`
+    : html`<div>
+        ${icon(channel)}
+        <span><small>${label}</small><bdi class="typed">${value}</bdi></span>
+      </div>`;
 }
-
-function linkRow(picture: IconName, label: string, value: string, href: string): Html {
-  return html`<li>
-    <a href="${href}">
-      ${icon(picture)}
-      <span>${label} <bdi dir="ltr">${value}</bdi></span>
-      ${icon('next')}
-    </a>
-  </li>`;
-}
-
-// An address may hold ? and &, which would otherwise add recipients or text to the mail.
-const mailLink = (email: string): string =>
-  `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
 
 export function contactList(words: Words, contact: FinderPage['contact']): Html | null {
-  const { phone, email, whatsapp, address } = contact;
-  if (!(phone || email || whatsapp || address)) return null;
-  const rows = [
-    phone && linkRow('call', words.call, groupedPhone(phone), `tel:${phone}`),
-    email && linkRow('mail', words.email, email, mailLink(email)),
-    whatsapp &&
-      linkRow('wa', words.whatsapp, groupedPhone(whatsapp), `https://wa.me/${whatsapp.slice(1)}`),
-    address &&
-      html`<li>
-        <div>
-          ${icon('home')}
-          <span><small>${words.address}</small><bdi class="typed">${address}</bdi></span>
-        </div>
-      </li>`,
-  ];
+  const rows = CHANNELS.map((channel) => {
+    const value = contact[channel];
+    return value && html`<li>${contactRow(words, channel, value)}</li>`;
+  });
+  if (!rows.some(Boolean)) return null;
   return html`<ul class="rows">
     ${rows}
   </ul>`;

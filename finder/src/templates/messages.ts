@@ -1,46 +1,60 @@
 import type { UnsentMessage } from '@qr-tag/core/chat/thread';
+import { messageText } from '@qr-tag/core/message-text';
 import type { Message } from '@qr-tag/core/model';
 import type { MessageDraft } from '@qr-tag/core/wire';
+import { messageComplaint } from '../complaints';
 import { html } from '../html';
 import type { Html } from '../html';
-import type { Words } from '../languages/en';
-import { failureText } from '../problems';
-import type { ChatContext, Transcript } from '../visit';
+import type { Words } from '../languages';
+import type { ChatScene } from '../scene';
+import { leavingCard } from './leaving';
+import { complaintText } from './parts';
+import { whereaboutsCard } from './whereabouts';
 
-function bubble(words: Words, { body, quickReply }: MessageDraft): Html {
-  // A page left open across an upgrade may meet a quick reply that it has no words for.
-  const text = (quickReply && words.quickReplies[quickReply]) || body;
-  return html`<p class="typed" dir="auto">${text}</p>`;
+export const elementIdOf = ({ sender, clientId }: Pick<Message, 'sender' | 'clientId'>): string =>
+  `${sender}-${clientId}`;
+
+function bubble(words: Words, content: MessageDraft): Html {
+  if (content.whereabouts) return whereaboutsCard(words, content.whereabouts);
+  return html`<p class="typed" dir="auto">${messageText(words, content)}</p>`;
 }
 
-function stored(words: Words, message: Message, time: string, seenByOwner: number): Html {
+function stored(words: Words, message: Message, { transcript, timeOf }: ChatScene): Html {
+  const time = timeOf(message.sentAt);
   const caption =
     message.sender === 'owner'
       ? `${words.owner} · ${time}`
-      : `${time} · ${message.seq <= seenByOwner ? words.seen : words.sent}`;
-  return html`<div id="${message.sender}-${message.clientId}" class="from-${message.sender}">
+      : `${time} · ${message.seq <= transcript.seenByOwner ? words.seen : words.sent}`;
+  return html`<div id="${elementIdOf(message)}" class="from-${message.sender}">
     ${bubble(words, message)}<small>${caption}</small>
   </div>`;
 }
 
-function unsent(words: Words, draft: UnsentMessage): Html {
+function unsent(words: Words, draft: UnsentMessage, offersRetry: boolean): Html {
   const { clientId, failure } = draft;
   const caption = failure
-    ? html`<small class="failure">${failureText(words, failure, 'tooManyMessages')}</small>
+    ? html`<small class="failure">
+          ${complaintText(words, messageComplaint(words, failure)) || words.notSent}
+        </small>
         <div>
-          <button class="chip" data-action="discard" value="${clientId}">${words.remove}</button>
-          <button class="chip" data-action="retry" value="${clientId}">${words.retry}</button>
+          <button class="chip" data-action="discard ${clientId}">${words.remove}</button>
+          ${offersRetry && html`<button class="chip" data-action="retry">${words.retry}</button>`}
         </div>`
     : html`<small>${words.sending}</small>`;
-  return html`<div id="finder-${clientId}" class="from-finder unsent">
+  return html`<div id="${elementIdOf({ sender: 'finder', clientId })}" class="from-finder unsent">
     ${bubble(words, draft)}${caption}
   </div>`;
 }
 
-export function messageLog(words: Words, transcript: Transcript, context: ChatContext): Html {
-  const { messages, seenByOwner } = transcript;
+/** The card stays under the first message, so that it never moves or covers a later one. */
+export function messageLog(words: Words, scene: ChatScene): Html {
+  const isOpen = scene.chat.status === 'open';
+  const [first, ...later] = scene.transcript.messages.map((each) => stored(words, each, scene));
+  // Retry sends them all in order, so only the last one has the button.
+  const waiting = scene.live?.unsent.map((each, index, all) =>
+    unsent(words, each, isOpen && index === all.length - 1),
+  );
   return html`<div id="log" role="log">
-    ${messages.map((each) => stored(words, each, context.timeOf(each.sentAt), seenByOwner))}
-    ${context.live?.unsent.map((each) => unsent(words, each))}
+    ${first}${first && isOpen && leavingCard(words, scene)}${later}${waiting}
   </div>`;
 }

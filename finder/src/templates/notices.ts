@@ -1,52 +1,71 @@
+/** The pages that show no tag. They have no script. */
 import { html } from '../html';
 import type { Html } from '../html';
 import type { IconName } from '../icons';
-import type { Words } from '../languages/en';
-import type { Draft } from '../visit';
-import { composer } from './composer';
-import { icon, problemLine } from './parts';
+import type { ServedWords } from '../languages';
+import type { Complaint } from '../scene';
+import { actionComplaint, complaintText, icon, productMark } from './parts';
 
-function notice(picture: IconName, heading: string, below: Html | null): Html {
+/** The language switch submits this form, so that a typed code is kept. */
+export const CODE_FORM_ID = 'code-form';
+
+export function notice(picture: IconName, heading: Html | string, below?: Html): Html {
   return html`<main id="notice">
+    ${productMark()}
     <div class="disc">${icon(picture)}</div>
-    <h1 tabindex="-1">${heading}</h1>
+    <h1>${heading}</h1>
     ${below}
   </main>`;
 }
 
-export function inactiveScreen(words: Words): Html {
-  return notice('label', words.inactive, null);
+/** Mail scanners open links, so a link's page acts only when this button posts to it. */
+export function confirmation(label: string): Html {
+  return html`<form method="post"><button class="primary">${label}</button></form>`;
 }
 
 export interface Setback {
-  text: string;
-  isLimit: boolean;
+  complaint: Complaint;
   /** Where trying again leads. */
   retryPath: string;
-  /** The message that was on its way, so that it can be sent again. */
-  unsent: { code: string; draft: Draft } | null;
+  /** The fields of a form that was on its way, so that it can be sent again. */
+  posted: Record<string, string> | null;
+}
+
+function repost(words: ServedWords, path: string, { body, ...rest }: Record<string, string>): Html {
+  const kept = Object.entries(rest).map(
+    ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
+  );
+  const message = html`<textarea name="body" dir="auto" aria-label="${words.message}">
+${body}</textarea>`;
+  return html`<form method="post" action="${path}">
+    ${kept}${body && message}
+    <button class="primary">${words.retry}</button>
+  </form>`;
 }
 
 /** A limit was reached, or the server cannot answer. */
-export function setbackScreen(words: Words, { text, isLimit, retryPath, unsent }: Setback): Html {
-  const below = unsent
-    ? html`${problemLine(null)}${composer(words, unsent.code, unsent.draft, [])}`
+export function setbackScreen(words: ServedWords, { complaint, retryPath, posted }: Setback): Html {
+  const below = posted
+    ? repost(words, retryPath, posted)
     : html`<a class="primary" href="${retryPath}">${words.retry}</a>`;
-  return notice(isLimit ? 'clock' : 'cloud', text, below);
+  const heading = complaintText(words, complaint) || complaint.text;
+  return notice(complaint.retryAt ? 'clock' : 'cloud', heading, below);
 }
 
 export interface CodeEntry {
   typed: string;
-  problem: string | null;
+  complaint?: Complaint;
   /** A language that the finder chose, to be carried to the tag's page. */
   chosenLanguage: string | null;
 }
 
-export function codeScreen(words: Words, { typed, problem, chosenLanguage }: CodeEntry): Html {
-  const form = html`<p class="muted">${words.codeHelp}</p>
-    <form action="/" autocomplete="off">
+export function codeForm(words: ServedWords, entry: CodeEntry): Html {
+  const { typed, complaint, chosenLanguage } = entry;
+  const { codeHelp, codeLabel, codeSubmit } = words.served;
+  return html`<p class="muted">${codeHelp}</p>
+    <form id="${CODE_FORM_ID}" action="/" autocomplete="off">
       ${chosenLanguage && html`<input type="hidden" name="lang" value="${chosenLanguage}" />`}
-      <label for="code">${words.codeLabel}</label>
+      <label for="code">${codeLabel}</label>
       <input
         id="code"
         name="code"
@@ -57,10 +76,14 @@ export function codeScreen(words: Words, { typed, problem, chosenLanguage }: Cod
         autocorrect="off"
         spellcheck="false"
         aria-describedby="problem"
-        aria-invalid="${String(problem !== null)}"
+        aria-invalid="${String(complaint !== undefined)}"
       />
-      ${problemLine(problem)}
-      <button class="primary">${words.codeSubmit}</button>
+      ${actionComplaint(words, { action: complaint })}
+      <button class="primary">${codeSubmit}</button>
     </form>`;
-  return notice('label', words.title, form);
+}
+
+export function homeScreen(words: ServedWords, entry: CodeEntry): Html {
+  const forOwners = html`<a class="hint link" href="/app">${words.served.forOwners}</a>`;
+  return notice('label', words.title, html`${codeForm(words, entry)}${forOwners}`);
 }

@@ -1,11 +1,11 @@
 import type { FinderPage } from '@qr-tag/core/model';
 import { html } from '../html';
 import type { Html } from '../html';
-import type { Words } from '../languages/en';
-import { chatPath } from '../visit';
-import type { Visit } from '../visit';
+import type { ServedWords, Words } from '../languages';
+import { chatPath } from '../paths';
+import type { Scene } from '../scene';
 import { contactList } from './contact';
-import { icon, problemLine } from './parts';
+import { actionComplaint, icon, leadsTo, productMark } from './parts';
 
 function lostNotice(words: Words, { message, reward }: NonNullable<FinderPage['lost']>): Html {
   return html`<section class="plea">
@@ -20,28 +20,52 @@ function lostNotice(words: Words, { message, reward }: NonNullable<FinderPage['l
   </section>`;
 }
 
-function waitingReply(words: Words, code: string, unread: number): Html {
-  return html`<a class="waiting" href="${chatPath(code)}" data-action="open">
-    <b class="count">${unread}</b>
-    <span><b>${words.newReply}</b> <small>${words.readReply}</small></span>
-  </a>`;
+function waitingInChat(code: string, count: number, news: string, action: string): Html | false {
+  return (
+    count > 0 &&
+    html`<a ${leadsTo(code, 'chat')} class="waiting">
+      <b class="count">${count}</b>
+      <span><b>${news}</b> <small>${action}</small></span>
+    </a>`
+  );
 }
 
-export function tagScreen(words: Words, { code, page, chat, problem }: Visit): Html {
+/** Only the script knows of messages that failed. */
+export function tagScreen(words: Words, { code, page, chat, complaints }: Scene, failed = 0): Html {
   return html`<main id="tag">
-    <p class="muted">${words.thanks}</p>
-    <h1 tabindex="-1" class="${page.name.length > 30 && 'long'}"><bdi>${page.name}</bdi></h1>
-    <div id="news" aria-live="polite">
-      ${chat && chat.unread > 0 && waitingReply(words, code, chat.unread)}
-      ${page.lost && lostNotice(words, page.lost)}
+    ${productMark()}
+    <div class="hero">
+      ${!page.lost && html`<p class="disc">${icon('thanks')}</p>`}
+      <p class="muted">${words.thanks}</p>
+      <h1 tabindex="-1" class="${page.name.length > 30 && 'long'}"><bdi>${page.name}</bdi></h1>
+      <div aria-live="polite">
+        ${waitingInChat(code, chat?.unread ?? 0, words.newReply, words.readReply)}
+        ${waitingInChat(code, failed, words.notSent, words.retry)}
+        ${page.lost && lostNotice(words, page.lost)}
+      </div>
+      <form id="open" method="${chat ? 'get' : 'post'}" action="${chatPath(code)}">
+        <button class="primary" data-action="open">${icon('chat')}${words.messageOwner}</button>
+      </form>
+      ${actionComplaint(words, complaints)}
+      <p class="hint">${words.anonymous}</p>
     </div>
-    <form id="open" method="${chat ? 'get' : 'post'}" action="${chatPath(code)}">
-      <button class="primary" data-action="open">${icon('chat')}${words.messageOwner}</button>
-    </form>
-    ${problemLine(problem)}
-    <p class="hint">${words.anonymous}</p>
     ${contactList(words, page.contact)}
   </main>`;
+}
+
+/** These never change, so they are part of the page's fixed end, and the script leaves them be. */
+export function threeSteps(words: ServedWords): Html {
+  return html`<aside>
+    <ol class="rows">
+      <li><p>${words.sayWhere}</p></li>
+      <li><p>${words.ownerAlerted}</p></li>
+      <li>
+        <p>
+          <span>${words.noWait}<small>${words.byEmail}</small></span>
+        </p>
+      </li>
+    </ol>
+  </aside>`;
 }
 
 /** Never the item's name, since link previews and browser history show the title. */

@@ -9,7 +9,7 @@ import type { SendPage } from './sending';
 import type { Visit } from './visit';
 
 /** What the finder's routes share. */
-export interface Finder {
+export interface FinderSite {
   services: Services;
   sendPage: SendPage;
 }

@@ -1,5 +1,5 @@
 import type { FinderChat } from '@qr-tag/core/wire';
-import type { HeldChat } from '@qr-tag/finder/visit';
+import type { HeldChat } from '@qr-tag/finder/scene';
 import type { FastifyReply } from 'fastify';
 import { findChatByToken } from '../chats/participants';
 import { isBlocked } from '../chats/starting';

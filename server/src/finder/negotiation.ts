@@ -1,5 +1,7 @@
-import { isLanguage } from '@qr-tag/finder/languages';
-import type { Language } from '@qr-tag/finder/languages';
+import { isLanguage } from '@qr-tag/core/languages';
+import type { Language } from '@qr-tag/core/languages';
+import { WORDS } from '@qr-tag/finder/languages';
+import type { ServedWords } from '@qr-tag/finder/languages';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
@@ -36,10 +38,15 @@ export const acceptedEncodings = remembered((header) =>
   new Negotiator({ headers: { 'accept-encoding': header } }).encodings(['br', 'gzip']),
 );
 
+/** Beside the code form, the switch submits that form, so that what was typed is kept. */
+export const isSwitchingLanguage = (request: FastifyRequest): boolean =>
+  'switch' in (request.query as object);
+
 /** The language that the finder has just picked with the switch. */
 export function chosenLanguage(request: FastifyRequest): Language | null {
-  const { lang } = request.query as Record<string, unknown>;
-  return isLanguage(lang) ? lang : null;
+  const query = request.query as Record<string, unknown>;
+  const chosen = query.switch ?? query.lang;
+  return isLanguage(chosen) ? chosen : null;
 }
 
 export function languageOf(request: FastifyRequest): Language {
@@ -49,6 +56,8 @@ export function languageOf(request: FastifyRequest): Language {
     (isLanguage(lang) ? lang : browserLanguage(request.headers['accept-language']))
   );
 }
+
+export const wordsFor = (request: FastifyRequest): ServedWords => WORDS[languageOf(request)];
 
 export function wantsPage(request: FastifyRequest): boolean {
   const { accept = '' } = request.headers;

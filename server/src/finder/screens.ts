@@ -1,37 +1,58 @@
-/** Gathers what each of the finder's screens shows. */
+/** Gathers what a tag's page and its chat show. */
 import { randomUUID } from 'node:crypto';
+import type { Language } from '@qr-tag/core/languages';
 import { DAY, HOUR, MINUTE } from '@qr-tag/core/limits';
-import type { MessageList, Problem } from '@qr-tag/core/wire';
-import type { Content } from '@qr-tag/finder/document';
-import type { Language } from '@qr-tag/finder/languages';
-import type { Words } from '@qr-tag/finder/languages/en';
-import { failureText } from '@qr-tag/finder/problems';
+import type { Complaints, Scene, TagState } from '@qr-tag/finder/scene';
+import { tagContent } from '@qr-tag/finder/tag-content';
 import { chatScreen } from '@qr-tag/finder/templates/chat';
-import { inactiveScreen, setbackScreen } from '@qr-tag/finder/templates/notices';
-import type { Setback } from '@qr-tag/finder/templates/notices';
-import { tagScreen, titleOf } from '@qr-tag/finder/templates/tag';
-import type { HeldChat } from '@qr-tag/finder/visit';
-import type { PublicTag } from '../tags/pages';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { listMessages, markSeen } from '../chats/messages';
+import { finderOf } from '../chats/participants';
+import type { Refusal } from '../errors';
+import { parameter } from '../http/input';
+import { isPersonLooking } from '../scans/robots';
+import type { Services } from '../services';
+import type { FinderSite } from './context';
+import { toHeldChat } from './held-chat';
+import { chosenLanguage, languageOf } from './negotiation';
+import { pageAsRead } from './reading';
+import type { Visit } from './visit';
 
-export function tagContent(
-  words: Words,
-  { shortCode, page }: PublicTag,
-  chat: HeldChat | null,
-  problem: string | null = null,
-): Content {
-  const visit = { code: shortCode, page, chat, transcript: null, problem };
-  return { title: titleOf(words, chat?.unread ?? 0), screen: tagScreen(words, visit), visit };
+/** With no language, the page keeps its stored texts. */
+async function stateIn(
+  services: Services,
+  { tag, chat }: Visit,
+  language: Language | null,
+): Promise<TagState> {
+  return {
+    page: language ? pageAsRead(tag.page, language) : tag.page,
+    chat: chat && (await toHeldChat(services, chat)),
+  };
 }
 
-export interface ChatDetails {
-  tag: PublicTag;
-  chat: HeldChat;
-  list: MessageList;
-  draft: string;
-  problem: string | null;
-  language: Language;
-  publicUrl: string;
-  now: number;
+export function tagState(
+  services: Services,
+  request: FastifyRequest,
+  visit: Visit,
+): Promise<TagState> {
+  return stateIn(services, visit, chosenLanguage(request));
+}
+
+/** What a posted form leaves on the page that answers it. */
+export interface Aftermath extends Partial<Pick<Scene, 'step' | 'typed'>> {
+  complaints?: Complaints;
+  refused?: Refusal;
+}
+
+export async function sendTagPage(
+  { services, sendPage }: FinderSite,
+  reply: FastifyReply,
+  visit: Visit,
+  { complaints, refused }: Aftermath = {},
+): Promise<FastifyReply> {
+  const state = await stateIn(services, visit, languageOf(reply.request));
+  const code = visit.tag.shortCode;
+  return sendPage(reply, (words) => tagContent(words, code, state, complaints), refused);
 }
 
 /** The server does not know the finder's time zone, so it says how long ago. */
@@ -46,32 +67,46 @@ function ageReader(language: Language, now: number): (sentAt: string) => string 
   };
 }
 
-export function chatContent(words: Words, details: ChatDetails): Content {
-  const { tag, chat, problem } = details;
-  const { messages, seen } = details.list;
-  const transcript = { messages, hasEarlier: (messages[0]?.seq ?? 1) > 1, seenByOwner: seen.owner };
-  const visit = { code: tag.shortCode, page: tag.page, chat, transcript, problem };
-  const screen = chatScreen(words, visit, {
-    origin: details.publicUrl,
-    draft: { text: details.draft, formId: randomUUID() },
-    timeOf: ageReader(details.language, details.now),
+/** With no chat it sends the tag's page, where the script can still follow a private link. */
+export async function sendChat(
+  site: FinderSite,
+  reply: FastifyReply,
+  visit: Visit,
+  aftermath: Aftermath = {},
+): Promise<FastifyReply> {
+  const { tag, chat: row } = visit;
+  if (!row) return sendTagPage(site, reply, visit, aftermath);
+  const { services, sendPage } = site;
+  const { step = 'chat', typed = {}, complaints = {}, refused } = aftermath;
+  const { request } = reply;
+  const language = languageOf(request);
+  const before = Number(parameter(request, 'before', /^\d{1,9}$/)) || 'latest';
+  const { messages, seen } = await listMessages(services.db, row, { before });
+  const chat = await toHeldChat(services, row);
+  const showsLatest = step === 'chat' && before === 'latest';
+  if (
+    chat.unread > 0 &&
+    showsLatest &&
+    (request.method === 'POST' || isPersonLooking(request.raw))
+  ) {
+    chat.unread = 0;
+    await markSeen(services, finderOf(row), row.id, row.lastSeq).catch((error: unknown) =>
+      services.log.failure('Marking replies as seen', error),
+    );
+  }
+  const page = pageAsRead(tag.page, language);
+  const transcript = { messages, seenByOwner: seen.owner };
+  const scene = { code: tag.shortCode, page, chat, step, transcript, typed, complaints };
+  const drawn = {
+    ...scene,
+    origin: services.settings.publicUrl,
+    formId: randomUUID(),
+    timeOf: ageReader(language, services.now()),
     live: null,
-  });
-  return { title: words.title, screen, visit };
-}
-
-/** For a refusal that leaves no tag to show. */
-export function refusedContent(
-  words: Words,
-  problem: Problem,
-  way: Pick<Setback, 'retryPath' | 'unsent'>,
-): Content {
-  const { code } = problem;
-  const text =
-    code === 'forbidden' ? words.needsCookies : failureText(words, problem, 'tooManyCodes');
-  const screen =
-    code === 'not_found'
-      ? inactiveScreen(words)
-      : setbackScreen(words, { ...way, text, isLimit: code === 'rate_limited' });
-  return { title: words.title, screen, visit: null };
+  };
+  return sendPage(
+    reply,
+    (words) => ({ kind: 'scripted', title: words.title, screen: chatScreen(words, drawn), scene }),
+    refused,
+  );
 }

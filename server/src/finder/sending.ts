@@ -1,18 +1,15 @@
 import { hash } from 'node:crypto';
 import { assembler } from '@qr-tag/finder/assemble';
 import type { Content, Manifest } from '@qr-tag/finder/document';
-import { LANGUAGES } from '@qr-tag/finder/languages';
-import type { Words } from '@qr-tag/finder/languages/en';
-import type { FastifyReply } from 'fastify';
+import type { ServedWords } from '@qr-tag/finder/languages';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Refusal } from '../errors';
-import { acceptedEncodings, languageOf } from './negotiation';
+import { acceptedEncodings, wordsFor } from './negotiation';
+
+export type Draw = (words: ServedWords, request: FastifyRequest) => Content;
 
 /** Draws a page in the finder's language. A refusal gives it its status. */
-export type SendPage = (
-  reply: FastifyReply,
-  draw: (words: Words) => Content,
-  refused?: Refusal,
-) => FastifyReply;
+export type SendPage = (reply: FastifyReply, draw: Draw, refused?: Refusal) => FastifyReply;
 
 export function pageSender(manifest: Manifest, publicUrl: string): SendPage {
   const assemble = assembler(manifest);
@@ -30,9 +27,9 @@ export function pageSender(manifest: Manifest, publicUrl: string): SendPage {
 
   return (reply, draw, refused) => {
     const { request } = reply;
-    const language = languageOf(request);
+    const words = wordsFor(request);
     const gzip = acceptedEncodings(request.headers['accept-encoding']).includes('gzip');
-    const page = assemble(language, draw(LANGUAGES[language].words), gzip);
+    const page = assemble(words.language, draw(words, request), gzip);
     if (gzip) reply.header('content-encoding', 'gzip');
     if (refused) reply.code(refused.status);
     if (refused?.problem.retryAfter) reply.header('retry-after', refused.problem.retryAfter);
