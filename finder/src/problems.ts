@@ -1,0 +1,1 @@
+export { failureComplaint as failureText } from './complaints';

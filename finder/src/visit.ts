@@ -1,0 +1,2 @@
+export { chatPath, tagPath } from './paths';
+export type { TagState } from './scene';
