@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 const APP_ID = 'app.qrluggagetag';
 const ACCENT = '#FF7B50';
@@ -7,6 +9,29 @@ const ACCENT = '#FF7B50';
 // The server mounts the web build under /app. Expo would put that prefix on a phone's
 // routes and assets too, so it is set only for a command that names the web platform.
 const isForWeb = process.argv.some((argument) => /^(?:--platform=|--)?web$/.test(argument));
+
+const server = process.env.EXPO_PUBLIC_API_URL ?? '';
+const isPlainHttp = server.startsWith('http://');
+
+/** A development build is told its server when it starts, but a release has it for good. */
+function refuseUnusableRelease(): void {
+  if (!/^https?:\/\//.test(server) || !URL.canParse(server)) {
+    throw new Error(
+      "A release build needs its server's address. " +
+        'Set EXPO_PUBLIC_API_URL=https://tags.example.com in the environment or in mobile/.env.',
+    );
+  }
+  const manifest = path.join(__dirname, 'android/app/src/main/AndroidManifest.xml');
+  if (!isPlainHttp || !existsSync(manifest)) return;
+  if (!readFileSync(manifest, 'utf8').includes('usesCleartextTraffic="true"')) {
+    throw new Error(
+      `The Android project was made for another server and cannot reach ${server}. ` +
+        'Run "npx expo prebuild --clean" with the same EXPO_PUBLIC_API_URL.',
+    );
+  }
+}
+
+if (process.env.NODE_ENV === 'production' && !isForWeb) refuseUnusableRelease();
 
 /** What Expo's template and the libraries ask for, and this app never uses. */
 const UNUSED_PERMISSIONS = [
@@ -29,7 +54,23 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // A release build strips the development client's own text.
+      NSLocalNetworkUsageDescription:
+        'QR Luggage Tag reaches your server when it is on this network.',
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        ...(isPlainHttp && {
+          NSExceptionDomains: {
+            [new URL(server).hostname]: { NSExceptionAllowsInsecureHTTPLoads: true },
+          },
+        }),
+      },
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -44,6 +85,10 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
     'expo-router',
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: isPlainHttp } },
+    ],
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT }],

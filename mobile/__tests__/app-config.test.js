@@ -8,19 +8,32 @@ const { AndroidConfig } = require('expo/config-plugins');
 const mobile = path.dirname(require.resolve('../package.json'));
 const modules = path.dirname(path.dirname(require.resolve('expo/package.json')));
 const { readAndroidManifestAsync } = AndroidConfig.Manifest;
+/** How Gradle and Xcode ask for the script of a release build. */
+const RELEASE_BUNDLE = ['--platform=android', '--dev=false', '--bundle-output=bundle.js'];
 let project;
+let settings;
 
 function run(program, ...args) {
   return execFileSync(process.execPath, [require.resolve(program), ...args], {
     cwd: project,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...settings },
     encoding: 'utf8',
+    stdio: 'pipe',
   });
 }
 
 const manifestIn = (folder) => path.join(folder, 'src/main/AndroidManifest.xml');
 const readPlist = (name) =>
   plist.parse(fs.readFileSync(path.join(project, 'ios/QRLuggageTag', name), 'utf8'));
+
+const appManifest = () => readAndroidManifestAsync(manifestIn(path.join(project, 'android/app')));
+const allowsPlainHttp = async () =>
+  AndroidConfig.Manifest.getMainApplication(await appManifest()).$['android:usesCleartextTraffic'];
+
+function prebuild(server) {
+  settings = { EXPO_PUBLIC_API_URL: server };
+  run('expo/bin/cli', 'prebuild', '--no-install', '--clean');
+}
 
 // Prebuild rewrites package.json, so it runs on a copy.
 beforeAll(() => {
@@ -29,7 +42,7 @@ beforeAll(() => {
     fs.cpSync(path.join(mobile, name), path.join(project, name), { recursive: true });
   }
   fs.symlinkSync(modules, path.join(project, 'node_modules'), 'junction');
-  run('expo/bin/cli', 'prebuild', '--no-install');
+  prebuild('https://tags.example');
 });
 
 afterAll(() => fs.rmSync(project, { recursive: true }));
@@ -60,7 +73,7 @@ test('Android asks for the network and notifications only, libraries included', 
 });
 
 test('Android opens our links and keeps the cache out of backups', async () => {
-  const manifest = await readAndroidManifestAsync(manifestIn(path.join(project, 'android/app')));
+  const manifest = await appManifest();
   expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toContain('qrluggagetag');
   expect(AndroidConfig.AllowBackup.getAllowBackupFromManifest(manifest)).toBe(false);
 });
@@ -79,3 +92,43 @@ test('iOS opens our links and asks for nothing but the local network', () => {
 test('phones get no /app prefix', () => {
   expect(JSON.parse(run('expo/bin/cli', 'config', '--json')).experiments.baseUrl).toBeUndefined();
 });
+
+test('iOS adopts the scene life cycle, without which a build from Xcode 27 is ended', () => {
+  const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+  const delegate = fs.readFileSync(
+    path.join(project, 'ios/QRLuggageTag/AppDelegate.swift'),
+    'utf8',
+  );
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('UIWindow(frame:');
+});
+
+test('iOS has a local network text of our own, which a release build keeps', () => {
+  expect(readPlist('Info.plist').NSLocalNetworkUsageDescription).toMatch(/^QR Luggage Tag/);
+});
+
+test('plain HTTP is allowed only in a build for an http: server', async () => {
+  const exceptions = () => readPlist('Info.plist').NSAppTransportSecurity.NSExceptionDomains;
+  expect(await allowsPlainHttp()).not.toBe('true');
+  expect(exceptions()).toBeUndefined();
+
+  settings = { EXPO_PUBLIC_API_URL: 'http://tags.home.arpa:3000' };
+  expect(() => run('expo/bin/cli', 'export:embed', ...RELEASE_BUNDLE)).toThrow(/prebuild --clean/);
+
+  prebuild('http://tags.home.arpa:3000');
+  expect(await allowsPlainHttp()).toBe('true');
+  expect(exceptions()).toEqual({ 'tags.home.arpa': { NSExceptionAllowsInsecureHTTPLoads: true } });
+});
+
+test.each([undefined, 'tags.example', 'localhost:3000'])(
+  'a release build for the server %p is refused, with the remedy',
+  (server) => {
+    settings = { EXPO_PUBLIC_API_URL: server };
+    expect(() => run('expo/bin/cli', 'export:embed', ...RELEASE_BUNDLE)).toThrow(
+      /Set EXPO_PUBLIC_API_URL/,
+    );
+  },
+);

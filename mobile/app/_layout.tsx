@@ -10,6 +10,8 @@ import { useReadyToDraw } from '@/services/display/fonts';
 // Loaded here so that it hears the browser's Back button before the router does.
 import '@/services/navigation/browser-exit';
 
+export { CrashScreen as ErrorBoundary } from '@/components/feedback/CrashScreen';
+
 export default function RootLayout() {
   if (!useReadyToDraw()) return null;
   return (

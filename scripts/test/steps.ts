@@ -19,6 +19,7 @@ export interface Step {
 }
 
 const live = true;
+const PHONES = ['--platform=ios', '--platform=android'];
 // Left alone, Vitest and Jest spare one core, and so use a single worker on two.
 const workers = (least: number) => `--maxWorkers=${Math.max(least, availableParallelism() - 1)}`;
 const readJson = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
@@ -69,17 +70,9 @@ export const STEPS = {
     title: 'iOS and Android bundles',
     // Hermes' compiler is not published for every machine, and finds no import that Metro missed.
     run: (output) =>
-      runExpo([
-        'export',
-        '-p',
-        'ios',
-        '-p',
-        'android',
-        '--no-bytecode',
-        '--no-minify',
-        '--output-dir',
-        output,
-      ]),
+      runExpo(['export', ...PHONES, '--no-bytecode', '--no-minify', '--output-dir', output], {
+        env: { EXPO_PUBLIC_API_URL: 'https://tags.example' },
+      }),
   },
   server: {
     title: 'Shared rules, server and finder page',

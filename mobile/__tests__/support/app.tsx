@@ -2,7 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { act, getMockContext, render } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { SERVER_URL } from '@/services/api/address';
 import { forgetOwner, preferences } from '@/services/storage/shelves';
 import { writeToken } from '@/services/storage/token';
@@ -28,6 +28,14 @@ beforeEach(() => {
 export function moveApp(state: 'active' | 'background') {
   AppState.currentState = state;
   act(() => appStateListeners.forEach((listener) => listener(state)));
+}
+
+/** Sends NetInfo's native event. Only Android says whether it could reach the internet. */
+export function moveToNetwork(type: 'none' | 'wifi' | 'cellular', { internet = true } = {}) {
+  const isConnected = type !== 'none';
+  const verdict = Platform.OS === 'android' && { isInternetReachable: isConnected && internet };
+  const state = { type, isConnected, details: {}, ...verdict };
+  act(() => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state));
 }
 
 /** A new account on the real server, signed in on this phone. */

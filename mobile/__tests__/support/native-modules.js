@@ -5,17 +5,18 @@ jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+
+// Only NetInfo's native half is replaced, so that its own handling of events runs.
+Object.assign(require('react-native').NativeModules.RNCNetInfo, {
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
+});
 
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
@@ -51,11 +52,8 @@ jest.mock('expo-notifications', () => {
   };
 });
 
-// The router's test library swaps Reanimated for this mock, which lacks one hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+// The router's test library swaps Reanimated for this mock, under which nothing would move.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 // Importing Moti touches React Native's deprecated SafeAreaView, which this app does not use.
 const { warn } = console;

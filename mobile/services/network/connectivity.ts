@@ -1,15 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_URL } from '@/services/api/address';
 
-// By default NetInfo asks a Google address, and a server on the LAN needs no internet.
-NetInfo.configure({
-  reachabilityUrl: `${SERVER_URL}/health`,
-  reachabilityTest: (response) => Promise.resolve(response.ok),
-  useNativeReachability: false,
-});
+// Left alone, NetInfo would ask a Google address whether the internet can be reached.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
+/** Any network counts, because a server on the local one needs no internet. */
 export function watchConnectivity(onChange: (online: boolean) => void): () => void {
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    onChange(isConnected !== false && isInternetReachable !== false),
-  );
+  return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
 }
