@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ScreenStack } from '@/components/layout/ScreenStack';
 import { TapShield } from '@/components/layout/TapShield';
+import { LanguageProvider } from '@/context/LanguageProvider';
 import { StoreProvider } from '@/context/StoreProvider';
 import { ToastProvider } from '@/context/ToastProvider';
 import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
@@ -16,15 +17,17 @@ export default function RootLayout() {
   if (!useReadyToDraw()) return null;
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <StoreProvider>
-          <ToastProvider>
-            <StatusBar style="auto" />
-            <Screens />
-            <TapShield />
-          </ToastProvider>
-        </StoreProvider>
-      </KeyboardProvider>
+      <LanguageProvider>
+        <KeyboardProvider>
+          <StoreProvider>
+            <ToastProvider>
+              <StatusBar style="auto" />
+              <Screens />
+              <TapShield />
+            </ToastProvider>
+          </StoreProvider>
+        </KeyboardProvider>
+      </LanguageProvider>
     </GestureHandlerRootView>
   );
 }
