@@ -1,40 +1,17 @@
-import { once } from 'node:events';
-import Provider from 'oidc-provider';
-import { freePort } from '../../server/test/support/ports';
+import { CLIENT_SECRET, loginProvider } from '../../server/test/support/login-provider';
 import { test as base, expect } from '../support/fixtures';
 import { startSite } from '../support/site';
+import { ageSignIns, field, typeMailedCode } from './account-steps';
 import { button } from './steps';
 
 const test = base.extend({
-  /** A server whose provider is a real one that insists on PKCE. Any login name is an email. */
-  async server({ mailbox }, use) {
-    const port = await freePort();
-    const issuer = `http://localhost:${port}`;
-    const site = await startSite(mailbox, {
-      settings: { OIDC_ISSUER: issuer, OIDC_CLIENT_ID: 'tags', OIDC_LABEL: 'Example ID' },
-    });
-    const provider = new Provider(issuer, {
-      clients: [
-        {
-          client_id: 'tags',
-          token_endpoint_auth_method: 'none',
-          redirect_uris: [`${site.publicUrl}/app/sign-in`],
-        },
-      ],
-      pkce: { required: () => true },
-      claims: { email: ['email', 'email_verified'] },
-      conformIdTokenClaims: false,
-      clientBasedCORS: (_context, origin) => origin === site.publicUrl,
-      findAccount: (_context, email) => ({
-        accountId: email,
-        claims: () => ({ sub: email, email, email_verified: true }),
-      }),
-    });
-    const listener = provider.listen(port, '127.0.0.1');
-    await once(listener, 'listening');
+  client: [{}, { option: true }],
+  provider: async ({ client }, use) => use(await loginProvider(client)),
+  async server({ mailbox, provider }, use) {
+    const site = await startSite(mailbox, { settings: provider.settings });
+    await provider.start(site.publicUrl);
     await use(site);
-    listener.close();
-    listener.closeAllConnections();
+    provider.stop();
     await site.dispose();
   },
 });
@@ -45,6 +22,14 @@ async function openProvider(page) {
     button(page, 'Continue with Example ID').click(),
   ]);
   return popup;
+}
+
+async function signInAs(page, email) {
+  const popup = await openProvider(page);
+  await popup.locator('[name=login]').fill(email);
+  await popup.locator('[name=password]').fill('anything');
+  await button(popup, 'Sign-in').click();
+  await button(popup, 'Continue').click({ noWaitAfter: true });
 }
 
 test('a social sign-in can be cancelled, and then joins the account of its verified email', async ({
@@ -61,12 +46,49 @@ test('a social sign-in can be cancelled, and then joins the account of its verif
   await expect(button(page, 'Continue with Example ID')).toHaveAttribute('aria-busy', 'false');
   await expect(page.getByRole('alert')).toBeHidden();
 
-  const popup = await openProvider(page);
-  await popup.locator('[name=login]').fill(owner.email);
-  await popup.locator('[name=password]').fill('anything');
-  await button(popup, 'Sign-in').click();
-  await button(popup, 'Continue').click({ noWaitAfter: true });
-  await expect(button(page, /Blue suitcase/)).toBeVisible();
+  await signInAs(page, owner.email);
+  await expect(page.getByText('Blue suitcase')).toBeVisible();
+});
+
+test('a provider that hangs ends in an error', async ({ page, provider }) => {
+  provider.hanging.add('/.well-known/openid-configuration');
+  await page.goto('/app');
+  await button(page, 'Continue with Example ID').click();
+  await expect(page.getByRole('alert')).toContainText('Could not sign in', { timeout: 20_000 });
+});
+
+test.describe('with a client secret and no verified email', () => {
+  test.use({ client: { secret: CLIENT_SECRET, verifiesEmail: false } });
+
+  test('the owner signs in, and is asked to add an address', async ({ page, mailbox }) => {
+    await page.goto('/app');
+    await signInAs(page, 'ana@example.com');
+    await button(page, 'Add email').click();
+    await field(page, 'New email').fill('ana@example.com');
+    await button(page, 'Send a code to this address').click();
+    await typeMailedCode(page, mailbox, 'ana@example.com');
+    await button(page, 'Done').click();
+    await expect(page.getByText('Create your first tag')).toBeVisible();
+    await expect(button(page, 'Add email')).toBeHidden();
+  });
+});
+
+test('the fresh sign-in before a deletion takes only the same account', async ({
+  ownerPage: page,
+  context,
+  owner,
+  server,
+}) => {
+  ageSignIns(server, owner.user.id);
+  await page.goto('/app/delete-account');
+  await signInAs(page, 'someone-else@example.com');
+  await expect(page.getByRole('alert')).toContainText('another account');
+  await expect(button(page, 'Delete account')).toBeHidden();
+
+  await context.clearCookies();
+  await signInAs(page, owner.email);
+  await expect(button(page, 'Delete account')).toBeVisible();
+  await expect(page.getByText(owner.email)).toBeVisible();
 });
 
 base('with no provider set there is no button', async ({ page }) => {

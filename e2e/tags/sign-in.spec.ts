@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ownerClient } from '../../server/test/support/clients';
+import { storedToken } from '../owner/account-steps';
 import { bubble, chatAbout } from '../owner/steps';
 import { expect, test } from '../support/fixtures';
 import { openSignInLink } from '../support/sign-in';
 import { screens } from './screens';
-
-const storedToken = (page) => page.evaluate(() => localStorage.getItem('session-token'));
 
 test('a link is spent only by a tap, and signs in the tab that asked for it too', async ({
   page,
@@ -27,7 +26,7 @@ test('a link is spent only by a tap, and signs in the tab that asked for it too'
   const scannerPage = await newBrowser();
   const scanner = screens(scannerPage);
   await scannerPage.goto(link);
-  await expect(scanner.button('Open in the phone app')).toBeVisible();
+  await expect(scanner.button('Open in the app')).toBeVisible();
 
   await openSignInLink(await context.newPage(), link);
   await expect(app.text('Create your first tag')).toBeVisible();
@@ -68,7 +67,7 @@ test.describe('with no mail server', () => {
   test('the screen says that the link is in the terminal', async ({ page, server }) => {
     const app = screens(page);
     await page.goto('/app');
-    await expect(app.text(/prints your link in its terminal/)).toBeVisible();
+    await expect(app.text(/prints each one in its terminal/)).toBeVisible();
     await app.field('Email').fill('me@example.com');
     await app.button('Email me a link').click();
     await expect(app.text('Check the terminal')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { ProfileEdit } from '@qr-tag/core/schemas';
+import type { ProfileEdit } from '@qr-tag/core/account';
 import { useToast } from '@/context/ToastProvider';
 import { useEditProfileMutation } from '@/store/profile-api';
 

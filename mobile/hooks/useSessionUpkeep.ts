@@ -1,55 +1,48 @@
-import { DAY, HOUR, SECOND } from '@qr-tag/core/limits';
-import { reloadAppAsync } from 'expo';
-import { jwtDecode } from 'jwt-decode';
+import { DAY, HOUR, MINUTE, SECOND } from '@qr-tag/core/limits';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { watchConnectivity } from '@/services/network/connectivity';
+import { onForeground } from '@/services/realtime/foreground';
+import { claimsOf } from '@/services/session/claims';
+import { sendRevocations } from '@/services/session/revocation';
 import { watchToken } from '@/services/storage/token';
-import { selectUser } from '@/store/account';
+import type { AppStore } from '@/store';
 import { renewSession } from '@/store/auth';
 import { useAppStore } from '@/store/hooks';
-import { restoreState } from '@/store/persistence';
-import { selectToken, tokenReceived } from '@/store/session';
+import { tokenIn, tokenReceived } from '@/store/session';
 
 // Tokens last 30 days. Owners open the app seldom, so most visits should extend them.
 const RENEW_WITHIN = 25 * DAY;
 
-function expiresSoon(token: string): boolean {
-  try {
-    return (jwtDecode(token).exp ?? 0) * SECOND - Date.now() < RENEW_WITHIN;
-  } catch {
-    return true;
-  }
+function renewIfDue(store: AppStore): void {
+  const token = tokenIn(store);
+  const timeLeft = (claimsOf(token).exp ?? 0) * SECOND - Date.now();
+  if (token && timeLeft < RENEW_WITHIN) void store.dispatch(renewSession());
 }
 
-/** Renews the token early, and follows a sign-in or sign-out in another browser tab. */
+function followOtherTab(store: AppStore, token: string | null): void {
+  const own = tokenIn(store);
+  if (token === own) return;
+  if (token && claimsOf(token).sub === claimsOf(own).sub) store.dispatch(tokenReceived(token));
+  // Only a browser has tabs. This one starts over, away from the last owner's tag or chat.
+  else window.location.replace(`${process.env.EXPO_BASE_URL}/`);
+}
+
+/** Does the work now, at each interval, and whenever the app returns to the front. */
+function keepDoing(work: () => void, interval: number): () => void {
+  work();
+  const timer = setInterval(work, interval);
+  const stopWatching = onForeground(work);
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+  };
+}
+
+/** Renews the token early, revokes those given up, and follows the browser's other tabs. */
 export function useSessionUpkeep(): void {
   const store = useAppStore();
-
-  useEffect(() => {
-    const renewIfDue = (): void => {
-      const token = selectToken(store.getState());
-      if (token && expiresSoon(token)) void store.dispatch(renewSession());
-    };
-    renewIfDue();
-    const timer = setInterval(renewIfDue, HOUR);
-    const onResume = AppState.addEventListener('change', (state) => {
-      if (state === 'active') renewIfDue();
-    });
-    return () => {
-      clearInterval(timer);
-      onResume.remove();
-    };
-  }, [store]);
-
-  useEffect(
-    () =>
-      watchToken((token) => {
-        const state = store.getState();
-        if (token === selectToken(state)) return;
-        const sameOwner = restoreState().account?.user?.id === selectUser(state)?.id;
-        if (token && sameOwner) store.dispatch(tokenReceived(token));
-        else void reloadAppAsync();
-      }),
-    [store],
-  );
+  useEffect(() => keepDoing(() => renewIfDue(store), HOUR), [store]);
+  useEffect(() => keepDoing(sendRevocations, MINUTE), []);
+  useEffect(() => watchConnectivity((online) => online && sendRevocations()), []);
+  useEffect(() => watchToken((token) => followOtherTab(store, token)), [store]);
 }

@@ -1,8 +1,9 @@
 import { LanguageSection } from '@/components/language/LanguageSection';
 import { Screen } from '@/components/layout/Screen';
+import { AccountSection } from '@/components/settings/AccountSection';
 import { AlertsSection } from '@/components/settings/AlertsSection';
-import { AliasSection } from '@/components/settings/AliasSection';
 import { CreditsSection } from '@/components/settings/CreditsSection';
+import { DevicesSection } from '@/components/settings/DevicesSection';
 import { LeaveSection } from '@/components/settings/LeaveSection';
 import { PlanSection } from '@/components/settings/PlanSection';
 import { Skeleton } from '@/components/skeletons/Skeleton';
@@ -16,7 +17,7 @@ export default function SettingsScreen() {
     <Screen title={t('settings.title')}>
       {user ? (
         <>
-          <AliasSection user={user} />
+          <AccountSection user={user} />
           <AlertsSection user={user} />
           <PlanSection user={user} />
         </>
@@ -24,6 +25,7 @@ export default function SettingsScreen() {
         <Skeleton heights={[120, 120, 100]} />
       )}
       <LanguageSection />
+      <DevicesSection />
       <CreditsSection />
       <LeaveSection />
     </Screen>

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { PillButton } from '@/components/buttons/PillButton';
@@ -6,15 +5,17 @@ import { Banner } from '@/components/feedback/Banner';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
 import { selectUser } from '@/store/account';
-import { startSession, useVerifyLinkMutation } from '@/store/auth';
+import { startSession, useVerifyMailMutation } from '@/store/auth';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { OpenInApp } from './OpenInApp';
 import { Welcome } from './Welcome';
 
 /** Spends the link only after a tap, because mail scanners open links. */
 export function LinkSignIn({ token }: { token: string | null }) {
   const dispatch = useAppDispatch();
-  const email = useAppSelector(selectUser)?.email;
-  const [verify, { error, isLoading, isSuccess }] = useVerifyLinkMutation();
+  const user = useAppSelector(selectUser);
+  const email = user?.email;
+  const [verify, { error, isLoading, isSuccess }] = useVerifyMailMutation();
   const failure = error && failureOf(error);
 
   if (!token || failure?.code === 'link_expired') {
@@ -22,8 +23,8 @@ export function LinkSignIn({ token }: { token: string | null }) {
     return (
       <Welcome title={t(`auth.verify.${fault}`)} body={t(`auth.verify.${fault}Body`)}>
         <PillButton
-          label={t(email ? 'common.notFound.home' : 'auth.verify.newLink')}
-          onPress={() => router.replace('/sign-in')}
+          label={t(user ? 'common.notFound.home' : 'auth.verify.newLink')}
+          onPress={() => router.dismissTo('/')}
         />
       </Welcome>
     );
@@ -33,7 +34,9 @@ export function LinkSignIn({ token }: { token: string | null }) {
     const { data } = await verify({ token });
     if (!data) return;
     dispatch(startSession(data));
-    router.dismissTo('/');
+    // An owner who only confirmed who they are goes on with what asked for that.
+    if (data.user.id === user?.id && router.canGoBack()) router.back();
+    else router.dismissTo('/');
   };
   const inBrowser = Platform.OS === 'web';
   return (
@@ -44,18 +47,11 @@ export function LinkSignIn({ token }: { token: string | null }) {
       {email && !isSuccess ? <Banner text={t('auth.verify.switching', { email })} /> : null}
       {failure && <Banner tone="error" text={failure.message} />}
       <PillButton
-        label={t(inBrowser ? 'auth.verify.browser' : 'auth.verify.here')}
+        label={t(inBrowser ? 'auth.verify.browser' : 'auth.signIn')}
         busy={isLoading || isSuccess}
         onPress={() => void signIn()}
       />
-      {inBrowser && (
-        <PillButton
-          tone="quiet"
-          icon="cellphone"
-          label={t('auth.verify.app')}
-          onPress={() => void openURL(`qrluggagetag://verify?token=${encodeURIComponent(token)}`)}
-        />
-      )}
+      <OpenInApp path={`/verify?token=${encodeURIComponent(token)}`} />
     </Welcome>
   );
 }

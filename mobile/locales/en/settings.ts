@@ -28,9 +28,67 @@ export const settings = {
     title: 'Sign out?',
     body: 'Your tags keep working. This device forgets them, and any message that you have not sent.',
   },
-  deleteAccount: {
+  devices: {
+    title: 'Signed-in devices',
+    note: 'Lost your phone? Sign in on any other device, and sign the phone out here.',
+    app: '%{system} app',
+    browser: '%{browser} on %{system}',
+    unknown: 'Unknown device',
+    current: 'This device',
+    lastUsed: 'Last used %{time}',
+    signOutOthers: 'Sign out all other devices',
+    single: {
+      title: 'Sign out “%{device}”?',
+      body: 'That device loses access to your account until someone signs in on it again.',
+      done: 'Device signed out',
+    },
+    others: {
+      title: 'Sign out all other devices?',
+      body: 'Only this device stays signed in. Your tags keep working.',
+      done: 'Other devices signed out',
+    },
+  },
+  fresh: {
+    title: 'Confirm that it is you',
+    why: 'Sign in once more first, so that someone who only found your device cannot do this.',
+    send: 'Email me a code',
+    confirm: 'Confirm',
+    otherAccount: 'That sign-in was for another account. Try again with this one.',
+  },
+  email: {
+    change: 'Change email',
+    add: 'Add email',
+    missing:
+      'Your account has no email address, so no alert can reach you while the app is closed.',
+    purpose: 'Sign-in links and alerts go to this address. Finders never see it.',
+    new: 'New email',
+    send: 'Send a code to this address',
+    confirm: 'Confirm this address',
+    done: 'Email confirmed',
+    doneBody: 'Your account now uses %{email}.',
+  },
+  deletion: {
     label: 'Delete account',
-    title: 'Delete your account?',
-    body: 'Your tags, scans, chats and contact details are deleted for good. Every printed label stops working.',
+    effect:
+      'Your tags, scans, chats and contact details are deleted for good. Every printed label stops working.',
+    question: 'Delete your account?',
+    final: 'This cannot be stopped or undone.',
+    running: { title: 'Deleting your account…', body: 'This screen will tell you how it went.' },
+    deleted: {
+      title: 'Your account was deleted',
+      body: 'Your printed labels no longer work, and all your devices are signed out.',
+    },
+    signedOut: {
+      title: 'Your account was not deleted',
+      body: 'This device had been signed out. Sign in, and then try again.',
+    },
+    notFresh: {
+      title: 'Your account was not deleted',
+      body: 'You signed in more than 10 minutes ago.',
+    },
+    unknown: {
+      title: 'The deletion is not confirmed',
+      body: 'The server did not say whether your account was deleted. Try again to finish deleting it.',
+    },
   },
 };
