@@ -1,21 +1,18 @@
 import { readShortCode } from '@qr-tag/core/short-code';
-import { failureText } from '@qr-tag/finder/problems';
-import { codeScreen } from '@qr-tag/finder/templates/notices';
-import { chatPath, tagPath } from '@qr-tag/finder/visit';
-import type { TagState } from '@qr-tag/finder/visit';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import { chatPath, tagPath } from '@qr-tag/finder/paths';
+import type { FastifyInstance } from 'fastify';
 import { badFields } from '../errors';
-import type { Refusal } from '../errors';
 import { isPersonLooking } from '../scans/robots';
 import { codeOf, isMisspelt, JSON_ROUTE, redirect, refusalFor, rememberLanguage } from './context';
-import type { Finder } from './context';
-import { toHeldChat } from './held-chat';
+import type { FinderSite } from './context';
 import { findTagByCode } from '../tags/lookup';
-import { chosenLanguage, wantsPage } from './negotiation';
-import { tagContent } from './screens';
+import { isSwitchingLanguage, wantsPage } from './negotiation';
+import { codeFormPage } from './notices';
+import { sendTagPage, tagState } from './screens';
 import { countScan, openVisit, rememberBrowser } from './visit';
 
-export function tagRoutes(app: FastifyInstance, { services, sendPage }: Finder): void {
+export function tagRoutes(app: FastifyInstance, site: FinderSite): void {
+  const { services } = site;
   app.get('/t/:shortCode', async (request, reply) => {
     const code = codeOf(request);
     if (isMisspelt(request, code)) return redirect(reply, tagPath(code));
@@ -26,14 +23,12 @@ export function tagRoutes(app: FastifyInstance, { services, sendPage }: Finder):
     // A prefetched page can still be shown, and its form needs the cookie.
     if (!isScan) rememberBrowser(services, reply, visit);
     rememberLanguage(services, reply, visit);
-    const chat = visit.chat && (await toHeldChat(services, visit.chat));
-    return sendPage(reply, (words) => tagContent(words, visit.tag, chat));
+    return sendTagPage(site, reply, visit);
   });
 
-  app.get('/t/:shortCode/state', JSON_ROUTE, async (request): Promise<TagState> => {
-    const { tag, chat } = await openVisit(services, request, codeOf(request));
-    return { page: tag.page, chat: chat && (await toHeldChat(services, chat)) };
-  });
+  app.get('/t/:shortCode/state', JSON_ROUTE, async (request) =>
+    tagState(services, request, await openVisit(services, request, codeOf(request))),
+  );
 
   // A trailing slash, or the address that a posted form leaves in the address bar.
   app.get<{ Params: { '*': string } }>('/t/:shortCode/*', (request, reply) => {
@@ -44,27 +39,11 @@ export function tagRoutes(app: FastifyInstance, { services, sendPage }: Finder):
   });
 }
 
-export function typedCodeRoute(app: FastifyInstance, { services, sendPage }: Finder): void {
-  function sendForm(reply: FastifyReply, typed: string, refused?: Refusal): FastifyReply {
-    return sendPage(
-      reply,
-      (words) => {
-        const problem = !refused
-          ? null
-          : refused.problem.code === 'bad_input'
-            ? words.codeInvalid
-            : refused.problem.code === 'not_found'
-              ? `${words.inactive} ${words.codeInvalid}`
-              : failureText(words, refused.problem, 'tooManyCodes');
-        const entry = { typed, problem, chosenLanguage: chosenLanguage(reply.request) };
-        return { title: words.title, screen: codeScreen(words, entry), visit: null };
-      },
-      refused,
-    );
-  }
-
+export function typedCodeRoute(app: FastifyInstance, { services, sendPage }: FinderSite): void {
   app.get<{ Querystring: { code?: unknown } }>('/', async (request, reply) => {
-    if (request.query.code === undefined) return sendForm(reply, '');
+    if (request.query.code === undefined || isSwitchingLanguage(request)) {
+      return sendPage(reply, codeFormPage());
+    }
     const typed = String(request.query.code);
     // People also type the whole address that is printed on the label.
     const code = readShortCode(typed.replace(/^.*\/t\/|\/\s*$/gi, ''));
@@ -78,7 +57,7 @@ export function typedCodeRoute(app: FastifyInstance, { services, sendPage }: Fin
       const refused = refusalFor(services, request, error);
       // At the limit, only the tag's own page can see that this browser already knows the tag.
       if (code && refused.status === 429) return redirect(reply, tagPath(code), 303);
-      return sendForm(reply, typed, refused);
+      return sendPage(reply, codeFormPage(refused), refused);
     }
   });
 }
