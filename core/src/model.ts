@@ -33,6 +33,8 @@ export interface Plan {
   plan: 'free' | 'premium';
   planSource: 'none' | Product;
   trialEndsAt: string | null;
+  /** When a subscription's next period begins, and with it a changed plan's first. */
+  renewsAt?: string | null;
   /** When a cancelled subscription runs out. */
   planEndsAt: string | null;
   trialAvailable: boolean;
