@@ -10,7 +10,7 @@ import type { TagState } from './src/scene';
 import { tagContent } from './src/tag-content';
 
 /** In bytes after gzip. */
-export const BUDGET = { page: 10_000, withChat: 21_000, largestWithChat: 24_000 };
+export const BUDGET = { page: 10_000, withChat: 20_000, largestWithChat: 24_000 };
 
 export type Sizes = typeof BUDGET;
 

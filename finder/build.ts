@@ -2,7 +2,8 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { brotliCompressSync } from 'node:zlib';
+import { gzipAsync } from '@gfx/zopfli';
 import { perLanguage } from '@qr-tag/core/languages';
 import { buildSync, transformSync } from 'esbuild';
 import type { BuildOptions } from 'esbuild';
@@ -51,7 +52,7 @@ const scripts = perLanguage((language) => {
 });
 // Zopfli writes ordinary gzip, a twentieth smaller than zlib's best.
 for (const script of Object.values(scripts)) {
-  script.gzip = gzipSync(script.source, { level: 9 });
+  script.gzip = await gzipAsync(script.source, { numiterations: 5 });
 }
 
 const manifest = { style, scripts: perLanguage((language) => scripts[language].name) };

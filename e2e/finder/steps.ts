@@ -67,3 +67,8 @@ export function setHidden(page: Page, hidden: boolean) {
     document.dispatchEvent(new Event('visibilitychange'));
   }, hidden);
 }
+
+export async function switchLanguage(page: Page, name: string) {
+  await page.locator('footer summary').click();
+  await page.locator('nav').getByText(name).click();
+}

@@ -22,7 +22,6 @@ export const WORDS = perLanguage((language) => ({
   ...PAGE_WORDS[language],
   ...PHRASES[language].phrases,
   ...OWN_WORDS[language],
-  codeInvalid: OWN_WORDS[language].served.codeInvalid,
 }));
 
 export type ServedWords = typeof WORDS.en;
@@ -39,6 +38,3 @@ export function scriptWords({
 }: ServedWords): Words {
   return words;
 }
-
-export { LANGUAGES } from '@qr-tag/core/languages';
-export type { Language } from '@qr-tag/core/languages';

@@ -87,12 +87,3 @@ export function homeScreen(words: ServedWords, entry: CodeEntry): Html {
   const forOwners = html`<a class="hint link" href="/app">${words.served.forOwners}</a>`;
   return notice('label', words.title, html`${codeForm(words, entry)}${forOwners}`);
 }
-
-export function codeScreen(
-  words: ServedWords,
-  entry: CodeEntry & { problem: Complaint | string | null },
-): Html {
-  const { problem } = entry;
-  const complaint = typeof problem === 'string' ? { text: problem } : (problem ?? undefined);
-  return homeScreen(words, { ...entry, complaint });
-}

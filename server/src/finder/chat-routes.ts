@@ -3,11 +3,11 @@ import { WHEREABOUTS_STATES } from '@qr-tag/core/whereabouts';
 import { failureComplaint } from '@qr-tag/finder/complaints';
 import { chatPath } from '@qr-tag/finder/paths';
 import type { Step } from '@qr-tag/finder/scene';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { parse } from '../http/input';
 import { codeOf, isMisspelt, JSON_ROUTE, redirect, rememberLanguage } from './context';
 import type { FinderSite } from './context';
-import { correctable, needsCookie, postedFields } from './forms';
+import { correctable, needsCookie } from './forms';
 import { resumeByLink } from './held-chat';
 import { messageFormRoute } from './message-form';
 import { wantsPage, wordsFor } from './negotiation';
@@ -53,6 +53,3 @@ export function chatRoutes(app: FastifyInstance, site: FinderSite): void {
 
   messageFormRoute(app, site);
 }
-
-export const formField = (request: FastifyRequest, name: string): string =>
-  postedFields(request)[name] ?? '';

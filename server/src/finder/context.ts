@@ -38,5 +38,3 @@ export function rememberLanguage(services: Services, reply: FastifyReply, { tag 
 export function refusalFor({ log }: Services, request: FastifyRequest, error: unknown): Refusal {
   return toRefusal(error, log, `${request.method} ${request.routeOptions.url}`);
 }
-
-export type Finder = FinderSite;

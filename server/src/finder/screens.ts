@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Language } from '@qr-tag/core/languages';
 import { DAY, HOUR, MINUTE } from '@qr-tag/core/limits';
 import type { Complaints, Scene, TagState } from '@qr-tag/finder/scene';
-import { tagContent as pageContent } from '@qr-tag/finder/tag-content';
+import { tagContent } from '@qr-tag/finder/tag-content';
 import { chatScreen } from '@qr-tag/finder/templates/chat';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { listMessages, markSeen } from '../chats/messages';
@@ -15,8 +15,6 @@ import type { Services } from '../services';
 import type { FinderSite } from './context';
 import { toHeldChat } from './held-chat';
 import { chosenLanguage, languageOf } from './negotiation';
-import { refusalPage } from './notices';
-import type { ServedWords } from '@qr-tag/finder/languages';
 import { pageAsRead } from './reading';
 import type { Visit } from './visit';
 
@@ -54,7 +52,7 @@ export async function sendTagPage(
 ): Promise<FastifyReply> {
   const state = await stateIn(services, visit, languageOf(reply.request));
   const code = visit.tag.shortCode;
-  return sendPage(reply, (words) => pageContent(words, code, state, complaints), refused);
+  return sendPage(reply, (words) => tagContent(words, code, state, complaints), refused);
 }
 
 /** The server does not know the finder's time zone, so it says how long ago. */
@@ -112,13 +110,3 @@ export async function sendChat(
     refused,
   );
 }
-
-export const tagContent = (words: ServedWords, tag: Visit['tag'], chat: TagState['chat']) =>
-  pageContent(words, tag.shortCode, { page: pageAsRead(tag.page, words.language), chat });
-
-export const refusedContent = (
-  words: ServedWords,
-  problem: Refusal['problem'],
-  way: { retryPath: string; unsent: unknown },
-) =>
-  refusalPage({ problem } as Refusal)(words, { url: way.retryPath, query: {} } as FastifyRequest);

@@ -1,1 +1,0 @@
-export { failureComplaint as failureText } from './complaints';

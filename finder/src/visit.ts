@@ -1,2 +1,0 @@
-export { chatPath, tagPath } from './paths';
-export type { TagState } from './scene';
