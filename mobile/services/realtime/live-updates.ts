@@ -1,7 +1,7 @@
 import { MINUTE } from '@qr-tag/core/limits';
 import { watchConnectivity } from '@/services/network/connectivity';
 import type { AppStore } from '@/store';
-import { sessionEnded } from '@/store/session';
+import { heedRefusal } from '@/store/session';
 import { cacheUpdates } from './cache-updates';
 import { onForeground } from './foreground';
 import { openOwnerSocket, ownerSocket } from './owner-socket';
@@ -17,7 +17,7 @@ export function startLiveUpdates(store: AppStore, token: string): () => void {
     cache.stop,
     ownerSocket.close,
     ownerSocket.onFrame(cache.apply),
-    ownerSocket.onState((state) => state === 'refused' && store.dispatch(sessionEnded())),
+    ownerSocket.onState((state) => state === 'refused' && heedRefusal(store, token)),
     onForeground(ownerSocket.wake),
     watchConnectivity((online) => {
       // Either change is news to a socket that has not noticed it yet.
