@@ -1,3 +1,4 @@
+import { AddEmailBanner } from '@/components/account/AddEmailBanner';
 import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { Screen } from '@/components/layout/Screen';
 import { LapseBanner } from '@/components/plan/LapseBanner';
@@ -7,6 +8,7 @@ export default function TagListScreen() {
   return (
     <Screen back={false} scroll={false}>
       <TagList>
+        <AddEmailBanner />
         <LapseBanner />
         <PermissionBanner />
       </TagList>
