@@ -13,6 +13,8 @@ const ICONS = {
   'notification-icon': { pixels: 96, scale: 1, ink: '#FFFFFF' },
   splash: { pixels: 512, scale: 0.82, ink: '#2B1A12', corner: 23 },
   favicon: { pixels: 64, scale: 0.92, ink: '#2B1A12', corner: 23 },
+  '../../public/icon-192': { pixels: 192, scale: 0.76, ink: '#2B1A12', corner: 0 },
+  '../../public/icon-512': { pixels: 512, scale: 0.76, ink: '#2B1A12', corner: 0 },
 };
 
 for (const [name, { pixels, scale, ink, corner }] of Object.entries(ICONS)) {

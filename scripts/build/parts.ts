@@ -44,7 +44,7 @@ export const PARTS = {
   },
   app: {
     title: "the owner's app (a minute or two the first time)",
-    inputs: ['core', 'mobile', '!mobile/{ios,android,dist}', 'scripts/build/app.ts'],
+    inputs: ['core', 'mobile', '!mobile/{ios,android,dist}', 'scripts/build/app*.ts'],
     build: async (directory) => (await import('./app')).exportApp(directory),
   },
 } satisfies Record<string, Part>;

@@ -9,7 +9,7 @@ const sections = process.argv.slice(2);
 
 /** The app's table includes the texts that it shares with the server and the finder's page. */
 async function tableOf(language: Language): Promise<Table> {
-  const table: Table = (await import(`../../mobile/locales/${language}/index.ts`))[language];
+  const table: Table = (await import(`../../mobile/locales/${language}.ts`))[language];
   const isWanted = (section: string): boolean => !sections.length || sections.includes(section);
   return Object.fromEntries(Object.entries(table).filter(([section]) => isWanted(section)));
 }

@@ -1,10 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import type { ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { currentDirection } from '@/locales';
+import { Glyph } from './Glyph';
+import type { GlyphProps } from './Glyph';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 interface IconProps {
   name: IconName;
@@ -15,22 +16,11 @@ interface IconProps {
 }
 
 /** These point along the line of text, so they turn round with it. */
-const DIRECTED = /left|right|^(?:send|reply|undo|redo|login|logout|open-in-new)/;
-const MIRRORED = { transform: [{ scaleX: -1 }] };
+const DIRECTED = /\b(?:left|right)\b|^(?:send|reply|undo|redo|login|logout|open-in-new)/;
 
 /** Decoration only: the control around it carries the label. */
 export const Icon = memo(function Icon({ name, size = 20, color = 'text', tint }: IconProps) {
   const palette = usePalette();
-  return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={tint ?? palette[color]}
-      style={[
-        { width: size, height: size, lineHeight: size },
-        currentDirection() === 'rtl' && DIRECTED.test(name) && MIRRORED,
-      ]}
-    />
-  );
+  const mirrored = currentDirection() === 'rtl' && DIRECTED.test(name);
+  return <Glyph name={name} size={size} color={tint ?? palette[color]} mirrored={mirrored} />;
 });

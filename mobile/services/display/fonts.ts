@@ -3,9 +3,8 @@ import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
-import { Platform } from 'react-native';
 
-/** A phone never redraws text that it measured without its font; a browser swaps the font in. */
+/** A phone never redraws text that it measured without its font. */
 export function useReadyToDraw(): boolean {
   const [loaded, error] = useFonts({
     Roboto_400Regular,
@@ -13,5 +12,5 @@ export function useReadyToDraw(): boolean {
     Roboto_700Bold,
     ...MaterialCommunityIcons.font,
   });
-  return Platform.OS === 'web' || loaded || error !== null;
+  return loaded || error !== null;
 }

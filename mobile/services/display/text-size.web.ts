@@ -7,7 +7,9 @@ const rem = (pixels: number): number => `${pixels / ROOT_SIZE}rem` as unknown as
 
 export function textSize(fontFamily: string, fontSize: number, lineHeight: number) {
   return {
-    fontFamily: `${fontFamily}, system-ui, sans-serif`,
+    // A phone has a font for each weight, such as Roboto_500Medium, and a browser one for all.
+    fontFamily: 'Roboto, system-ui, sans-serif',
+    fontWeight: fontFamily.replace(/\D/g, ''),
     fontSize: rem(fontSize),
     lineHeight: rem(lineHeight),
   };

@@ -2,6 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import path from 'node:path';
 import { packagePath } from '../paths';
+import { WORKER_FILE, workerScript } from './offline';
 import { contentSecurityPolicy, type AppOrigins } from './policy';
 
 export interface OwnerAppOptions extends AppOrigins {
@@ -41,6 +42,13 @@ export default async function ownerAppRoutes(
     const caching = HASHED_NAME.test(file) ? { maxAge: '1y', immutable: true } : { maxAge: 0 };
     return reply.headers(headers).sendFile(file, caching);
   }
+  server.get(`/app/${WORKER_FILE}`, async (_request, reply) =>
+    reply
+      // Its own folder is /app/, which leaves out the app's first screen at /app.
+      .headers({ ...headers, 'cache-control': 'no-cache', 'service-worker-allowed': '/app' })
+      .type('text/javascript')
+      .send(await workerScript(directory, headers)),
+  );
   server.get('/app', serve);
   server.get('/app/*', serve);
 }

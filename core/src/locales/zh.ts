@@ -1,0 +1,19 @@
+import { account } from './zh/account';
+import { conversation } from './zh/conversation';
+import { errors } from './zh/errors';
+import { household } from './zh/household';
+import { notices } from './zh/notices';
+import { page } from './zh/page';
+import { suggestions } from './zh/suggestions';
+import { validation } from './zh/validation';
+
+export const zh = {
+  account,
+  conversation,
+  errors,
+  household,
+  notices,
+  page,
+  suggestions,
+  validation,
+};
