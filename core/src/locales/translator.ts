@@ -12,10 +12,10 @@ export type Paths<Table> = {
 }[keyof Table & string];
 
 /** A text as data, which each reader words in their own language. */
-export interface PhraseOf<Key extends string> {
+export type PhraseOf<Key extends string> = {
   key: Key;
   values?: Values<Key>;
-}
+};
 
 export type Values<Key extends string> = Record<string, string | number | PhraseOf<Key>>;
 
