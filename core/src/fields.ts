@@ -2,10 +2,15 @@
 import { mixed, object, ValidationError } from 'yup';
 import type { AnySchema, InferType, ObjectShape } from 'yup';
 import { MAX_LENGTH } from './limits';
+import { phrase } from './locales/phrase';
+import type { Phrase } from './locales/phrase';
 import { readPhone } from './phone';
 import { cleanText, plainCharacters, textFault, textLength } from './text';
 
-export const REQUIRED = 'This is required.';
+/** What a person can get wrong is a phrase. Plain English is for faults that only a program makes. */
+export type Fault = Phrase | string;
+
+export const REQUIRED = phrase('validation.required');
 
 export function rawText(clean: (typed: string) => string | null = (typed) => typed) {
   return mixed((value): value is string => typeof value === 'string')
@@ -16,7 +21,7 @@ export function rawText(clean: (typed: string) => string | null = (typed) => typ
 
 interface TextOptions {
   /** The message for empty text. Without one, empty text is allowed. */
-  ifEmpty?: string;
+  ifEmpty?: Fault;
   /** A pasted line break becomes a space. */
   oneLine?: boolean;
 }
@@ -29,9 +34,9 @@ export function text(maxLength: number, { ifEmpty, oneLine }: TextOptions = {}) 
     if (!fault) return true;
     const message = {
       empty: ifEmpty,
-      tooLong: `Use at most ${maxLength} characters. This has ${textLength(value)}.`,
-      control: 'Remove the control characters from this text.',
-      invisible: 'This has only invisible characters.',
+      tooLong: phrase('validation.tooLong', { max: maxLength, length: textLength(value) }),
+      control: phrase('validation.control'),
+      invisible: phrase('validation.invisible'),
     }[fault];
     return message === undefined || createError({ message });
   });
@@ -42,15 +47,10 @@ const EMAIL =
 
 export function email() {
   return rawText(plainCharacters).test({
-    message: 'Enter an email address such as name@example.com.',
+    message: phrase('validation.notAnEmail'),
     test: (value) => value == null || (value.length <= MAX_LENGTH.email && EMAIL.test(value)),
   });
 }
-
-const PHONE_FAULTS = {
-  needsCountryCode: 'Start with + and the country code, as in +351 912 345 678.',
-  notANumber: 'This is not a full phone number. Check its digits and country code.',
-};
 
 export function phone(region?: string | null) {
   return rawText((typed) => {
@@ -59,7 +59,7 @@ export function phone(region?: string | null) {
   }).test((value, { createError }) => {
     if (value == null) return true;
     const reading = readPhone(value, region);
-    return 'e164' in reading || createError({ message: PHONE_FAULTS[reading.fault] });
+    return 'e164' in reading || createError({ message: phrase(`validation.${reading.fault}`) });
   });
 }
 
@@ -119,7 +119,7 @@ export function record<Shape extends ObjectShape>(shape: Shape) {
   );
 }
 
-export type Checked<Value> = { value: Value } | { fields: Record<string, string> };
+export type Checked<Value> = { value: Value } | { fields: Record<string, Fault> };
 
 /** The cleaned value, or the first message for each refused field by its dotted path. */
 export function check<Schema extends AnySchema>(
@@ -130,7 +130,7 @@ export function check<Schema extends AnySchema>(
     return { value: schema.validateSync(input, { abortEarly: false, disableStackTrace: true }) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    const fields = new Map<string, string>();
+    const fields = new Map<string, Fault>();
     for (const { path = '', message } of error.inner) {
       if (!fields.has(path)) fields.set(path, message);
     }

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { check } from './fields';
+import { say } from './locales/all';
 import { contactSchema, emailLinkSchema, newTagSchema } from './schemas';
 
 describe('phone numbers', () => {
@@ -25,7 +26,8 @@ describe('phone numbers', () => {
     expect(check(contactSchema('GB'), { phone: '020 7946 0958' }).value.phone).toBe(
       '+442079460958',
     );
-    expect(check(contactSchema(), { phone: '912 345 678' }).fields.phone).toMatch(/country code/);
+    const { fields } = check(contactSchema(), { phone: '912 345 678' });
+    expect(say('en', fields.phone)).toMatch(/country code/);
   });
 
   test.each(['+351 912', 'call me', '+1 415 555 2671 ext. 4', '+999 123 456 789', 351912345678])(
@@ -61,7 +63,8 @@ describe('names', () => {
     [123, 'This must be text.'],
     [null, 'This must be text.'],
   ])('%j is refused', (name, message) => {
-    expect(check(newTagSchema, { name })).toEqual({ fields: { name: message } });
+    const fault = check(newTagSchema, { name }).fields.name;
+    expect(fault.key ? say('en', fault) : fault).toBe(message);
   });
 });
 

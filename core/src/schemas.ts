@@ -1,6 +1,6 @@
 /** Each input's rules, declared once for the app's forms and the server's routes. */
 import { mixed } from 'yup';
-import type { InferType } from 'yup';
+import type { AnySchema, InferType } from 'yup';
 import {
   choice,
   email,
@@ -14,6 +14,7 @@ import {
   wholeNumber,
 } from './fields';
 import { MAX_LENGTH } from './limits';
+import { phrase } from './locales/phrase';
 import { CHANNELS, CHAT_STATUSES, ITEM_TYPES, MODES, PRODUCTS } from './model';
 import type { Channel, Mode } from './model';
 import { QUICK_REPLY_TEXT } from './quick-replies';
@@ -29,8 +30,17 @@ export function contactSchema(region?: string | null) {
     email: email().transform(blankToNull).nullable(),
     whatsapp: phone(region).transform(blankToNull).nullable(),
     address: text(MAX_LENGTH.address).transform(blankToNull).nullable(),
-  });
+  } satisfies Record<Channel, AnySchema>);
 }
+
+// These are compared with stored values, so they are neither cleaned nor judged.
+const storedValue = rawText().nullable();
+const storedContact = record(
+  Object.fromEntries(CHANNELS.map((channel) => [channel, storedValue])) as Record<
+    Channel,
+    typeof storedValue
+  >,
+);
 
 function tickedChannels(mode: Mode) {
   const message = `Use a list of: ${CHANNELS.join(', ')}.`;
@@ -46,7 +56,7 @@ function tickedChannels(mode: Mode) {
     });
 }
 
-const NAME_MISSING = 'Give the item a name.';
+const NAME_MISSING = phrase('validation.nameMissing');
 
 const tagFields = {
   name: text(MAX_LENGTH.name, { ifEmpty: NAME_MISSING, oneLine: true }),
@@ -64,6 +74,10 @@ const tagFields = {
     .optional()
     .default(undefined),
   contact: contactSchema().optional().default(undefined),
+  /** The save is stale unless the account still holds each value that is named here. */
+  baseContact: storedContact.optional().default(undefined),
+  /** Comes back as the tag's `lastEditId`. */
+  editId: uuid(),
 };
 
 export const newTagSchema = record({
@@ -85,7 +99,7 @@ export const profileSchema = record({
 export const emailLinkSchema = record({
   email: email()
     .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
-    .defined('Enter your email address.'),
+    .defined(phrase('validation.emailMissing')),
 });
 
 export const verifySchema = record({ token: rawText().defined(REQUIRED) });
