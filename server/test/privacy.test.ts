@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { MINUTE } from '@qr-tag/core/limits';
+import { CHANNELS, MODES } from '@qr-tag/core/model';
+import { isCellLocked } from '@qr-tag/core/visibility';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { useTestServer } from './support/test-server';
@@ -13,19 +15,18 @@ function asText(answer) {
   return JSON.stringify(answer.headers) + (unpack ? unpack(answer.bytes) : answer.text);
 }
 
-const CHANNELS = ['phone', 'email', 'whatsapp', 'address'];
 const word = (start) => fc.stringMatching(/^[a-z]{10}$/).map((letters) => start + letters);
 const digits = (start) =>
   fc.integer({ min: 1_000_000, max: 9_999_999 }).map((number) => `${start}${number}`);
 const anyTag = fc.record({
-  mode: fc.constantFrom('normal', 'traveling', 'lost'),
+  mode: fc.constantFrom(...MODES),
   privateMode: fc.integer({ min: 0, max: 3 }).map((draw) => draw === 0),
   description: word('description'),
   lostMessage: word('message'),
   reward: word('reward'),
   visibility: fc.record({
     normal: fc.subarray(CHANNELS),
-    traveling: fc.subarray(['email', 'whatsapp']),
+    traveling: fc.subarray(CHANNELS.filter((channel) => !isCellLocked('traveling', channel))),
     lost: fc.subarray(CHANNELS),
   }),
   contact: fc.record({

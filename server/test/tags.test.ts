@@ -56,6 +56,55 @@ test('of parallel edits to one version only one is kept, and a stale one saves n
   expect((await owner.get('/me/contact')).body.phone).toBeNull();
 });
 
+test('a save that was based on another contact value is stale, and stores nothing', async () => {
+  const { owner, tag } = await server.ownerWithTag(showingPhone, { premium: true });
+  const save = { name: 'Mine', contact: { phone: '+14155552671' }, editId: randomUUID() };
+  const stale = { ...save, baseContact: { phone: null } };
+  for (const answer of [
+    await owner.patch(`/tags/${tag.id}`, { ...stale, version: 1 }),
+    await owner.post('/tags', stale),
+  ]) {
+    expect(answer.body.error.code).toBe('stale_edit');
+  }
+  expect((await owner.get('/tags')).body.tags).toEqual([tag]);
+  expect((await owner.get('/me/contact')).body.phone).toBe(PHONE);
+
+  const saved = await owner.editTag(tag.id, { ...save, baseContact: { phone: PHONE } });
+  expect(saved.lastEditId).toBe(save.editId);
+  expect((await owner.editTag(tag.id, { name: 'Theirs' })).lastEditId).toBeNull();
+});
+
+test('a Lost tag remembers the mode that it had before, through later edits', async () => {
+  const { owner, tag } = await server.ownerWithTag({ mode: 'traveling' });
+  const remembered = [];
+  for (const mode of ['lost', 'lost', undefined, 'normal', 'lost']) {
+    remembered.push((await owner.editTag(tag.id, { mode })).modeBeforeLost);
+  }
+  expect(remembered).toEqual(['traveling', 'traveling', 'traveling', 'normal', 'normal']);
+});
+
+test('a locked tag can be hidden and set to Normal, and nothing else', async () => {
+  const lost = { ...showingPhone, lostMessage: 'Call 912 345 678' };
+  const { owner, tag } = await server.ownerWithTag(lost);
+  await owner.buy('monthly');
+  await owner.createTag();
+  await owner.post('/billing/cancel', { immediately: true });
+  const visibility = { normal: [], traveling: [], lost: [] };
+  const hide = (fields) => owner.patch(`/tags/${tag.id}`, { version: 1, visibility, ...fields });
+  for (const more of [{ mode: 'traveling' }, { reward: '€5' }, { visibility: { lost: [] } }]) {
+    expect((await hide({ mode: 'normal', ...more })).status).toBe(402);
+  }
+  expect((await hide({ mode: 'normal' })).body).toMatchObject({
+    locked: true,
+    lostMessage: lost.lostMessage,
+  });
+  expect((await server.finder(tag).scan()).body).toEqual({
+    name: tag.name,
+    lost: null,
+    contact: {},
+  });
+});
+
 test('a retried request makes one tag', async () => {
   const owner = await server.signIn();
   const clientId = randomUUID();

@@ -4,6 +4,7 @@ import type { ContactEdit } from '@qr-tag/core/schemas';
 import { sql } from 'kysely';
 import type { Executor, Transaction } from '../db/database';
 import { signedOut } from '../errors';
+import { nextVersion, staleEdit } from './changes';
 import { cellsOfChannels } from './grid';
 
 export async function findContact(on: Executor, ownerId: string): Promise<Contact> {
@@ -14,6 +15,18 @@ export async function findContact(on: Executor, ownerId: string): Promise<Contac
     .executeTakeFirst();
   if (!contact) throw signedOut();
   return contact;
+}
+
+/** Contact details have no version, so a save names the values that its owner was looking at. */
+export async function checkBaseContact(
+  tx: Transaction,
+  ownerId: string,
+  base?: Partial<Contact>,
+): Promise<void> {
+  if (!base) return;
+  const stored = await findContact(tx, ownerId);
+  const expected = { ...stored, ...base };
+  if (CHANNELS.some((channel) => expected[channel] !== stored[channel])) throw staleEdit();
 }
 
 export function clearedChannels(edit: ContactEdit = {}): Channel[] {
@@ -33,7 +46,7 @@ export async function saveContact(
   if (cleared !== 0) {
     await tx
       .updateTable('tags')
-      .set({ grid: sql`grid & ${~cleared}`, version: sql`version + 1`, updatedAt: now })
+      .set({ grid: sql`grid & ${~cleared}`, ...nextVersion(now) })
       .where('ownerId', '=', ownerId)
       .where(sql`(grid & ${cleared})`, '<>', 0)
       .execute();

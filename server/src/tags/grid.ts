@@ -1,27 +1,32 @@
 /** A tag's visibility rules as stored: one bit per mode and channel. */
-import { CHANNELS, MODES } from '@qr-tag/core/model';
+import { MODES } from '@qr-tag/core/model';
 import type { Channel, Mode, Visibility } from '@qr-tag/core/model';
+import { gridOf } from '@qr-tag/core/visibility';
 
-// These positions are a stored format, so they do not follow the order of any list.
-const CHANNEL_BIT: Record<Channel, number> = { phone: 1, email: 2, whatsapp: 4, address: 8 };
-const MODE_SHIFT: Record<Mode, number> = { normal: 0, traveling: 4, lost: 8 };
+// These positions are a stored format. A new channel or mode takes positions that are unused.
+const POSITION: Record<Mode, Record<Channel, number>> = {
+  normal: { phone: 0, email: 1, whatsapp: 2, address: 3 },
+  traveling: { phone: 4, email: 5, whatsapp: 6, address: 7 },
+  lost: { phone: 8, email: 9, whatsapp: 10, address: 11 },
+};
 
-const cell = (mode: Mode, channel: Channel): number => CHANNEL_BIT[channel] << MODE_SHIFT[mode];
+const bitOf = (mode: Mode, channel: Channel): number => 1 << POSITION[mode][channel];
 
 export function toVisibility(grid: number): Visibility {
-  const ticked = (mode: Mode): Channel[] =>
-    CHANNELS.filter((channel) => grid & cell(mode, channel));
-  return { normal: ticked('normal'), traveling: ticked('traveling'), lost: ticked('lost') };
+  return gridOf(({ mode, channel }) => (grid & bitOf(mode, channel)) !== 0);
 }
 
 /** A mode that the edit leaves out keeps its cells. */
 export function editGrid(grid: number, edit: Partial<Visibility> = {}): number {
   const current = toVisibility(grid);
   return MODES.flatMap((mode) =>
-    (edit[mode] ?? current[mode]).map((channel) => cell(mode, channel)),
+    (edit[mode] ?? current[mode]).map((channel) => bitOf(mode, channel)),
   ).reduce((all, bit) => all | bit, 0);
 }
 
 export function cellsOfChannels(channels: Channel[]): number {
-  return editGrid(0, { normal: channels, traveling: channels, lost: channels });
+  return editGrid(
+    0,
+    gridOf(({ channel }) => channels.includes(channel)),
+  );
 }

@@ -27,27 +27,17 @@ const ownedTags = (db: Executor, ownerId: string) =>
     )
     .where('ownerId', '=', ownerId);
 
-const selectTag = (db: Executor, { ownerId, id }: { ownerId: string; id: string }) =>
-  ownedTags(db, ownerId).where('id', '=', id).execute();
-
-const selectPage = (db: Executor, { ownerId, before }: { ownerId: string; before: number }) =>
-  ownedTags(db, ownerId)
-    .where('firstSave', '<', before)
-    .orderBy('firstSave', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-
-const selectLastSaved = (db: Executor, { ownerId }: { ownerId: string }) =>
+const findLastSaved = (db: Executor, ownerId: string) =>
   db
     .selectFrom('tags')
     .select('id')
     .where('ownerId', '=', ownerId)
     .orderBy('lastSave', 'desc')
     .limit(1)
-    .execute();
+    .executeTakeFirst();
 
 export async function findOwnedTag(db: Executor, ownerId: string, id: string): Promise<OwnedTag> {
-  const [tag] = await selectTag(db, { ownerId, id });
+  const tag = await ownedTags(db, ownerId).where('id', '=', id).executeTakeFirst();
   if (!tag) throw notFound('tag');
   return tag;
 }
@@ -59,7 +49,7 @@ export async function tagPresenter(
   ownerId: string,
 ): Promise<(row: OwnedTag) => Tag> {
   const isFree = toPlan(await findUser(db, ownerId), now()).plan === 'free';
-  const [editable] = isFree ? await selectLastSaved(db, { ownerId }) : [];
+  const editable = isFree ? await findLastSaved(db, ownerId) : undefined;
   return (row) => ({
     id: row.id,
     ownerId,
@@ -69,11 +59,13 @@ export async function tagPresenter(
     itemType: row.itemType,
     description: row.description,
     mode: row.mode,
+    modeBeforeLost: row.mode === 'lost' ? row.modeBeforeLost : row.mode,
     privateMode: row.privateMode === 1,
     lostMessage: row.lostMessage,
     reward: row.reward,
     visibility: toVisibility(row.grid),
     version: row.version,
+    lastEditId: row.lastEditId,
     // Deleting a tag removes its row.
     active: true,
     locked: isFree && row.id !== editable?.id,
@@ -100,7 +92,11 @@ export async function listTags(
   ownerId: string,
   cursor: string | null,
 ): Promise<TagList> {
-  const found = await selectPage(services.db, { ownerId, before: Number(cursor ?? 2 ** 31 - 1) });
+  const found = await ownedTags(services.db, ownerId)
+    .where('firstSave', '<', Number(cursor ?? 2 ** 31 - 1))
+    .orderBy('firstSave', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
   const { items, next } = pageOf(found, (last) => String(last.firstSave));
   return { tags: items.map(await tagPresenter(services, services.db, ownerId)), next };
 }

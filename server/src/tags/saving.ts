@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { phrase } from '@qr-tag/core/locales/phrase';
 import { MODES } from '@qr-tag/core/model';
 import type { Tag } from '@qr-tag/core/model';
 import { mayAddTag } from '@qr-tag/core/plans';
 import type { NewTag, TagEdit } from '@qr-tag/core/schemas';
 import { SHORT_CODE_LENGTH, shortCodeFrom } from '@qr-tag/core/short-code';
-import { clearedChannels, saveContact } from './contact';
 import { writeAsOwner } from '../account/owner-write';
 import { toPlan } from '../account/plan';
 import type { Transaction } from '../db/database';
@@ -13,6 +13,8 @@ import type { Row } from '../db/tables';
 import { refusal } from '../errors';
 import { newId } from '../secrets';
 import type { Services } from '../services';
+import { inMode, lockedTag, nextVersion, staleEdit, tellTagChanged } from './changes';
+import { checkBaseContact, clearedChannels, saveContact } from './contact';
 import { cellsOfChannels, editGrid } from './grid';
 import { findOwnedTag, readTag, tagPresenter } from './reading';
 
@@ -35,9 +37,13 @@ const BLANK: Details = {
   grid: 0,
 };
 
-function applyEdit(base: Details, edit: NewTag | TagEdit, owner: Row<'users'>): Details {
+function applyEdit(
+  base: Details,
+  edit: NewTag | TagEdit,
+  owner: Row<'users'>,
+): Details & Pick<Row<'tags'>, 'lastEditId'> {
   if (edit.privateMode && owner.planSource === 'none') {
-    throw refusal('plan_limit', 'Private Mode needs Premium.');
+    throw refusal('plan_limit', phrase('errors.privateNeedsPremium'));
   }
   return {
     name: edit.name ?? base.name,
@@ -48,6 +54,7 @@ function applyEdit(base: Details, edit: NewTag | TagEdit, owner: Row<'users'>): 
     lostMessage: edit.lostMessage ?? base.lostMessage,
     reward: edit.reward ?? base.reward,
     grid: editGrid(base.grid, edit.visibility) & ~cellsOfChannels(clearedChannels(edit.contact)),
+    lastEditId: edit.editId ?? null,
   };
 }
 
@@ -68,9 +75,11 @@ async function checkRoomForTag(tx: Transaction, owner: Row<'users'>, now: number
     .where('ownerId', '=', owner.id)
     .execute();
   if (!mayAddTag(toPlan(owner, now).plan, count)) {
-    throw refusal('plan_limit', 'The free plan has one tag. Premium has as many as you need.');
+    throw refusal('plan_limit', phrase('errors.oneFreeTag'));
   }
-  if (count >= MAX_TAGS) throw refusal('conflict', `An account holds at most ${MAX_TAGS} tags.`);
+  if (count >= MAX_TAGS) {
+    throw refusal('conflict', phrase('errors.tooManyTags', { max: MAX_TAGS }));
+  }
 }
 
 export function createTag(
@@ -89,6 +98,7 @@ export function createTag(
     if (first) return { tag: await readTag(services, tx, ownerId, first.id), repeated: true };
 
     await checkRoomForTag(tx, owner, now);
+    await checkBaseContact(tx, ownerId, input.baseContact);
     const row = {
       ...applyEdit(BLANK, input, owner),
       id: newId(),
@@ -108,16 +118,43 @@ export function createTag(
       .values({ url: services.settings.publicUrl })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    tx.tell({ to: `owner:${ownerId}`, frame: { type: 'tag:changed', tagId: row.id } });
+    tellTagChanged(tx, ownerId, row.id);
     return { tag: await readTag(services, tx, ownerId, row.id), repeated: false };
   });
 }
 
-function onlyHidesDetails({ version: _, visibility, ...rest }: TagEdit): boolean {
+function onlyHidesDetails({ version: _, visibility, mode = 'normal', ...rest }: TagEdit): boolean {
   return (
+    mode === 'normal' &&
     Object.values(rest).every((value) => value === undefined) &&
-    MODES.every((mode) => visibility?.[mode]?.length === 0)
+    MODES.every((column) => visibility?.[column]?.length === 0)
   );
+}
+
+/** Edits a tag inside a write that already holds its owner. */
+export async function applyTagEdit(
+  services: Services,
+  tx: Transaction,
+  owner: Row<'users'>,
+  id: string,
+  edit: TagEdit,
+): Promise<Tag> {
+  const now = services.now();
+  const current = await findOwnedTag(tx, owner.id, id);
+  const { locked } = (await tagPresenter(services, tx, owner.id))(current);
+  if (locked && !onlyHidesDetails(edit)) throw lockedTag();
+  if (edit.version !== current.version) throw staleEdit();
+  await checkBaseContact(tx, owner.id, edit.baseContact);
+  const details = applyEdit(current, edit, owner);
+  const lastSave = locked ? current.lastSave : owner.saveCount;
+  await tx
+    .updateTable('tags')
+    .set({ ...details, ...inMode(details.mode), ...nextVersion(now), lastSave })
+    .where('id', '=', id)
+    .execute();
+  await saveContact(tx, owner.id, now, edit.contact);
+  tellTagChanged(tx, owner.id, id);
+  return readTag(services, tx, owner.id, id);
 }
 
 export function editTag(
@@ -126,28 +163,7 @@ export function editTag(
   id: string,
   edit: TagEdit,
 ): Promise<Tag> {
-  return writeAsOwner(services, ownerId, async (tx, owner, now) => {
-    const current = await findOwnedTag(tx, ownerId, id);
-    const { locked } = (await tagPresenter(services, tx, ownerId))(current);
-    if (locked && !onlyHidesDetails(edit)) {
-      throw refusal(
-        'plan_limit',
-        'This tag is locked. Upgrade, or delete your other tags, to edit it.',
-      );
-    }
-    if (edit.version !== current.version) {
-      throw refusal('stale_edit', 'This tag was changed elsewhere since you opened it.');
-    }
-    const change = {
-      ...applyEdit(current, edit, owner),
-      version: current.version + 1,
-      lastSave: locked ? current.lastSave : owner.saveCount,
-      updatedAt: now,
-    };
-    await tx.updateTable('tags').set(change).where('id', '=', id).execute();
-    await saveContact(tx, ownerId, now, edit.contact);
-    tx.tell({ reread: `page:${id}` });
-    tx.tell({ to: `owner:${ownerId}`, frame: { type: 'tag:changed', tagId: id } });
-    return readTag(services, tx, ownerId, id);
-  });
+  return writeAsOwner(services, ownerId, (tx, owner) =>
+    applyTagEdit(services, tx, owner, id, edit),
+  );
 }
