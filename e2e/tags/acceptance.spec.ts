@@ -49,8 +49,9 @@ test('Acceptance 4: Lost shows the message, reward and phone, and the QR is unch
   await app.openDetail();
 
   await app.button(/^Mode/).click();
-  await expect(app.radio(/^Lost/)).toContainText(`Shows phone ${PHONE_SHOWN}`);
-  await expect(app.radio(/^Normal/)).toContainText('Shows no contact details');
+  await expect(app.radio(/^Lost/)).toContainText('Chat and phone');
+  await expect(app.radio(/^Normal/)).toContainText('Chat only');
+  await app.radio(/^Lost/).click();
   await app.field('Message to the finder').fill('Please call, reward offered');
   await app.field('Reward').fill('€50');
   await app.button('Switch to Lost').click();

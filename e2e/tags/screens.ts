@@ -51,6 +51,19 @@ export async function loseNextAnswer(page: Page, method: string) {
   });
 }
 
+/** Holds the next PATCH of a tag back. The returned function lets it go on, or drops it. */
+export async function stallNextSave(page: Page) {
+  let decide;
+  const decision = new Promise((resolve) => (decide = resolve));
+  let stalled = false;
+  await page.route(/\/tags\/[^/]+$/, async (route) => {
+    if (stalled || route.request().method() !== 'PATCH') return route.fallback();
+    stalled = true;
+    await ((await decision) === 'drop' ? route.abort() : route.continue());
+  });
+  return (fate: 'deliver' | 'drop') => decide(fate);
+}
+
 /** The app hears of no change made elsewhere, as on a phone whose socket is dead. */
 export async function muteSocket(page: Page) {
   await page.routeWebSocket(/\/ws$/, () => {});

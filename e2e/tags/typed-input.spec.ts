@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { screens, storedContact, storedTag } from './screens';
 
-test.use({ locale: 'pt-PT' });
+test.use({ locale: 'en-PT' });
 
 test('phone numbers are read as people type them, and shown before saving', async ({
   openApp,
@@ -25,6 +25,41 @@ test('phone numbers are read as people type them, and shown before saving', asyn
     await app.save();
     expect((await storedContact(owner)).phone).toBe(shown.replaceAll(' ', ''));
   }
+});
+
+test('a number that looks like a slip is saved only once it is confirmed', async ({
+  openApp,
+  owner,
+}) => {
+  await owner.createTag();
+  const app = screens(await openApp());
+  await app.openEditor();
+  await app.button(/^Phone/).click();
+  await app.field('Phone number').fill('+44 7911 12345');
+  await app.button('Save').click();
+  await app.button('Check it').click();
+  expect((await storedContact(owner)).phone).toBeNull();
+  await app.button('Save').click();
+  await app.button('Save it anyway').click();
+  await expect(app.button('Edit')).toBeVisible();
+  expect((await storedContact(owner)).phone).toBe('+44791112345');
+});
+
+test('the preview and the finder’s page group a number alike', async ({
+  openApp,
+  finderPage,
+  owner,
+}) => {
+  const grouped = '+44 20 7946 0958';
+  const tag = await owner.createTag({
+    contact: { phone: grouped },
+    visibility: { normal: ['phone'] },
+  });
+  const app = screens(await openApp());
+  await app.openDetail();
+  await finderPage.goto(tag.url);
+  await expect(app.preview).toContainText(grouped);
+  await expect(finderPage.getByText(grouped)).toBeVisible();
 });
 
 test('a refused value is explained at its field, and everything stays', async ({

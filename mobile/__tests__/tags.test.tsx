@@ -48,6 +48,7 @@ test('Tag detail switches to Lost with a message and a reward', async () => {
   const tag = await (await newOwner()).createTag();
   launch(`/tags/${tag.id}`);
   await press(/Mode/);
+  await press(/Lost/, 'radio');
   await type('Message to the finder', 'Please call');
   await type('Reward', '€50');
   await press('Switch to Lost');

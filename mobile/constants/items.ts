@@ -24,16 +24,3 @@ export const CHANNEL_ICONS: Record<Channel, IconName> = {
   whatsapp: 'whatsapp',
   address: 'home',
 };
-
-export const SUGGESTED_TYPES = {
-  luggage: 'luggage',
-  backpack: 'backpack',
-  keys: 'keys',
-  wallet: 'wallet',
-  laptop: 'laptop',
-  camera: 'camera',
-  pet: 'pet',
-  child: 'backpack',
-} as const satisfies Record<string, ItemType>;
-
-export type Suggestion = keyof typeof SUGGESTED_TYPES;

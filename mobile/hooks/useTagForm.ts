@@ -1,136 +1,109 @@
-import type { Mode, Tag, TagDetails } from '@qr-tag/core/model';
-import { router } from 'expo-router';
+import { differences } from '@qr-tag/core/editing/draft';
+import { startEditing } from '@qr-tag/core/editing/save';
+import type { Editing, SaveOutcome } from '@qr-tag/core/editing/save';
+import type { Contact, Tag } from '@qr-tag/core/model';
 import { useFormik } from 'formik';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { failureOf } from '@/services/api/failure';
-import type { Failure } from '@/services/api/failure';
-import { feelSuccess } from '@/services/display/haptics';
+import { shallowEqual } from 'react-redux';
 import { newId } from '@/services/ids';
-import { selectContact } from '@/store/account';
-import { api } from '@/store/api';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 import { saveTag } from '@/store/save-tag';
-import { describeChanges } from '@/utils/describe-changes';
-import { detailsOf, mergeDetails, sameDetails } from '@/utils/tag-changes';
-import { BLANK_TAG, changedContact, NO_CONTACT, readTagForm } from '@/utils/tag-form';
+import { doubtfulNumbers, formValues, readTagForm } from '@/utils/tag-form';
 import type { TagFormValues } from '@/utils/tag-form';
 
-export type ChangeForm = (
-  edit: Partial<TagFormValues> | ((values: TagFormValues) => Partial<TagFormValues>),
-) => void;
-
-/** Makes the ref of a field, so that a refused save can put the cursor in it. */
-export type FieldRef = (path: string) => (input: TextInput | null) => void;
-
-type OnSaved = (tag: Tag) => void;
-
-export type TagForm = ReturnType<typeof useTagForm>;
-
-const valuesOf = (tag: TagDetails): TagFormValues => ({ ...detailsOf(tag), contact: {} });
+/** What the form knows of the server, and how its last save ended. */
+interface Status {
+  editing: Editing;
+  outcome?: SaveOutcome;
+}
 
 /** The state of editing `tag`, or a new tag for null. */
-export function useTagForm(tag: Tag | null) {
+export function useTagForm(tag: Tag | null, contact: Contact) {
   const dispatch = useAppDispatch();
-  const savedContact = useAppSelector(selectContact) ?? NO_CONTACT;
-  const [base, setBase] = useState(tag);
-  const [clientId] = useState(newId);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const [changedElsewhere, setChangedElsewhere] = useState<string[]>([]);
-  const [inDoubt, setInDoubt] = useState<TagDetails[]>([]);
-  const underWay = useRef<{ onSaved: OnSaved; switchTo?: Mode } | null>(null);
+  const [opened] = useState(() => startEditing(tag, contact, newId()));
+  const [numberInDoubt, setNumberInDoubt] = useState<string>();
+  const confirmedNumbers = useRef<string[]>([]);
+  const underWay = useRef(false);
   const inputs = useRef(new Map<string, TextInput | null>());
 
-  const { values, setValues, submitForm, submitCount, isSubmitting } = useFormik({
-    initialValues: valuesOf(base ?? BLANK_TAG),
-    validateOnChange: false,
-    async onSubmit(submitted) {
-      const switchTo = underWay.current?.switchTo;
-      const { draft, errors } = readTagForm(
-        { ...submitted, mode: switchTo ?? submitted.mode },
-        savedContact,
-      );
+  const { values, status, setFormikState, submitForm, submitCount, isSubmitting } = useFormik({
+    initialValues: formValues(opened.base),
+    initialStatus: { editing: opened },
+    async onSubmit(submitted: TagFormValues, { setStatus, setValues }): Promise<Status | void> {
+      const { editing }: Status = status;
+      const { draft, errors } = readTagForm(submitted, editing.base);
       const [refused] = Object.keys(errors);
-      if (refused) return inputs.current.get(refused)?.focus();
-      setFailure(null);
-      setChangedElsewhere([]);
-      try {
-        const outcome = await dispatch(
-          saveTag({ ...draft, base, clientId, switchTo, unanswered: inDoubt }),
-        );
-        if ('saved' in outcome) {
-          feelSuccess();
-          return underWay.current?.onSaved(outcome.saved);
-        }
-        const { before, latest } = outcome;
-        change((typed) => mergeDetails(before, typed, latest));
-        setBase(latest);
-        setInDoubt([]);
-        setChangedElsewhere(describeChanges(before, latest));
-      } catch (error) {
-        const problem = failureOf(error);
-        setFailure(problem);
-        if (problem.code === 'plan_limit') {
-          dispatch(api.util.invalidateTags(['Account', 'Tag']));
-          router.navigate('/paywall');
-        } else {
-          setInDoubt([...inDoubt, draft.details]);
-        }
-      }
+      if (refused) return void setTimeout(() => inputs.current.get(refused)?.focus());
+      const unconfirmed = doubtfulNumbers(editing.base, draft).find(
+        (number) => !confirmedNumbers.current.includes(number),
+      );
+      setNumberInDoubt(unconfirmed);
+      if (unconfirmed) return;
+
+      setStatus({ editing });
+      const { editing: next, ...outcome } = await dispatch(saveTag(editing, draft));
+      setStatus({ editing: next, outcome });
+      if ('merged' in outcome) void setValues(formValues(outcome.merged, next.base));
+      return { editing: next, outcome };
     },
   });
+  const { editing, outcome }: Status = status;
+  const { draft, errors } = readTagForm(values, editing.base);
+  const changes = differences(editing.base, draft);
+  const hasUnreadContact = Object.keys(errors).some((path) => path.startsWith('contact.'));
+  const mayBeSaved = isSubmitting || editing.unanswered.length > 0;
+  const unsaved = changes.length > 0 || hasUnreadContact || mayBeSaved;
 
-  const change: ChangeForm = useCallback(
-    (edit) =>
-      void setValues((now) => ({ ...now, ...(typeof edit === 'function' ? edit(now) : edit) })),
-    [setValues],
-  );
-  const fieldRef: FieldRef = useCallback(
-    (path) => (input) => void inputs.current.set(path, input),
-    [],
-  );
-
-  const { draft, errors } = useMemo(
-    () => readTagForm(values, savedContact),
-    [values, savedContact],
-  );
-  const contact = useMemo(() => ({ ...savedContact, ...draft.contact }), [savedContact, draft]);
-  const edited =
-    !sameDetails(base ?? BLANK_TAG, values) ||
-    Object.keys(changedContact(savedContact, draft.contact)).length > 0 ||
-    Object.keys(errors).some((path) => path.startsWith('contact.'));
-
-  // An untouched form follows the tag. An edited one keeps its version, so the server can refuse it.
-  const mayFollow = !edited && !isSubmitting && inDoubt.length === 0;
-  const followed = mayFollow && tag && tag.version > (base?.version ?? 0) ? tag : null;
+  // An untouched form follows the server. An edited one keeps its base, so that it can be refused.
+  const isBehind = (tag?.version ?? 0) > editing.version || !shallowEqual(contact, draft.contact);
+  const follows = isBehind && !unsaved && !outcome;
   useEffect(() => {
-    if (!followed) return;
-    change(detailsOf(followed));
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- moves in step with Formik's state
-    setBase(followed);
-  }, [followed, change]);
+    if (!follows) return;
+    const latest = startEditing(tag, contact, opened.clientId);
+    setFormikState((form) => ({
+      ...form,
+      values: formValues(latest.base),
+      status: { editing: latest },
+    }));
+  }, [follows, tag, contact, opened, setFormikState]);
 
-  const save = async (onSaved: OnSaved, switchTo?: Mode): Promise<void> => {
-    if (underWay.current) return;
-    underWay.current = { onSaved, switchTo };
-    await submitForm();
-    underWay.current = null;
+  /** Resolves with nothing if no request was made. `confirmed` is a number that was in doubt. */
+  const submit = async (confirmed?: string): Promise<Required<Status> | undefined> => {
+    if (underWay.current) return undefined;
+    if (confirmed) confirmedNumbers.current.push(confirmed);
+    underWay.current = true;
+    return submitForm().finally(() => (underWay.current = false));
   };
+
+  const change = (edit: (values: TagFormValues) => Partial<TagFormValues>): void =>
+    setFormikState((form) =>
+      form.isSubmitting ? form : { ...form, values: { ...form.values, ...edit(form.values) } },
+    );
+
+  /** Makes the ref of a field, so that a refused save can put the cursor in it. */
+  const fieldRef = (path: string) => (input: TextInput | null) =>
+    void inputs.current.set(path, input);
 
   return {
     values,
-    savedContact,
-    /** The contact details as Save would leave them. A half-typed value counts as none. */
-    contact,
+    /** What a save would store. A half-typed contact value counts as none. */
+    draft,
     errors,
+    editing,
+    outcome,
     /** Errors are shown from the first try at saving. */
     tried: submitCount > 0,
-    edited,
+    /** The form is locked meanwhile, so that "Saved" is true of all that it shows. */
     saving: isSubmitting,
-    failure,
-    changedElsewhere,
+    mayBeSaved,
+    unsaved,
+    /** Whether leaving would lose more than the choice of a mode. */
+    hasInput: hasUnreadContact || changes.length > (draft.mode === editing.base.mode ? 0 : 1),
+    numberInDoubt,
+    keepEditingNumber: () => setNumberInDoubt(undefined),
     change,
     fieldRef,
-    save,
+    submit,
   };
 }

@@ -5,12 +5,16 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { failureOf } from '@/services/api/failure';
 import { readCache, writeCache } from '@/services/storage/cache';
 import { api } from './api';
-import { listCompleted, tagRemoved, tagsReceived } from './tags';
+import { listCompleted, selectTag, tagRemoved, tagsReceived } from './tags';
+import type { TagsState } from './tags';
 
 let lastTurn = 0;
 
+export const nextTurn = (): number => ++lastTurn;
+
 interface Lifecycle {
   dispatch: Dispatch;
+  getState(): unknown;
   queryFulfilled: Promise<{ data: Tag }>;
 }
 
@@ -22,7 +26,10 @@ async function storeAnswer(lifecycle: Lifecycle, id?: string, readTurn?: number)
   const { dispatch, queryFulfilled } = lifecycle;
   try {
     const { data } = await queryFulfilled;
-    dispatch(tagsReceived({ tags: [data], turn: readTurn ?? ++lastTurn }));
+    const known = selectTag(lifecycle.getState() as { tags: TagsState }, data.id);
+    // A write's answer that was slow to come must not hide a change made elsewhere after it.
+    if (readTurn === undefined && known && known.version > data.version) return;
+    dispatch(tagsReceived({ tags: [data], turn: readTurn ?? nextTurn() }));
   } catch (rejection) {
     const { code } = failureOf((rejection as { error: unknown }).error);
     if (id && code === 'not_found') dispatch(tagRemoved(id));
@@ -36,7 +43,7 @@ export const tagsApi = api.injectEndpoints({
     /** Reads every page, so that every tag is there offline. Each shows as it arrives. */
     syncTags: build.query<null, void>({
       async queryFn(_none, { dispatch, signal }, _options, request) {
-        const turn = ++lastTurn;
+        const turn = nextTurn();
         let cursor: string | null = null;
         do {
           const { data, error } = await request({ url: '/tags', params: { cursor } });
@@ -54,7 +61,7 @@ export const tagsApi = api.injectEndpoints({
     // A query would join a request already under way, which may predate the change.
     rereadTag: build.mutation<Tag, string>({
       query: tagPath,
-      onQueryStarted: (id, lifecycle) => storeAnswer(lifecycle, id, ++lastTurn),
+      onQueryStarted: (id, lifecycle) => storeAnswer(lifecycle, id, nextTurn()),
     }),
     createTag: build.mutation<Tag, NewTag>({
       query: (data) => ({ url: '/tags', method: 'POST', data }),

@@ -1,96 +1,80 @@
 /** What the tag form holds, and how it is read into what gets saved. */
+import { changedContact, draftOf } from '@qr-tag/core/editing/draft';
+import type { Draft } from '@qr-tag/core/editing/draft';
 import { check } from '@qr-tag/core/fields';
 import { CHANNELS } from '@qr-tag/core/model';
-import type { Channel, Contact, FinderPage, TagDetails } from '@qr-tag/core/model';
-import { displayPhone } from '@qr-tag/core/phone';
+import type { Channel, TagDetails } from '@qr-tag/core/model';
+import { displayPhone, isDoubtfulPhone } from '@qr-tag/core/phone';
 import { contactSchema, newTagSchema } from '@qr-tag/core/schemas';
-import { cleanText } from '@qr-tag/core/text';
-import { finderPage, nothingVisible } from '@qr-tag/core/visibility';
+import { gridOf, isTicked, tickedModes } from '@qr-tag/core/visibility';
+import type { Cell } from '@qr-tag/core/visibility';
 import { getLocales } from 'expo-localization';
 import { t } from '@/locales';
-import { detailsOf, isEverTicked, withoutChannel } from './tag-changes';
-
-/** Only the contact values that the owner has opened. The rest follow the account. */
-export type TypedContact = Partial<Record<Channel, string>>;
+import { fieldErrors } from './field-errors';
+import { modeList } from './tag-summary';
 
 export interface TagFormValues extends TagDetails {
-  contact: TypedContact;
+  /** Only the contact values that the owner has typed. The rest are the account's. */
+  contact: Partial<Record<Channel, string>>;
 }
-
-export interface TagDraft {
-  details: TagDetails;
-  contact: Partial<Contact>;
-}
-
-/** Messages by dotted path, as the server sends them. */
-export type FieldErrors = Record<string, string | undefined>;
-
-export const NO_CONTACT: Contact = { phone: null, email: null, whatsapp: null, address: null };
-
-export const BLANK_TAG: TagDetails = {
-  name: '',
-  itemType: 'luggage',
-  description: '',
-  mode: 'normal',
-  privateMode: false,
-  lostMessage: '',
-  reward: '',
-  visibility: nothingVisible(),
-};
 
 const localContactSchema = contactSchema(getLocales()[0].regionCode);
 
+const isNumber = (channel: Channel): boolean => channel === 'phone' || channel === 'whatsapp';
+
 export function displayContact(channel: Channel, value: string): string {
-  return channel === 'phone' || channel === 'whatsapp' ? displayPhone(value) : value;
+  return isNumber(channel) ? displayPhone(value) : value;
 }
 
-/** Reads each value by itself, so that a half-typed one does not take the others off the preview. */
-function readContact(typed: TypedContact): { values: Partial<Contact>; errors: FieldErrors } {
-  const values: Partial<Contact> = {};
-  const errors: FieldErrors = {};
-  for (const channel of CHANNELS.filter((name) => name in typed)) {
-    const checked = check(localContactSchema, { [channel]: typed[channel] });
-    values[channel] = ('value' in checked && checked.value[channel]) || null;
-    if ('fields' in checked) errors[`contact.${channel}`] = checked.fields[channel];
-  }
-  return { values, errors };
+/** The values that read as `draft` in a form that is based on `base`. */
+export function formValues(draft: Draft, base = draft): TagFormValues {
+  const typed = Object.entries(changedContact(base, draft)).map(([channel, value]) => [
+    channel,
+    value ? displayContact(channel as Channel, value) : '',
+  ]);
+  return { ...draft, contact: Object.fromEntries(typed) };
 }
 
-export function changedContact(saved: Contact, values: Partial<Contact>): Partial<Contact> {
-  return Object.fromEntries(
-    Object.entries(values).filter(([channel, value]) => saved[channel as Channel] !== value),
-  );
-}
-
-/** The draft is fit to save only when there are no errors. */
+/** The errors go by dotted path, as the server's do. The draft is fit to save only without any. */
 export function readTagForm(
-  form: TagFormValues,
-  saved: Contact,
-): { draft: TagDraft; errors: FieldErrors } {
-  const details = detailsOf(form);
+  { contact: typed, ...details }: TagFormValues,
+  base: Draft,
+): { draft: Draft; errors: Record<string, string | undefined> } {
   const checked = check(newTagSchema, details);
-  const contact = readContact(form.contact);
-  const errors = { ...('fields' in checked && checked.fields), ...contact.errors };
-  if ('value' in checked) Object.assign(details, checked.value);
-  for (const channel of CHANNELS.filter((name) => contact.values[name] === null)) {
-    if (!saved[channel] && isEverTicked(form.visibility, channel)) {
-      errors[`contact.${channel}`] ??= t('editor.contact.needed');
+  const errors = fieldErrors(checked);
+  const contact = { ...base.contact };
+  for (const channel of CHANNELS) {
+    let error: string | undefined;
+    if (typed[channel] !== undefined) {
+      // Each is read by itself, so that a half-typed one does not take the others off the preview.
+      const read = check(localContactSchema, { [channel]: typed[channel] });
+      contact[channel] = ('value' in read && read.value[channel]) || null;
+      error = fieldErrors(read)[channel];
     }
-    details.visibility = withoutChannel(details.visibility, channel);
+    // Clearing a value takes its stored ticks with it, but a new tick was meant to show something.
+    const asking = tickedModes(details.visibility, channel).filter(
+      (mode) => !contact[channel] && !isTicked(base.visibility, { mode, channel }),
+    );
+    if (asking.length > 0) error ??= t('editor.contact.needed', { modes: modeList(asking) });
+    if (error) errors[`contact.${channel}`] = error;
   }
-  return { draft: { details, contact: contact.values }, errors };
+  if ('value' in checked) Object.assign(details, checked.value);
+  return { draft: draftOf(details, contact), errors };
 }
 
-/** What the server would show a finder once these details were saved. */
-export function previewOf(details: TagDetails, contact: Contact): FinderPage {
-  const { name, lostMessage, reward } = details;
-  return finderPage(
-    {
-      ...details,
-      name: cleanText(name),
-      lostMessage: cleanText(lostMessage),
-      reward: cleanText(reward),
-    },
-    contact,
-  );
+/** The numbers that a save would store and that look like slips. */
+export function doubtfulNumbers(base: Draft, draft: Draft): string[] {
+  const changed = changedContact(base, draft);
+  return CHANNELS.filter(isNumber)
+    .flatMap((channel) => changed[channel] ?? [])
+    .filter(isDoubtfulPhone);
 }
+
+/** The change to a form that flips one switch of the grid. */
+export const withCell =
+  ({ mode, channel }: Cell, ticked: boolean) =>
+  ({ visibility }: TagFormValues): Partial<TagFormValues> => ({
+    visibility: gridOf((cell) =>
+      cell.mode === mode && cell.channel === channel ? ticked : isTicked(visibility, cell),
+    ),
+  });

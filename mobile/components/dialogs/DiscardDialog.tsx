@@ -1,17 +1,24 @@
 import { t } from '@/locales';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardDialog(props: { onDiscard: () => void; onKeep: () => void }) {
+interface DiscardDialogProps {
+  /** A save is under way or got no answer, so discarding may not undo it. */
+  mayBeSaved?: boolean;
+  onDiscard: () => void;
+  onKeep: () => void;
+}
+
+export function DiscardDialog({ mayBeSaved, onDiscard, onKeep }: DiscardDialogProps) {
   return (
     <ConfirmDialog
       danger
       icon="pencil-off"
-      title={t('editor.discard.title')}
-      body={t('editor.discard.body')}
+      title={t(mayBeSaved ? 'editor.discard.unsureTitle' : 'editor.discard.title')}
+      body={t(mayBeSaved ? 'editor.discard.unsureBody' : 'editor.discard.body')}
       confirmLabel={t('editor.discard.confirm')}
       cancelLabel={t('editor.discard.cancel')}
-      onConfirm={props.onDiscard}
-      onCancel={props.onKeep}
+      onConfirm={onDiscard}
+      onCancel={onKeep}
     />
   );
 }

@@ -1,19 +1,15 @@
 import { MAX_LENGTH } from '@qr-tag/core/limits';
 import type { Channel } from '@qr-tag/core/model';
-import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TextInput } from 'react-native';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { TextField } from '@/components/inputs/TextField';
 import type { TextFieldProps } from '@/components/inputs/TextField';
 import { RowGroup } from '@/components/rows/RowGroup';
+import { useOpenForm } from '@/context/TagFormContext';
 import { t } from '@/locales';
+import { displayContact } from '@/utils/tag-form';
 
-const NUMBER = {
-  inputMode: 'tel',
-  autoComplete: 'tel',
-  placeholder: t('editor.contact.numberPlaceholder'),
-} as const;
+const NUMBER = { inputMode: 'tel', autoComplete: 'tel', placeholder: '+351 912 345 678' } as const;
 
 const INPUTS: Record<Channel, Partial<TextFieldProps>> = {
   phone: NUMBER,
@@ -22,26 +18,24 @@ const INPUTS: Record<Channel, Partial<TextFieldProps>> = {
     inputMode: 'email',
     autoComplete: 'email',
     autoCapitalize: 'none',
-    placeholder: t('auth.emailPlaceholder'),
+    placeholder: 'name@example.com',
   },
   address: { autoComplete: 'street-address', multiline: true, limit: MAX_LENGTH.address },
 };
 
 interface ContactFieldProps {
   channel: Channel;
-  text: string;
-  /** How the text was understood, if it was. */
-  reading: string | null;
-  clearing: boolean;
   error?: string;
-  onChangeText: (text: string) => void;
   onDone: () => void;
-  ref: Ref<TextInput>;
 }
 
-export function ContactField(props: ContactFieldProps) {
-  const { channel, text, reading, clearing, onDone, ...field } = props;
+export function ContactField({ channel, error, onDone }: ContactFieldProps) {
+  const { values, draft, editing, saving, change, fieldRef } = useOpenForm();
+  const value = draft.contact[channel];
+  const reading = value && displayContact(channel, value);
+  const text = values.contact[channel] ?? reading ?? '';
   const reworded = reading && reading !== text.trim() && channel !== 'address';
+  const clearing = text.trim() === '' && editing.base.contact[channel] !== null;
   const usualHelp = t(clearing ? 'editor.contact.clearing' : 'editor.contact.shared');
   return (
     <View style={styles.editor}>
@@ -49,12 +43,17 @@ export function ContactField(props: ContactFieldProps) {
         <RowGroup>
           <TextField
             {...INPUTS[channel]}
-            {...field}
+            ref={fieldRef(`contact.${channel}`)}
             label={t(`editor.contact.field.${channel}`)}
             value={text}
             help={reworded ? t('editor.contact.reading', { value: reading }) : usualHelp}
+            error={error}
+            readOnly={saving}
             autoFocus
             autoCorrect={false}
+            onChangeText={(typed) =>
+              change(({ contact }) => ({ contact: { ...contact, [channel]: typed } }))
+            }
             onSubmitEditing={onDone}
           />
         </RowGroup>

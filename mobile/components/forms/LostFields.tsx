@@ -1,21 +1,18 @@
-import { memo } from 'react';
+import { suggestedMessage } from '@qr-tag/core/suggestions';
+import type { Suggestion } from '@qr-tag/core/suggestions';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
-import type { TextFieldProps } from '@/components/inputs/TextField';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
 import { useOpenForm } from '@/context/TagFormContext';
-import type { ChangeForm } from '@/hooks/useTagForm';
-import { t } from '@/locales';
+import { currentLanguage, t } from '@/locales';
 import { TagTextField } from './TagTextField';
 
-interface LostFieldsProps extends Pick<TextFieldProps, 'input'> {
-  /** A message that fits the item. It is saved only if the owner takes it. */
-  offer: string;
-}
-
-export const LostFields = memo(function LostFields({ offer, input }: LostFieldsProps) {
+/** An empty message comes with an offer that fits `item`, saved only if the owner takes it. */
+export function LostFields({ item }: { item: Suggestion | 'other' }) {
+  const { values, change } = useOpenForm();
+  const offer = suggestedMessage(item, currentLanguage());
   return (
     <RowGroup>
       <View>
@@ -23,39 +20,28 @@ export const LostFields = memo(function LostFields({ offer, input }: LostFieldsP
           field="lostMessage"
           label={t('editor.lost.message')}
           placeholder={t('editor.lost.messagePlaceholder')}
-          input={input}
           multiline
         />
-        <OfferWhileEmpty text={offer} />
+        {values.lostMessage === '' && (
+          <Touchable onPress={() => change(() => ({ lostMessage: offer }))} style={styles.offer}>
+            <Text variant="label" color="muted">
+              {t('common.quoted', { text: offer })}{' '}
+              <Text variant="badge" color="accentText">
+                {t('editor.lost.useOffer')}
+              </Text>
+            </Text>
+          </Touchable>
+        )}
       </View>
       <TagTextField
         field="reward"
         label={t('editor.lost.reward')}
         placeholder={t('editor.lost.rewardPlaceholder')}
-        input={input}
         enterKeyHint="done"
       />
     </RowGroup>
   );
-});
-
-function OfferWhileEmpty({ text }: { text: string }) {
-  const { values, change } = useOpenForm();
-  return values.lostMessage === '' && <Offer text={text} change={change} />;
 }
-
-const Offer = memo(function Offer({ text, change }: { text: string; change: ChangeForm }) {
-  return (
-    <Touchable onPress={() => change({ lostMessage: text })} style={styles.offer}>
-      <Text variant="label" color="muted">
-        {t('common.quoted', { text })}{' '}
-        <Text variant="badge" color="accentText">
-          {t('editor.lost.useOffer')}
-        </Text>
-      </Text>
-    </Touchable>
-  );
-});
 
 const styles = StyleSheet.create({
   offer: {

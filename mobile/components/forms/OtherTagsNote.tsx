@@ -1,34 +1,23 @@
 import type { Channel } from '@qr-tag/core/model';
-import { memo } from 'react';
+import { tickedModes } from '@qr-tag/core/visibility';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { t } from '@/locales';
 import { useAppSelector } from '@/store/hooks';
 import { selectTags } from '@/store/tags';
-import { isEverTicked } from '@/utils/tag-changes';
-import { wordList } from '@/utils/word-list';
-
-interface OtherTagsNoteProps {
-  channel: Channel;
-  tagId?: string;
-}
-
-const MOST_NAMED = 5;
+import { tagNames } from '@/utils/tag-summary';
 
 /** Contact details belong to the account, so a change reaches every tag that shows them. */
-export const OtherTagsNote = memo(function OtherTagsNote({ channel, tagId }: OtherTagsNoteProps) {
+export function OtherTagsNote({ channel, tagId }: { channel: Channel; tagId: string | null }) {
   const others = useAppSelector(selectTags).filter(
-    (tag) => tag.id !== tagId && isEverTicked(tag.visibility, channel),
+    (tag) => tag.id !== tagId && tickedModes(tag.visibility, channel).length > 0,
   );
   if (others.length === 0) return null;
-  const names = others.slice(0, MOST_NAMED).map((tag) => t('common.quoted', { text: tag.name }));
-  const count = others.length - names.length;
-  if (count > 0) names.push(t('editor.contact.more', { count }));
   return (
     <View style={styles.note}>
-      <Banner icon="tag-multiple" text={t('editor.contact.alsoOn', { names: wordList(names) })} />
+      <Banner icon="tag-multiple" text={t('editor.contact.alsoOn', { names: tagNames(others) })} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ note: { padding: 10, paddingTop: 0 } });

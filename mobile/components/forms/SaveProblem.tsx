@@ -2,20 +2,26 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { useOpenForm } from '@/context/TagFormContext';
 import { t } from '@/locales';
+import { failureOf } from '@/services/api/failure';
+import { selectUser } from '@/store/account';
+import { useAppSelector } from '@/store/hooks';
+import { describeConflict } from '@/utils/tag-conflicts';
 
 /** Why the last save did not go through. */
 export function SaveProblem() {
-  const { failure, changedElsewhere } = useOpenForm();
+  const { outcome, editing } = useOpenForm();
+  const premium = useAppSelector(selectUser)?.plan === 'premium';
   const { height } = useWindowDimensions();
-  if (failure) {
-    const causes = Object.values(failure.fields ?? {});
-    return <Banner tone="error" text={causes.length > 0 ? causes.join('\n') : failure.message} />;
+  if (!outcome || 'saved' in outcome) return null;
+  if ('error' in outcome) {
+    const { code, message, fields = {} } = failureOf(outcome.error);
+    if (code === 'plan_limit' && premium) return null;
+    return <Banner tone="error" text={Object.values(fields).join('\n') || message} />;
   }
-  if (changedElsewhere.length === 0) return null;
   const lines = [
-    t('editor.stale.intro'),
-    ...changedElsewhere.map((change) => `• ${change}`),
-    t('editor.stale.outro'),
+    t('editor.stale.title'),
+    ...outcome.conflicts.map((part) => `• ${describeConflict(part, editing.base)}`),
+    t('editor.stale.advice'),
   ];
   return (
     <ScrollView tabIndex={0} style={{ maxHeight: height / 3 }}>

@@ -1,33 +1,31 @@
-import { memo, useRef } from 'react';
+import { SUGGESTED_TYPES, suggestedName } from '@qr-tag/core/suggestions';
+import type { Suggestion } from '@qr-tag/core/suggestions';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/buttons/Chip';
 import { Banner } from '@/components/feedback/Banner';
-import { ITEM_ICONS, SUGGESTED_TYPES } from '@/constants/items';
-import type { Suggestion } from '@/constants/items';
-import type { ChangeForm } from '@/hooks/useTagForm';
-import { t } from '@/locales';
+import { ITEM_ICONS } from '@/constants/items';
+import { useOpenForm } from '@/context/TagFormContext';
+import { currentLanguage, t } from '@/locales';
 import { feelSelection } from '@/services/display/haptics';
 
 interface SuggestionChipsProps {
   selected: Suggestion | null;
   onPick: (suggestion: Suggestion) => void;
-  change: ChangeForm;
 }
 
 const SUGGESTIONS = Object.keys(SUGGESTED_TYPES) as Suggestion[];
 
-export const SuggestionChips = memo(function SuggestionChips(props: SuggestionChipsProps) {
-  const { selected, onPick, change } = props;
-  const suggestedName = useRef('');
+const nameOf = (suggestion: Suggestion): string => suggestedName(suggestion, currentLanguage());
+
+export function SuggestionChips({ selected, onPick }: SuggestionChipsProps) {
+  const { change } = useOpenForm();
   const pick = (suggestion: Suggestion): void => {
-    const name = t(`editor.suggestion.${suggestion}`);
-    const untouched = ['', suggestedName.current];
-    suggestedName.current = name;
+    const untouched = ['', ...SUGGESTIONS.map(nameOf)];
     feelSelection();
     onPick(suggestion);
-    change((values) => ({
+    change(({ name }) => ({
       itemType: SUGGESTED_TYPES[suggestion],
-      name: untouched.includes(values.name.trim()) ? name : values.name,
+      name: untouched.includes(name.trim()) ? nameOf(suggestion) : name,
     }));
   };
   return (
@@ -37,7 +35,7 @@ export const SuggestionChips = memo(function SuggestionChips(props: SuggestionCh
           <Chip
             key={suggestion}
             icon={suggestion === 'child' ? 'human-child' : ITEM_ICONS[suggestion]}
-            label={t(`editor.suggestion.${suggestion}`)}
+            label={nameOf(suggestion)}
             selected={suggestion === selected}
             onPress={() => pick(suggestion)}
           />
@@ -46,7 +44,7 @@ export const SuggestionChips = memo(function SuggestionChips(props: SuggestionCh
       {selected === 'child' && <Banner tone="warning" text={t('editor.childAdvice')} />}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -4 },

@@ -1,85 +1,63 @@
 import { CHANNELS, MODES } from '@qr-tag/core/model';
 import type { Channel, Mode } from '@qr-tag/core/model';
-import { finderPage } from '@qr-tag/core/visibility';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { Section } from '@/components/layout/Section';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Text } from '@/components/text/Text';
-import { useOpenForm } from '@/context/TagFormContext';
+import { SIZE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { t } from '@/locales';
-import { wordList } from '@/utils/word-list';
-import { CELL_WIDTH, CELLS_INSET } from './ChannelCells';
+import { CellSwitch } from './CellSwitch';
 import { ChannelRow } from './ChannelRow';
+import { SameNumberNote } from './SameNumberNote';
 
 interface VisibilityGridProps {
   /** The tag's own mode, whose column stands out. */
   mode: Mode;
-  tagId?: string;
+  privateMode: boolean;
 }
 
-export const VisibilityGrid = memo(function VisibilityGrid({ mode, tagId }: VisibilityGridProps) {
+export function VisibilityGrid({ mode, privateMode }: VisibilityGridProps) {
   const largeText = useLargeText();
   return (
     <Section title={t('editor.grid.title')} note={t('editor.grid.lockedReason')}>
       <RowGroup>
         {!largeText && <ColumnHeads current={mode} />}
         {CHANNELS.map((channel) => (
-          <ChannelField key={channel} channel={channel} tagId={tagId} />
+          <ChannelRow key={channel} channel={channel}>
+            <Cells channel={channel} listed={largeText} />
+          </ChannelRow>
         ))}
       </RowGroup>
-      <Notices />
+      <SameNumberNote modes={MODES} />
+      {privateMode && <Banner icon="eye-off" text={t('editor.grid.privateOn')} />}
     </Section>
-  );
-});
-
-function ChannelField({ channel, tagId }: { channel: Channel; tagId?: string }) {
-  const { values, savedContact, contact, errors, tried, change, fieldRef } = useOpenForm();
-  return (
-    <ChannelRow
-      channel={channel}
-      tagId={tagId}
-      normal={values.visibility.normal.includes(channel)}
-      traveling={values.visibility.traveling.includes(channel)}
-      lost={values.visibility.lost.includes(channel)}
-      saved={savedContact[channel]}
-      typed={values.contact[channel]}
-      value={contact[channel]}
-      error={errors[`contact.${channel}`]}
-      tried={tried}
-      change={change}
-      fieldRef={fieldRef}
-    />
   );
 }
 
-function Notices() {
-  const { values, contact } = useOpenForm();
-  const givesPhoneAway = MODES.filter((mode) => {
-    const shown = finderPage({ ...values, mode }, contact).contact;
-    return !shown.phone && shown.whatsapp === contact.phone;
-  });
+/** Large text leaves no room for columns, so the switches are then listed with their modes. */
+function Cells({ channel, listed }: { channel: Channel; listed: boolean }) {
   return (
-    <>
-      {givesPhoneAway.length > 0 && (
-        <Banner
-          tone="warning"
-          text={t('editor.grid.sameNumber', {
-            modes: wordList(givesPhoneAway.map((mode) => t(`tags.mode.${mode}`))),
-          })}
-        />
-      )}
-      {values.privateMode && <Banner icon="eye-off" text={t('editor.grid.privateOn')} />}
-    </>
+    <View style={listed ? styles.list : styles.columns}>
+      {MODES.map((mode) => (
+        <View key={mode} style={listed ? styles.line : styles.cell}>
+          {listed && (
+            <Text aria-hidden variant="small" color="muted">
+              {t(`tags.mode.${mode}`)}
+            </Text>
+          )}
+          <CellSwitch mode={mode} channel={channel} />
+        </View>
+      ))}
+    </View>
   );
 }
 
 /** Each switch names its own mode, so screen readers skip these. */
 function ColumnHeads({ current }: { current: Mode }) {
   return (
-    <View aria-hidden style={styles.heads}>
+    <View aria-hidden style={styles.columns}>
       {MODES.map((mode) => (
         <Text
           key={mode}
@@ -87,9 +65,9 @@ function ColumnHeads({ current }: { current: Mode }) {
           color={mode === current ? 'accentText' : 'muted'}
           centered
           maxFontSizeMultiplier={1}
-          style={styles.head}
+          style={styles.cell}
         >
-          {t(`tags.mode.${mode}`)}
+          {t(`editor.grid.column.${mode}`)}
         </Text>
       ))}
     </View>
@@ -97,11 +75,14 @@ function ColumnHeads({ current }: { current: Mode }) {
 }
 
 const styles = StyleSheet.create({
-  heads: {
+  columns: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingRight: CELLS_INSET,
-    paddingVertical: 8,
+    paddingEnd: 8,
+    paddingVertical: 7,
   },
-  head: { width: CELL_WIDTH },
+  cell: { width: 58, alignItems: 'center' },
+  list: { paddingHorizontal: SIZE.padding, paddingBottom: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,80 +1,89 @@
-import { CHANNELS, MODES } from '@qr-tag/core/model';
-import type { FinderPage, Tag } from '@qr-tag/core/model';
+import { MODES } from '@qr-tag/core/model';
+import type { Contact, Tag } from '@qr-tag/core/model';
+import { finderPage } from '@qr-tag/core/visibility';
 import { useState } from 'react';
-import { PillButton } from '@/components/buttons/PillButton';
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
-import { Banner } from '@/components/feedback/Banner';
-import { LostFields } from '@/components/forms/LostFields';
-import { SaveProblem } from '@/components/forms/SaveProblem';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { SaveBar } from '@/components/forms/SaveBar';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Sheet } from '@/components/sheets/Sheet';
-import { SheetInput } from '@/components/sheets/SheetInput';
-import { IconDisc } from '@/components/text/IconDisc';
+import { Skeleton } from '@/components/skeletons/Skeleton';
 import { MODE_ICONS } from '@/constants/items';
 import { TagFormContext } from '@/context/TagFormContext';
-import { useToast } from '@/context/ToastProvider';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useTagForm } from '@/hooks/useTagForm';
+import { useGuardedTagForm } from '@/hooks/useGuardedTagForm';
 import { t } from '@/locales';
-import { displayContact, previewOf } from '@/utils/tag-form';
-import { wordList } from '@/utils/word-list';
+import { accountApi, selectContact } from '@/store/account';
+import { useAppSelector } from '@/store/hooks';
+import { describeShown } from '@/utils/tag-summary';
+import { ModeSwitches } from './ModeSwitches';
 
-function contactShown({ contact }: FinderPage): string {
-  const shown = CHANNELS.flatMap((channel) => {
-    const value = contact[channel];
-    return value ? `${t(`tags.channelInText.${channel}`)} ${displayContact(channel, value)}` : [];
-  });
-  return shown.length > 0
-    ? t('tags.switch.shows', { list: wordList(shown) })
-    : t('tags.switch.noContact');
+interface ModeSheetProps {
+  tag: Tag;
+  onClose: () => void;
 }
 
-/** One tap on a mode switches to it, so each says first what it would show. */
-export function ModeSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
-  const showToast = useToast();
-  const [asking, setAsking] = useState(false);
-  const form = useTagForm(tag);
-  const finish = ({ mode }: Tag): void => {
-    showToast({ text: t('tags.switch.done', { mode: t(`tags.mode.${mode}`) }) });
-    onClose();
-  };
-  const { values, contact } = form;
-  const title = t('tags.detail.mode');
-  const guard = useLeaveGuard(form.edited);
-  const closing = asking && { onDiscard: onClose, onKeep: () => setAsking(false) };
-  const question = guard.question ?? closing;
-  const isLost = tag.mode === 'lost';
+/** The owner chooses a mode, sees what it shows, and only then confirms it. */
+export function ModeSheet(props: ModeSheetProps) {
+  const contact = useAppSelector(selectContact);
+  return contact ? <ModeForm {...props} contact={contact} /> : <UnreadContact {...props} />;
+}
+
+/** Without the contact details, the sheet would promise less than a finder sees. */
+function UnreadContact({ onClose }: ModeSheetProps) {
+  const { error, refetch } = accountApi.useGetContactQuery();
   return (
-    <Sheet
-      title={title}
-      holdOpen={form.edited}
-      onClose={form.edited ? () => setAsking(true) : onClose}
-    >
-      {values.privateMode && <Banner icon="eye-off" text={t('tags.switch.privateOn')} />}
-      <RowGroup role="radiogroup" aria-label={title}>
-        {MODES.map((mode) => (
-          <Row
-            key={mode}
-            leading={<IconDisc name={MODE_ICONS[mode]} />}
-            label={t(`tags.mode.${mode}`)}
-            detail={t(`tags.modeHelp.${mode}`)}
-            emphasis={contactShown(previewOf({ ...values, mode }, contact))}
-            selected={mode === tag.mode}
-            onPress={() => void form.save(finish, mode)}
-          />
-        ))}
-      </RowGroup>
-      <TagFormContext value={form}>
-        <LostFields offer={t(`editor.offer.${tag.itemType}`)} input={SheetInput} />
-        <SaveProblem />
-      </TagFormContext>
-      <PillButton
-        label={t(isLost ? 'tags.switch.saveText' : 'tags.switch.toLost')}
-        busy={form.saving}
-        onPress={() => void form.save(finish, 'lost')}
-      />
-      {question && <DiscardDialog {...question} />}
+    <Sheet title={t('editor.mode')} onClose={onClose}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[180]} />}
     </Sheet>
+  );
+}
+
+function ModeForm({ tag, contact, onClose }: ModeSheetProps & { contact: Contact }) {
+  const [asking, setAsking] = useState(false);
+  const form = useGuardedTagForm(tag, contact, {
+    savedText: ({ mode }) => t('editor.switch.done', { mode: t(`tags.mode.${mode}`) }),
+    leave: onClose,
+  });
+  const { draft, editing, hasInput, mayBeSaved, change } = form;
+  const title = t('editor.mode');
+  const mustAsk = hasInput || editing.unanswered.length > 0;
+  const stay = hasInput ? 'editor.switch.saveAndStay' : 'editor.switch.stay';
+  const action = t(draft.mode === tag.mode ? stay : 'editor.switch.confirm', {
+    mode: t(`tags.mode.${draft.mode}`),
+  });
+  return (
+    <TagFormContext value={form}>
+      <Sheet
+        title={title}
+        holdOpen={mustAsk}
+        onClose={mustAsk ? () => setAsking(true) : onClose}
+        footer={<SaveBar label={action} />}
+      >
+        <RowGroup role="radiogroup" aria-label={title}>
+          {MODES.map((mode) => {
+            const name = t(`tags.mode.${mode}`);
+            return (
+              <Row
+                key={mode}
+                icon={MODE_ICONS[mode]}
+                label={mode === tag.mode ? t('editor.switch.current', { mode: name }) : name}
+                detail={describeShown(finderPage({ ...draft, mode }, draft.contact))}
+                selected={mode === draft.mode}
+                onPress={() => change(() => ({ mode }))}
+              />
+            );
+          })}
+        </RowGroup>
+        <ModeSwitches />
+        {asking && (
+          <DiscardDialog
+            mayBeSaved={mayBeSaved}
+            onDiscard={onClose}
+            onKeep={() => setAsking(false)}
+          />
+        )}
+      </Sheet>
+    </TagFormContext>
   );
 }

@@ -53,8 +53,8 @@ export function TagDetail({ tag, contact }: { tag: Tag; contact: Contact }) {
         />
       </RowGroup>
       <Section
-        title={t('tags.preview.title')}
-        note={tag.privateMode ? t('tags.switch.privateOn') : undefined}
+        title={t('editor.preview.title')}
+        note={tag.privateMode ? t('editor.switch.privateOn') : undefined}
       >
         <FinderPreview page={finderPage(tag, contact)} />
       </Section>

@@ -5,7 +5,9 @@ import { WithTag } from '@/components/tags/WithTag';
 export default function EditTagScreen() {
   return (
     <WithContact>
-      {() => <WithTag>{(tag) => <TagEditor key={tag.id} tag={tag} />}</WithTag>}
+      {(contact) => (
+        <WithTag>{(tag) => <TagEditor key={tag.id} tag={tag} contact={contact} />}</WithTag>
+      )}
     </WithContact>
   );
 }
