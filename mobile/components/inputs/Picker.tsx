@@ -11,7 +11,7 @@ interface PickerProps<Value> {
   label: string;
   value: Value;
   options: readonly Value[];
-  describe: (option: Value) => { label: string; detail?: string; leading: ReactNode };
+  describe: (option: Value) => { label: string; detail?: string; leading?: ReactNode };
   onChange: (value: Value) => void;
 }
 

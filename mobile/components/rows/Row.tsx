@@ -24,6 +24,8 @@ interface RowProps {
   danger?: boolean;
   /** Given for a row that is one of a set of choices. */
   selected?: boolean;
+  /** Several of the choices can be selected together. */
+  multiple?: boolean;
   onPress?: () => void;
 }
 
@@ -31,6 +33,7 @@ export function Row(props: RowProps) {
   const { label, caption, detail, value, icon, leading, trailing, selected, onPress } = props;
   const color = props.danger ? 'error' : 'text';
   const isChoice = selected !== undefined;
+  const choiceRole = props.multiple ? 'checkbox' : 'radio';
   const mark = isChoice ? (
     <Icon
       name={selected ? 'check-circle' : 'circle-outline'}
@@ -58,7 +61,7 @@ export function Row(props: RowProps) {
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      role={isChoice ? 'radio' : 'button'}
+      role={isChoice ? choiceRole : 'button'}
       aria-checked={selected}
       onPress={onPress}
       style={styles.row}
