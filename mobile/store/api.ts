@@ -5,30 +5,22 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { failureOf } from '@/services/api/failure';
 import type { Setback } from '@/services/api/failure';
 import { bearer, http } from '@/services/api/http';
-import { sessionEnded } from './session';
-import type { SessionState } from './session';
+import { heedRefusal, tokenIn } from './session';
+import type { SessionStore } from './session';
 
 /** A path to GET, or an axios request such as `{url, method: 'PATCH', data}`. */
 type Request = string | Omit<AxiosRequestConfig, 'headers'>;
 
-interface Store {
-  getState(): unknown;
-  dispatch(action: ReturnType<typeof sessionEnded>): unknown;
-}
-
 /** Sends a request with the owner's token. A refusal of that token signs the owner out. */
 export async function requestAsOwner<Data>(
-  store: Store,
+  store: SessionStore,
   request: Exclude<Request, string>,
 ): Promise<AxiosResponse<Data>> {
-  const session = (): SessionState => (store.getState() as { session: SessionState }).session;
-  const { token } = session();
+  const token = tokenIn(store);
   try {
     return await http.request<Data>({ ...request, headers: bearer(token) });
   } catch (error) {
-    // A late refusal of an earlier token says nothing about the current one.
-    const refused = isAxiosError(error) && error.response?.status === 401;
-    if (refused && token && token === session().token) store.dispatch(sessionEnded());
+    if (isAxiosError(error) && error.response?.status === 401) heedRefusal(store, token);
     throw error;
   }
 }

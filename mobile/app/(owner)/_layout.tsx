@@ -1,9 +1,10 @@
-import { Redirect, router, usePathname } from 'expo-router';
+import { Redirect, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { LiveUpdates } from '@/components/alerts/LiveUpdates';
 import { ScreenStack } from '@/components/layout/ScreenStack';
+import { useDestination } from '@/hooks/useDestination';
 import { useOwnerData } from '@/hooks/useOwnerData';
-import { rememberDestination, takeDestination } from '@/services/storage/destination';
+import { rememberDestination } from '@/services/storage/destination';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/session';
 
@@ -22,10 +23,7 @@ function ToSignIn() {
 
 function OwnerScreens() {
   useOwnerData();
-  useEffect(() => {
-    const path = takeDestination();
-    if (path) router.push(path);
-  }, []);
+  useDestination();
   return (
     <>
       <ScreenStack />
