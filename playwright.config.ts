@@ -1,8 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
+import { hasWebKit } from './e2e/webkit/installed';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: hasWebKit ? [] : ['**/e2e/webkit/**'],
   globalSetup: './e2e/support/build.ts',
   fullyParallel: true,
   // Tests often wait for a timer, so a third has room even on two cores.

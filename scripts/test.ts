@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { hasWebKit, WEBKIT_IS_ABSENT } from '../e2e/webkit/installed';
 import { ensureSqliteDriver } from './build/sqlite-driver';
 import { chosenFrom } from './choose';
 import { runStep } from './test/run-step';
@@ -29,6 +30,7 @@ await Promise.all([
 for (const name of names.filter(runsTests)) await run(name);
 rmSync(outputs, { recursive: true });
 
+if (names.includes('browser') && !hasWebKit) console.log(`\n${WEBKIT_IS_ABSENT}`);
 if (total.failed > 0) {
   console.log(`\nTo run what failed again: npm test -- ${failedSteps.join(' ')}`);
   process.exitCode = 1;

@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
 import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findOnPath } from '../../bench/on-path';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
@@ -11,11 +11,11 @@ export const HOW_TO_GET_CHROMIUM = `The browser tests need Chromium or Chrome. D
 
 /** From the setting, else from PATH, else the one that Playwright downloaded. */
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH } = process.env;
   if (CHROMIUM_PATH) return CHROMIUM_PATH;
-  const folders = PATH.split(path.delimiter);
-  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
-  return [...onPath, chromium.executablePath()].find((file) => existsSync(file));
+  return [...COMMANDS.map(findOnPath), chromium.executablePath()].find(
+    (file) => file && existsSync(file),
+  );
 }
 
 /** Reached over plain HTTP, this is no secure context, just like an address on a LAN. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { LiveUpdates } from '@/components/alerts/LiveUpdates';
 import { ScreenStack } from '@/components/layout/ScreenStack';
 import { useDestination } from '@/hooks/useDestination';
+import { useOfflineCopies } from '@/hooks/useOfflineCopies';
 import { useOwnerData } from '@/hooks/useOwnerData';
 import { rememberDestination } from '@/services/storage/destination';
 import { useAppSelector } from '@/store/hooks';
@@ -23,6 +24,7 @@ function ToSignIn() {
 
 function OwnerScreens() {
   useOwnerData();
+  useOfflineCopies();
   useDestination();
   return (
     <>

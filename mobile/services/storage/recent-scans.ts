@@ -1,9 +1,10 @@
 import type { Scan } from '@qr-tag/core/model';
-import { readCache, removeCache, writeCache } from './cache';
+import { serverCopies } from './shelves';
 
-const keyOf = (tagId: string): string => `scans:${tagId}`;
+const keyOf = (tagId: string): string => `viewed-scans:${tagId}`;
 
-export const readRecentScans = (tagId: string): Scan[] | undefined => readCache(keyOf(tagId));
+export const readRecentScans = (tagId: string): Scan[] | undefined =>
+  serverCopies.read(keyOf(tagId));
 export const writeRecentScans = (tagId: string, scans: Scan[]): void =>
-  writeCache(keyOf(tagId), scans);
-export const forgetRecentScans = (tagId: string): void => removeCache(keyOf(tagId));
+  serverCopies.write(keyOf(tagId), scans);
+export const forgetRecentScans = (tagId: string): void => serverCopies.remove(keyOf(tagId));
