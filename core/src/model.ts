@@ -115,7 +115,16 @@ export interface Chat {
   tagId: string;
   tagName: string;
   itemType: ItemType;
+  /** "Finder N" in English, where N is `number`. */
   alias: string;
+  number: number;
+  /** The approximate city of the finder's scan. Null in Private Mode. */
+  city: string | null;
+  /** The language that the finder's page is in. */
+  language: Language | null;
+  /** The latest that the finder sent, and when. */
+  whereabouts: Whereabouts | null;
+  whereaboutsAt: string | null;
   status: ChatStatus;
   archived: boolean;
   unread: number;

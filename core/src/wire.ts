@@ -70,8 +70,15 @@ export interface ScanList extends Paged {
   scans: Scan[];
 }
 
+/** A tag that takes no new chat for now. */
+export interface FullTag {
+  tagId: string;
+  until: string;
+}
+
 export interface ChatList extends Paged {
   chats: Chat[];
+  fullTags: FullTag[];
 }
 
 export interface MessageList extends Paged {

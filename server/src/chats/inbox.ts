@@ -1,18 +1,22 @@
-/** Chats as their owner sees and manages them. */
+/** Chats as their owner sees them. */
 import { DAY } from '@qr-tag/core/limits';
-import type { Chat, ChatStatus } from '@qr-tag/core/model';
+import type { Chat } from '@qr-tag/core/model';
 import type { ChatList } from '@qr-tag/core/wire';
+import { sql } from 'kysely';
 import type { InferResult } from 'kysely';
 import type { Executor } from '../db/database';
 import { toIso } from '../db/tables';
 import { notFound } from '../errors';
 import { PAGE_SIZE, pageOf } from '../http/paging';
 import type { Services } from '../services';
-import { tellBothSides } from './messages';
-import { lockChat } from './participants';
+import { toContent } from './messages';
+import { holdsPlace } from './places';
 
 const ARCHIVE_AFTER = 30 * DAY;
 export const CHAT_CURSOR = /^\d{1,15}\.[\w-]{1,64}$/;
+
+const LATEST_WHEREABOUTS = sql<number>`(select max(seq) from messages every
+  where every."chatId" = chats.id and every.whereabouts is not null)`;
 
 const ownedChats = (db: Executor, ownerId: string) =>
   db
@@ -21,22 +25,40 @@ const ownedChats = (db: Executor, ownerId: string) =>
     .leftJoin('messages', (join) =>
       join.onRef('messages.chatId', '=', 'chats.id').onRef('messages.seq', '=', 'chats.lastSeq'),
     )
-    .select(['chats.id', 'tagId', 'name', 'itemType', 'number', 'status', 'endedAt', 'unread'])
-    .select(['chats.createdAt', 'lastMessageAt', 'sender', 'body', 'quickReply'])
+    .leftJoin('messages as located', (join) =>
+      join.onRef('located.chatId', '=', 'chats.id').on('located.seq', '=', LATEST_WHEREABOUTS),
+    )
+    .select(['chats.id', 'tagId', 'name', 'itemType', 'privateMode', 'number', 'status', 'endedAt'])
+    .select(['unread', 'city', 'language', 'chats.createdAt', 'lastMessageAt'])
+    .select(['messages.sender', 'messages.body', 'messages.quickReply', 'messages.whereabouts'])
+    .select(['located.whereabouts as latestWhereabouts', 'located.sentAt as whereaboutsAt'])
     .where('chats.ownerId', '=', ownerId);
 
+/**
+ * An empty chat is listed only while it holds a place. If the owner ended it, it stays, so that a
+ * block can be lifted, unless an earlier chat already stands for that finder.
+ */
+export const isListed = (now: number) =>
+  sql<boolean>`(chats."lastSeq" > 0 or case when chats.status = 'open'
+    then ${holdsPlace(now)} else chats.id = chats."firstChatId" end)`;
+
 function toChat(row: InferResult<ReturnType<typeof ownedChats>>[number], now: number): Chat {
-  const { sender, body, quickReply } = row;
+  const { sender, body, latestWhereabouts, whereaboutsAt } = row;
   return {
     id: row.id,
     tagId: row.tagId,
     tagName: row.name,
     itemType: row.itemType,
     alias: `Finder ${row.number}`,
+    number: row.number,
+    city: row.privateMode ? null : row.city,
+    language: row.language,
+    whereabouts: latestWhereabouts ? JSON.parse(latestWhereabouts) : null,
+    whereaboutsAt: whereaboutsAt === null ? null : toIso(whereaboutsAt),
     status: row.status,
     archived: row.endedAt !== null && row.endedAt <= now - ARCHIVE_AFTER,
     unread: row.unread,
-    lastMessage: sender && body ? { sender, body, quickReply } : null,
+    lastMessage: sender && body ? { sender, ...toContent({ ...row, body }) } : null,
     createdAt: toIso(row.createdAt),
     lastMessageAt: toIso(row.lastMessageAt),
   };
@@ -61,6 +83,7 @@ export async function listChats(
   const now = services.now();
   const [time = Number.MAX_SAFE_INTEGER, id = ''] = filter.cursor?.split('.') ?? [];
   const all = ownedChats(services.db, ownerId)
+    .where(isListed(now))
     .where(
       (eb) => eb.fn.coalesce('endedAt', eb.val(now)),
       filter.archived ? '<=' : '>',
@@ -72,25 +95,6 @@ export async function listChats(
     .limit(PAGE_SIZE + 1);
   const found = await (filter.tagId ? all.where('tagId', '=', filter.tagId) : all).execute();
   const { items, next } = pageOf(found, (last) => `${last.lastMessageAt}.${last.id}`);
-  return { chats: items.map((row) => toChat(row, now)), next };
-}
-
-export function setChatStatus(
-  services: Services,
-  ownerId: string,
-  id: string,
-  status: ChatStatus,
-): Promise<Chat> {
-  return services.db.write(async (tx) => {
-    const chat = await lockChat(tx, { side: 'owner', ownerId }, id);
-    const now = services.now();
-    if (chat.status !== status) {
-      const endedAt = status === 'open' ? null : (chat.endedAt ?? now);
-      // An ended chat needs no attention, and once archived its badge could not be found.
-      const unread = status === 'open' ? chat.unread : 0;
-      await tx.updateTable('chats').set({ status, endedAt, unread }).where('id', '=', id).execute();
-      tellBothSides(tx, chat, { type: 'session:status', sessionId: id, status });
-    }
-    return readChat(tx, ownerId, id, now);
-  });
+  const fullTags = await listFullTags(services.db, ownerId, filter.tagId, now);
+  return { chats: items.map((row) => toChat(row, now)), next, fullTags };
 }

@@ -1,14 +1,19 @@
-import type { Message } from '@qr-tag/core/model';
-import type { MessageList, ServerFrame } from '@qr-tag/core/wire';
+import { messageText } from '@qr-tag/core/message-text';
+import type { Alert, Message, MessageContent, Side } from '@qr-tag/core/model';
+import { phrases as english } from '@qr-tag/core/phrases/en';
+import type { MessageDraft, MessageList, ServerFrame } from '@qr-tag/core/wire';
 import { sql } from 'kysely';
 import type { Executor, Transaction } from '../db/database';
 import { toIso } from '../db/tables';
 import type { Row } from '../db/tables';
+import { updateEach } from '../db/update-each';
 import { Refusal } from '../errors';
 import { PAGE_SIZE } from '../http/paging';
 import type { Services } from '../services';
 import { lockChat } from './participants';
 import type { Participant } from './participants';
+
+const LAST_MESSAGE = { lastSeq: 'bigint', lastMessageAt: 'bigint', unread: 'bigint' } as const;
 
 export class ChatEnded extends Refusal {
   readonly frame: ServerFrame;
@@ -20,12 +25,22 @@ export class ChatEnded extends Refusal {
 }
 
 export function tellBothSides(tx: Transaction, chat: Row<'chats'>, frame: ServerFrame): void {
-  tx.tell({ to: `chat:${chat.id}`, frame });
+  tx.tell({ to: `chat:${chat.firstChatId}`, frame });
   tx.tell({ to: `owner:${chat.ownerId}`, frame });
 }
 
+export function toContent({
+  body,
+  quickReply,
+  whereabouts,
+}: Pick<Row<'messages'>, keyof MessageContent>): MessageContent {
+  return whereabouts
+    ? { body, quickReply, whereabouts: JSON.parse(whereabouts) }
+    : { body, quickReply };
+}
+
 export function toMessage(row: Row<'messages'>): Message {
-  const { chatId, seq, clientId, sender, body, quickReply } = row;
+  const { chatId, seq, clientId, sender } = row;
   const sentAt = toIso(row.sentAt);
   return {
     id: `${chatId}-${seq}`,
@@ -33,10 +48,49 @@ export function toMessage(row: Row<'messages'>): Message {
     seq,
     clientId,
     sender,
-    body,
-    quickReply,
+    ...toContent(row),
     sentAt,
   };
+}
+
+/** Numbers a message and notes it on the locked chat's row. `saveMessages` then stores both. */
+export function appendMessage(
+  chat: Row<'chats'>,
+  sender: Side,
+  draft: MessageDraft,
+  sentAt: number,
+): Row<'messages'> {
+  chat.lastMessageAt = sentAt;
+  if (sender === 'finder') chat.unread++;
+  return {
+    chatId: chat.id,
+    seq: ++chat.lastSeq,
+    clientId: draft.clientId,
+    sender,
+    body: messageText(english, draft),
+    quickReply: draft.quickReply ?? null,
+    whereabouts: draft.whereabouts ? JSON.stringify(draft.whereabouts) : null,
+    sentAt,
+  };
+}
+
+export async function saveMessages(
+  tx: Transaction,
+  chats: Row<'chats'>[],
+  added: Row<'messages'>[],
+): Promise<void> {
+  await tx.insertInto('messages').values(added).execute();
+  await updateEach(tx, 'chats', LAST_MESSAGE, chats);
+}
+
+export function announceMessage(
+  tx: Transaction,
+  { firstChatId, ownerId, tagId }: Row<'chats'>,
+  message: Message,
+  alert: Alert | null,
+): void {
+  tx.tell({ to: `chat:${firstChatId}`, frame: { type: 'message:new', message } });
+  tx.tell({ to: `owner:${ownerId}`, frame: { type: 'message:new', message, tagId, alert } });
 }
 
 export type MessageRange = { after: number } | { before: number | 'latest' };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { authenticateOwner } from '../auth/logins';
 import type { Executor, Transaction } from '../db/database';
 import type { Row } from '../db/tables';
@@ -5,12 +6,13 @@ import { notFound, refusal } from '../errors';
 import { hashToken } from '../secrets';
 import type { Services } from '../services';
 
+/** A finder is one browser at one tag, and takes part in every chat that it started there. */
 export type Participant =
-  { side: 'owner'; ownerId: string } | { side: 'finder'; chatId: string; tagId: string };
+  { side: 'owner'; ownerId: string } | { side: 'finder'; firstChatId: string; tagId: string };
 
-export const finderOf = ({ id, tagId }: Row<'chats'>): Participant => ({
+export const finderOf = ({ firstChatId, tagId }: Row<'chats'>): Participant => ({
   side: 'finder',
-  chatId: id,
+  firstChatId,
   tagId,
 });
 
@@ -23,6 +25,20 @@ export async function findChatByToken(db: Executor, token: string): Promise<Row<
     .where('users.deletedAt', 'is', null)
     .executeTakeFirst();
   return chat ?? null;
+}
+
+/** The chat that a token's holder is in now: their open one, or else the last with a message. */
+export async function currentChat(db: Executor, token: string): Promise<Row<'chats'> | null> {
+  const own = await findChatByToken(db, token);
+  if (!own || own.status === 'open') return own;
+  const current = await db
+    .selectFrom('chats')
+    .selectAll()
+    .where('firstChatId', '=', own.firstChatId)
+    .orderBy(sql`status = 'open' desc, "lastSeq" > 0 desc, number desc`)
+    .limit(1)
+    .executeTakeFirst();
+  return current ?? null;
 }
 
 export async function authenticateFinder(db: Executor, token: string): Promise<Row<'chats'>> {
@@ -42,7 +58,7 @@ export async function authenticateParticipant(
 }
 
 export function takesPart(who: Participant, chat: Row<'chats'>): boolean {
-  return who.side === 'owner' ? chat.ownerId === who.ownerId : chat.id === who.chatId;
+  return who.side === 'owner' ? chat.ownerId === who.ownerId : chat.firstChatId === who.firstChatId;
 }
 
 function onlyFor(who: Participant, chat: Row<'chats'> | undefined): Row<'chats'> {

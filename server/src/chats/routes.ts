@@ -1,13 +1,15 @@
-import { chatStatusSchema, messageSchema, seenSchema } from '@qr-tag/core/schemas';
+import { messageSchema } from '@qr-tag/core/message-schema';
+import { chatStatusSchema, seenSchema } from '@qr-tag/core/schemas';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { bearerOf, idOf, isSet, parameter, parse } from '../http/input';
 import { ID } from '../secrets';
 import type { Services } from '../services';
-import { CHAT_CURSOR, listChats, readChat, setChatStatus } from './inbox';
+import { CHAT_CURSOR, listChats, readChat } from './inbox';
 import { listMessages, markSeen } from './messages';
 import type { MessageRange } from './messages';
 import { authenticateParticipant, findChat } from './participants';
 import { sendMessage } from './sending';
+import { setChatStatus } from './status';
 
 export function inboxRoutes(app: FastifyInstance, services: Services): void {
   app.get('/chats', (request) =>

@@ -1,23 +1,22 @@
 import { MINUTE } from '@qr-tag/core/limits';
+import { phrase } from '@qr-tag/core/locales/phrase';
 import type { Message } from '@qr-tag/core/model';
-import { QUICK_REPLY_TEXT } from '@qr-tag/core/quick-replies';
 import type { MessageDraft, ServerFrame } from '@qr-tag/core/wire';
 import { RaisedAlerts } from '../alerts/alerts';
 import { batchedWrite } from '../db/batches';
 import type { Outcomes } from '../db/batches';
 import type { Transaction } from '../db/database';
 import type { Row } from '../db/tables';
-import { updateEach } from '../db/update-each';
-import { notFound, rateLimited } from '../errors';
+import { badFields, notFound, rateLimited } from '../errors';
 import { waitLeft } from '../limits/waits';
 import type { Services } from '../services';
 import { lockTags, saveActivity } from '../tags/activity';
-import { ChatEnded, toMessage } from './messages';
+import { announceMessage, appendMessage, ChatEnded, saveMessages, toMessage } from './messages';
 import { lockChats, takesPart } from './participants';
 import type { Participant } from './participants';
+import { hasLostPlace, retakePlace } from './places';
 
 const MESSAGES_PER_MINUTE = 10;
-const LAST_MESSAGE = { lastSeq: 'bigint', lastMessageAt: 'bigint', unread: 'bigint' } as const;
 
 interface Sending {
   from: Participant;
@@ -71,43 +70,41 @@ async function storeMessages(
   const sentAt = services.now();
   const alerts = new RaisedAlerts(sentAt);
   const added: Row<'messages'>[] = [];
-  const outcomes = sendings.map(({ from, chatId, draft }): Sent | Error => {
+
+  async function decide({ from, chatId, draft }: Sending): Promise<Sent | Error> {
     const chat = chats.get(chatId);
     if (!chat || !takesPart(from, chat)) return notFound('chat');
-    const { clientId, quickReply = null } = draft;
     const sender = from.side;
+    if (draft.whereabouts && sender === 'owner')
+      return badFields({ whereabouts: 'Only a finder sends these.' });
     const earlier = known.filter((row) => row.chatId === chatId);
-    const firstTry = earlier.find((row) => row.clientId === clientId && row.sender === sender);
+    const firstTry = earlier.find(
+      (row) => row.clientId === draft.clientId && row.sender === sender,
+    );
     if (firstTry) return { frame: forSender(chat, toMessage(firstTry)), repeated: true };
     if (chat.status !== 'open') return new ChatEnded(chat);
 
-    const seq = chat.lastSeq + 1;
     // The tenth message back says when the next one may come.
-    const paceSetter = earlier.find((row) => row.seq === seq - MESSAGES_PER_MINUTE);
+    const paceSetter = earlier.find((row) => row.seq === chat.lastSeq + 1 - MESSAGES_PER_MINUTE);
     const wait = paceSetter ? waitLeft(paceSetter.sentAt, MINUTE, sentAt) : 0;
-    if (wait > 0) return rateLimited('Too many messages at once.', wait);
+    if (wait > 0) return rateLimited(phrase('errors.tooManyMessages'), wait);
+    const tag = sender === 'finder' ? tags.get(chat.tagId) : undefined;
+    const noPlace = tag && hasLostPlace(chat, sentAt) && (await retakePlace(tx, chat, sentAt));
+    if (noPlace) return noPlace;
 
-    const body = quickReply ? QUICK_REPLY_TEXT[quickReply] : draft.body;
-    const row = { chatId, seq, clientId, sender, body, quickReply, sentAt };
+    const row = appendMessage(chat, sender, draft, sentAt);
     known.push(row);
     added.push(row);
-    const unread = chat.unread + (sender === 'finder' ? 1 : 0);
-    Object.assign(chat, { lastSeq: seq, lastMessageAt: sentAt, unread });
-    const tag = sender === 'finder' ? tags.get(chat.tagId) : undefined;
     const alert = tag ? alerts.raise(tag, { chatId, city: null, again: 0 }) : null;
-
     const message = toMessage(row);
-    tx.tell({ to: `chat:${chatId}`, frame: { type: 'message:new', message } });
-    tx.tell({
-      to: `owner:${chat.ownerId}`,
-      frame: { type: 'message:new', message, tagId: chat.tagId, alert },
-    });
+    announceMessage(tx, chat, message, alert);
     return { frame: forSender(chat, message), repeated: false };
-  });
+  }
 
+  const outcomes: Outcomes<Sent> = [];
+  for (const sending of sendings) outcomes.push(await decide(sending));
   if (added.length > 0) {
-    await tx.insertInto('messages').values(added).execute();
-    await updateEach(tx, 'chats', LAST_MESSAGE, [...chats.values()]);
+    await saveMessages(tx, [...chats.values()], added);
     await saveActivity(tx, tags.values());
     await alerts.save(tx);
   }

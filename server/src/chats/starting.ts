@@ -1,28 +1,26 @@
-import { DAY } from '@qr-tag/core/limits';
+import type { Language } from '@qr-tag/core/languages';
 import type { FinderChat } from '@qr-tag/core/wire';
+import { sql } from 'kysely';
 import type { Executor, Transaction } from '../db/database';
 import type { Row } from '../db/tables';
-import { rateLimited } from '../errors';
-import { Allowance } from '../limits/counters';
 import { linkScanToChat } from '../scans/history';
 import { hashToken, newId, newToken } from '../secrets';
 import type { Services } from '../services';
 import { lockTag } from '../tags/activity';
 import { inactiveTag } from '../tags/pages';
 import { ChatEnded } from './messages';
-import { findChatByToken } from './participants';
+import { currentChat } from './participants';
+import { lackOfPlace } from './places';
 
-const CHATS_PER_DAY = 20;
-/** So that one person cannot use up a tag's chats and lock out its real finder. */
-const PER_NETWORK = new Allowance({ max: 5, window: DAY });
-
-export interface Finder {
+export interface ChatRequest {
+  /** An IPv4 address or an IPv6 /48. */
   network: string;
   /** The random secret of this browser's cookie for the tag. */
   browserSecret: string | null;
   /** The token of the chat it already has. */
   token: string | null;
   scannedAt: number | null;
+  language?: Language;
 }
 
 export async function isBlocked(on: Executor, chat: Row<'chats'>): Promise<boolean> {
@@ -38,67 +36,70 @@ export async function isBlocked(on: Executor, chat: Row<'chats'>): Promise<boole
 }
 
 /** Resumes the browser's open chat, or starts one if it has none or the owner closed it. */
-export function startChat(services: Services, tagId: string, finder: Finder): Promise<FinderChat> {
+export function startChat(
+  services: Services,
+  tagId: string,
+  request: ChatRequest,
+): Promise<FinderChat> {
   // Deriving the token makes a double tap or a retry arrive at the same chat.
   const tokenAfter = (previous: string | null): string =>
-    finder.browserSecret || previous
-      ? hashToken(services.keys.digest(`finder ${tagId} ${previous ?? finder.browserSecret}`))
+    request.browserSecret || previous
+      ? hashToken(services.keys.digest(`finder ${tagId} ${previous ?? request.browserSecret}`))
       : newToken();
 
   return services.db.write(async (tx) => {
     const tag = await lockTag(tx, tagId);
     if (!tag) throw inactiveTag();
-    let finderToken = finder.token ?? tokenAfter(null);
+    let finderToken = request.token ?? tokenAfter(null);
     let earlier: Row<'chats'> | null = null;
-    for (let chat; (chat = await findChatByToken(tx, finderToken));) {
+    for (let chat; (chat = await currentChat(tx, finderToken));) {
       if (chat.status === 'open') return { id: chat.id, finderToken };
+      if (chat.status === 'blocked') throw new ChatEnded(chat);
       earlier = chat;
       finderToken = tokenAfter(finderToken);
     }
-    if (earlier && (await isBlocked(tx, earlier))) throw new ChatEnded(earlier);
 
     const now = services.now();
-    const number = await claimNumber(services, tx, tagId, finder.network, now);
+    const networkKey = services.keys.digest(`chats ${tagId} ${request.network}`);
+    const noPlace = await lackOfPlace(tx, { tagId, networkKey }, now);
+    if (noPlace) throw noPlace;
     const id = newId();
+    const city = request.scannedAt ? await claimScan(tx, tagId, request.scannedAt, id) : null;
     await tx
       .insertInto('chats')
       .values({
         id,
         tagId,
         ownerId: tag.ownerId,
-        number,
+        number: sql`(select coalesce(max(number), 0) + 1 from chats where "tagId" = ${tagId})`,
         tokenHash: hashToken(finderToken),
         firstChatId: earlier?.firstChatId ?? id,
         status: 'open',
+        language: request.language,
+        city: city ?? earlier?.city,
+        networkKey,
+        placedAt: now,
         createdAt: now,
         lastMessageAt: now,
       })
       .execute();
-    if (finder.scannedAt) await linkScanToChat(tx, tagId, finder.scannedAt, id);
     tx.tell({ to: `owner:${tag.ownerId}`, frame: { type: 'session:new', sessionId: id, tagId } });
     return { id, finderToken };
   });
 }
 
-async function claimNumber(
-  { keys }: Services,
+/** Marks the browser's scan as the start of this chat, and answers with its city. */
+async function claimScan(
   tx: Transaction,
   tagId: string,
-  network: string,
-  now: number,
-): Promise<number> {
-  const latest = await tx
-    .selectFrom('chats')
-    .select(['number', 'createdAt'])
-    .where('tagId', '=', tagId)
-    .orderBy('number', 'desc')
-    .limit(CHATS_PER_DAY)
-    .execute();
-  const counter = { scope: tagId, key: keys.digest(`chats ${tagId} ${network}`) };
-  const until = Math.max(
-    (latest[CHATS_PER_DAY - 1]?.createdAt ?? 0) + DAY,
-    (await PER_NETWORK.spend(tx, counter, now)) ?? 0,
-  );
-  if (until > now) throw rateLimited('This tag has had too many new chats today.', until - now);
-  return (latest[0]?.number ?? 0) + 1;
+  at: number,
+  chatId: string,
+): Promise<string | null> {
+  await linkScanToChat(tx, tagId, at, chatId);
+  const scan = await tx
+    .selectFrom('scans')
+    .select('city')
+    .where((eb) => eb.and({ tagId, at, chatId }))
+    .executeTakeFirst();
+  return scan?.city ?? null;
 }

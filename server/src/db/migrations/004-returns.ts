@@ -29,6 +29,9 @@ export async function returns(db: Kysely<unknown>): Promise<void> {
   for (const step of steps) await step.execute();
 
   await sql`update chats set "placedAt" = "createdAt"`.execute(db);
+  await sql`update chats set city = scans.city from scans where scans."chatId" = chats.id`.execute(
+    db,
+  );
   // In the first format a block could leave the same browser's other chats open.
   await sql`update chats
     set status = 'blocked', unread = 0, "endedAt" = coalesce("endedAt", "lastMessageAt")
