@@ -29,4 +29,5 @@ export interface Whereabouts {
 }
 
 /** Reading it back refuses any format but YYYY-MM-DD, and also 30 February. */
-export const isCalendarDay = (day: string): boolean => new Date(day).toJSON()?.slice(0, 10) === day;
+export const isCalendarDay = (day: string): boolean =>
+  /^\d{4}-/.test(day) && new Date(day).toJSON()?.slice(0, 10) === day;

@@ -10,7 +10,7 @@ import { notFound } from '../errors';
 import { PAGE_SIZE, pageOf } from '../http/paging';
 import type { Services } from '../services';
 import { toContent } from './messages';
-import { holdsPlace } from './places';
+import { holdsPlace, listFullTags } from './places';
 
 const ARCHIVE_AFTER = 30 * DAY;
 export const CHAT_CURSOR = /^\d{1,15}\.[\w-]{1,64}$/;
