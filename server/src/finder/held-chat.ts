@@ -1,8 +1,7 @@
 import type { FinderChat } from '@qr-tag/core/wire';
 import type { HeldChat } from '@qr-tag/finder/scene';
 import type { FastifyReply } from 'fastify';
-import { findChatByToken } from '../chats/participants';
-import { isBlocked } from '../chats/starting';
+import { currentChat } from '../chats/participants';
 import type { Executor } from '../db/database';
 import { refusal } from '../errors';
 import type { Services } from '../services';
@@ -38,10 +37,10 @@ export async function resumeByLink(
 ): Promise<FinderChat> {
   const { tag, chat } = visit;
   // Trading a blocked chat for a closed one would let the browser start over.
-  if (chat && (await isBlocked(services.db, chat))) {
+  if (chat?.status === 'blocked') {
     return { id: chat.id, finderToken: chat.finderToken };
   }
-  const linked = await findChatByToken(services.db, finderToken);
+  const linked = await currentChat(services.db, finderToken);
   if (linked?.tagId !== tag.id) throw refusal('unauthorized', 'This link opens no conversation.');
   rememberBrowser(services, reply, visit);
   setTagCookie(services, reply, tag.shortCode, 'chat', finderToken);
