@@ -8,9 +8,9 @@ import { billingRoutes } from './billing/routes';
 import { inboxRoutes, messageRoutes } from './chats/routes';
 import { deletionRoutes } from './deletion/routes';
 import { notFound, unavailable } from './errors';
-import { finderRoutes } from './finder/routes';
+import { serveFinders } from './finder/routes';
 import { acceptJsonBodies } from './http/bodies';
-import { MAX_BODY_BYTES, refuseUnreadable, sendRefusal, toRefusal } from './http/failures';
+import { MAX_BODY_BYTES, refuseUnreadable, toRefusal } from './http/failures';
 import { bearerOf } from './http/input';
 import { labelRoutes } from './labels/routes';
 import { backgroundJobs } from './operations/jobs';
@@ -51,7 +51,7 @@ export function buildApp(services: Services): FastifyInstance {
   const { settings, log } = services;
   const answerError = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
     const route = `${request.method} ${request.routeOptions.url ?? 'unknown route'}`;
-    sendRefusal(reply, toRefusal(error, log, route));
+    refuse(reply, toRefusal(error, log, route));
   };
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
@@ -66,7 +66,7 @@ export function buildApp(services: Services): FastifyInstance {
   // Left at its longer default, Node would swap it with the request timeout.
   app.server.headersTimeout = app.server.requestTimeout;
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));
+  app.setNotFoundHandler((_request, reply) => refuse(reply, notFound('address')));
   acceptJsonBodies(app);
 
   let draining = false;
@@ -74,14 +74,14 @@ export function buildApp(services: Services): FastifyInstance {
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     if (isHttps) reply.header('strict-transport-security', 'max-age=31536000');
-    if (draining) sendRefusal(reply, unavailable('The server is restarting.'));
+    if (draining) refuse(reply, unavailable('The server is restarting.'));
     else done();
   });
 
   statusRoutes(app, services);
   signInRoutes(app, services);
   messageRoutes(app, services);
-  app.register((finder) => finderRoutes(finder, services));
+  const refuse = serveFinders(app, services);
   app.register(ownerApp, {
     publicUrl: settings.publicUrl,
     socialIssuer: settings.social?.issuer ?? null,

@@ -1,5 +1,7 @@
 import { expect, test, onTestFinished } from 'vitest';
-import { startTestServer } from './support/test-server';
+import { inParallel, tally } from './support/counting';
+import { scratchFolder } from './support/running';
+import { engineSettings, startTestServer } from './support/test-server';
 
 /** A server of its own, with a row in every table that a tag or an account can reach. */
 async function usedTag() {
@@ -52,4 +54,66 @@ test('a deleted account leaves only its retired codes', async () => {
   expect(await socket.closed).toBe(4401);
   expect((await owner.get('/me')).status).toBe(401);
   expect((await finder.scan()).status).toBe(404);
+});
+
+test.each([
+  ['tag', (tag) => `/tags/${tag.id}`],
+  ['account', () => '/me'],
+])(
+  'a %s with a long history is inactive at once, and another server removes the rest',
+  async (_, pathOf) => {
+    const env = { ...(await engineSettings()), DATA_DIR: scratchFolder() };
+    const first = await startTestServer(env);
+    const { owner, tag } = await first.ownerWithTag();
+    const chat = await first.finder(tag).startChat();
+    await chat.say('Found it at gate 12');
+    for (const [table, rowAt] of [
+      ['scans', (seq) => ({ tagId: tag.id, seq, at: seq })],
+      [
+        'messages',
+        (seq) => ({
+          chatId: chat.id,
+          seq,
+          clientId: `${seq}`,
+          sender: 'owner',
+          body: 'Hi',
+          sentAt: 0,
+        }),
+      ],
+    ]) {
+      const rows = Array.from({ length: 2200 }, (_, index) => rowAt(index + 2));
+      await first.services.db.insertInto(table).values(rows).execute();
+    }
+
+    expect((await owner.delete(pathOf(tag))).status).toBe(204);
+    const answers = [await first.finder(tag).scan(), await chat.say('Hello?')];
+    const seenByOwner = [
+      await owner.get('/tags'),
+      await owner.get('/chats'),
+      await owner.get(`/chats/${chat.id}`),
+    ];
+    const left = await first.dump();
+    await first.stop();
+    expect(answers.map(({ status }) => status)).toEqual([404, 401]);
+    expect(seenByOwner.map(({ text }) => text).join()).not.toContain(tag.id);
+    expect(left.chats).toHaveLength(1);
+
+    const second = await startTestServer(env);
+    onTestFinished(second.stop);
+    await second.advance(0);
+    const tables = await second.dump();
+    expect(JSON.stringify(tables)).not.toMatch(new RegExp(`${tag.id}|${chat.id}|deleted:`));
+  },
+);
+
+test('an account with many tags is removed whole', async () => {
+  const { server, owner } = await usedTag();
+  await owner.buy();
+  const tags = await inParallel(60, () => owner.createTag());
+  await owner.delete('/me');
+  expect(tally(await Promise.all(tags.map((tag) => server.finder(tag).scan())))).toEqual({
+    404: 60,
+  });
+  await server.advance(0);
+  expect(await server.dump()).toMatchObject({ users: [], tags: [], messages: [] });
 });

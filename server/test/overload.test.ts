@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
 import { MAX_WAITING } from '../src/db/database';
 import { openSocket, someAddress } from './support/clients';
-import { inParallel } from './support/counting';
+import { inParallel, tally } from './support/counting';
 import { openChat } from './support/open-chat';
 import { bodiesOf } from './support/running';
 import { useTestServer } from './support/test-server';
@@ -56,6 +56,28 @@ describe('past a limit', () => {
     await chat.say('Hello');
     await Promise.all(others.map(({ take }) => take('message:new')));
     await eventually(() => oldest.socket.readyState > 1, 'the oldest to be closed');
+  });
+
+  test('5,000 open pages displace no chat, all follow an edit, and keep no finder out', async () => {
+    const fields = { visibility: { normal: ['email'] }, contact: { email: 'old@example.com' } };
+    const { owner, tag } = await server.ownerWithTag(fields, { premium: true });
+    const chat = await (await server.finder(tag).startChat()).connect();
+    const pages = [chat];
+    for (const watched of [tag, ...(await inParallel(9, () => owner.createTag(fields)))]) {
+      for (let round = 0; round < 2; round++) {
+        pages.push(...(await inParallel(250, () => server.finder(watched).watch())));
+      }
+    }
+    const other = await server.ownerWithTag();
+
+    const [, scans] = await Promise.all([
+      owner.patch('/me/contact', { email: 'new@example.com' }),
+      inParallel(50, () => server.finder(other.tag).scan()),
+    ]);
+    expect(tally(scans)).toEqual({ 200: 50 });
+    await chat.take('page:changed');
+    await eventually(() => pages.filter(({ ofType }) => ofType('page:changed')[0]).length === 5000);
+    for (const { socket } of pages) socket.terminate();
   });
 
   test('writes are refused rather than queued', async () => {

@@ -61,6 +61,7 @@ test.each([
   ['2001:690:2100::1', 'Lisbon', 'PT'],
   ['185.153.97.1:51234', 'Paris', 'FR'],
   ['213.122.71.1, 193.136.0.1', 'Lisbon', 'PT'],
+  ['193.136.0.1:5123, 127.0.0.1:6000', 'Lisbon', 'PT'],
   ['192.168.1.5', null, null],
   ['not an address', null, null],
 ])('a scan from %s keeps %s and nothing of the finder', async (address, city, country) => {
@@ -120,6 +121,43 @@ test('after 60 unknown codes a network is refused every code, unless it holds th
   expect(tally([await earlier.scan(), await server.finder(tag).scan()])).toEqual({ 200: 2 });
   await server.advance(10 * MINUTE);
   expect((await guesser.scan()).status).toBe(200);
+});
+
+test('a deleted tag’s code and slips that are no code are not guesses', async () => {
+  const [deleted, { tag }] = [await server.ownerWithTag(), await server.ownerWithTag()];
+  await deleted.owner.delete(`/tags/${deleted.tag.id}`);
+  const finder = server.finder(tag);
+  for (const code of [deleted.tag.shortCode, 'SHORT']) {
+    expect(tally(await inParallel(65, () => finder.get(`/t/${code}`)))).toEqual({ 404: 65 });
+  }
+  expect((await finder.scan()).status).toBe(200);
+});
+
+test('a request that offers HTTP/2 is served as it is, with its body', async () => {
+  const { owner, tag } = await server.ownerWithTag();
+  const offer = {
+    connection: 'Upgrade, HTTP2-Settings',
+    upgrade: 'h2c',
+    'http2-settings': 'AAMAAABk',
+  };
+  const finder = server.finder(tag, { ...offer, ...from('193.136.0.1') });
+  expect((await finder.scan()).body.name).toBe('Blue suitcase');
+  expect(await owner.scans(tag.id)).toMatchObject([{ city: 'Lisbon' }]);
+  expect((await (await finder.startChat()).say('Olá')).body.body).toBe('Olá');
+});
+
+test('counters are removed once their window has passed, however many there are', async () => {
+  const { db, now } = server.services;
+  const counters = Array.from({ length: 4500 }, (_, n) => ({
+    scope: 'many',
+    key: String(n),
+    count: 1,
+    expiresAt: now() + (n % 1500 ? MINUTE : HOUR),
+  }));
+  await db.insertInto('counters').values(counters).execute();
+  await server.advance(MINUTE);
+  const left = (await server.dump()).counters.filter(({ scope }) => scope === 'many');
+  expect(left.map(({ key }) => key).sort()).toEqual(['0', '1500', '3000']);
 });
 
 describe('with no trusted proxy', () => {

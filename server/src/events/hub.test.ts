@@ -28,3 +28,15 @@ test.each([
   hub.deliver({ to: topic, frame: { type: 'pong' } });
   expect(reached).toEqual(Array.from({ length: limit }, (_, index) => index + 1));
 });
+
+test.each([
+  ['page:1', 500],
+  ['pages:1', 5000],
+])('the watchers of %s never displace an older chat', (topic, limit) => {
+  const hub = new Hub();
+  const sentAway = [];
+  for (let number = 0; number <= limit; number++) {
+    hub.join(topic, { takesPart: number === 0, sendAway: () => sentAway.push(number) });
+  }
+  expect(sentAway).toEqual([1]);
+});

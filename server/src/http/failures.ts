@@ -8,7 +8,7 @@ export const MAX_BODY_BYTES = 32 * 1024;
 
 const MALFORMED: Record<number, string> = {
   408: 'The request took too long to arrive.',
-  413: `The body is larger than ${MAX_BODY_BYTES} bytes.`,
+  413: `The body is too large. Most routes take ${MAX_BODY_BYTES} bytes.`,
   414: 'The address is too long.',
   415: 'Send the body as application/json.',
   431: 'The headers are too large.',

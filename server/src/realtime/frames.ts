@@ -1,4 +1,4 @@
-import { messageSchema } from '@qr-tag/core/schemas';
+import { draftIn, messageSchema } from '@qr-tag/core/message-schema';
 import type { ServerFrame } from '@qr-tag/core/wire';
 import { acknowledgeAlert } from '../alerts/alerts';
 import { ChatEnded } from '../chats/messages';
@@ -14,12 +14,13 @@ import type { Services } from '../services';
 export async function answerFrame(
   services: Services,
   participant: Participant | null,
-  { type, sessionId, id, clientId, body, quickReply }: Record<string, unknown>,
+  received: Record<string, unknown>,
 ): Promise<ServerFrame[]> {
+  const { type, sessionId, id, clientId } = received;
   if (type === 'ping') return [{ type: 'pong' }];
   try {
     if (type === 'message:send' && participant) {
-      const draft = parse(messageSchema, { clientId, body, quickReply });
+      const draft = parse(messageSchema, draftIn(received));
       if (!isId(sessionId)) throw notFound('chat');
       const { repeated, frame } = await sendMessage(services, participant, sessionId, draft);
       return repeated ? [frame] : [];

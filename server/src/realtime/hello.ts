@@ -1,3 +1,4 @@
+import { isLanguage } from '@qr-tag/core/languages';
 import type { FinderPage } from '@qr-tag/core/model';
 import { readShortCode } from '@qr-tag/core/short-code';
 import { authenticateOwner } from '../auth/logins';
@@ -21,8 +22,8 @@ export interface Admission {
   confirm(): Promise<FinderPage | undefined>;
 }
 
-function watchPage({ db }: Services, tagId: string, ownerId: string): Admission {
-  const page = new OpenPage(tagId);
+function watchPage({ db }: Services, tagId: string, ownerId: string, language: unknown): Admission {
+  const page = new OpenPage(tagId, isLanguage(language) ? language : null);
   return {
     participant: null,
     page,
@@ -36,7 +37,7 @@ function watchPage({ db }: Services, tagId: string, ownerId: string): Admission 
 /** Decides from a socket's first frame who is on it. */
 export async function admit(
   services: Services,
-  { type, token, finderToken, shortCode }: Record<string, unknown>,
+  { type, token, finderToken, shortCode, language }: Record<string, unknown>,
   network: string,
 ): Promise<Admission> {
   if (type === 'auth' && typeof token === 'string') {
@@ -52,7 +53,7 @@ export async function admit(
   }
   if (type === 'auth' && typeof finderToken === 'string') {
     const chat = await authenticateFinder(services.db, finderToken);
-    const watching = watchPage(services, chat.tagId, chat.ownerId);
+    const watching = watchPage(services, chat.tagId, chat.ownerId, language);
     return {
       ...watching,
       participant: finderOf(chat),
@@ -61,7 +62,7 @@ export async function admit(
   }
   if (type === 'watch' && typeof shortCode === 'string') {
     const tag = await findTagByCode(services, readShortCode(shortCode), network);
-    return watchPage(services, tag.id, tag.ownerId);
+    return watchPage(services, tag.id, tag.ownerId, language);
   }
   throw signedOut();
 }

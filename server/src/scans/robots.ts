@@ -4,6 +4,7 @@ import { createIsbotFromList, list } from 'isbot';
 /** isbot flags every program that is not a browser, but a person can be behind these. */
 const PEOPLES_PROGRAMS = [
   'QR Scanner/3.1',
+  'Reader/7',
   'okhttp/4.12.0',
   'curl/8.5.0',
   'Wget/1.21',

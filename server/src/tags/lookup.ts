@@ -1,7 +1,7 @@
 import { MINUTE } from '@qr-tag/core/limits';
 import { batched } from '../db/batches';
 import type { Executor } from '../db/database';
-import { rateLimited } from '../errors';
+import { rateLimited, refusal } from '../errors';
 import { Allowance, readTallies } from '../limits/counters';
 import type { Counter } from '../limits/counters';
 import type { Services } from '../services';
@@ -41,7 +41,7 @@ export async function findTagByCode(
   shortCode: string | null,
   network: string | null,
 ): Promise<PublicTag> {
-  if (shortCode === null) throw inactiveTag();
+  if (shortCode === null) throw refusal('not_found', 'A code has 8 letters and digits.');
   const { db, keys, now } = services;
   const guesses =
     network === null ? null : { scope: 'guesses', key: keys.digest(`guesses ${network}`) };
