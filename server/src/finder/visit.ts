@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { FinderChat } from '@qr-tag/core/wire';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { findChatByToken } from '../chats/participants';
-import { isBlocked, startChat } from '../chats/starting';
+import { currentChat } from '../chats/participants';
+import { startChat } from '../chats/starting';
 import type { Row } from '../db/tables';
 import type { Caller } from '../limits/address';
 import { waitLeft } from '../limits/waits';
@@ -11,6 +11,7 @@ import type { Services } from '../services';
 import type { PublicTag } from '../tags/pages';
 import { readVisitCookie, setTagCookie, visitCookie } from './cookies';
 import type { VisitCookie } from './cookies';
+import { languageOf } from './negotiation';
 import { findTagByCode } from '../tags/lookup';
 
 /** One browser at one tag. */
@@ -32,7 +33,7 @@ export async function openVisit(
   const cookie = shortCode ? readVisitCookie(services, shortCode, request.cookies.visit) : null;
   const tag = await findTagByCode(services, shortCode, cookie ? null : caller.network);
   const finderToken = request.cookies.chat ?? '';
-  const chat = finderToken ? await findChatByToken(services.db, finderToken) : null;
+  const chat = finderToken ? await currentChat(services.db, finderToken) : null;
   const { 'user-agent': agent, 'accept-language': languages } = request.headers;
   return {
     tag,
@@ -52,7 +53,7 @@ export async function countScan(
   if (cookie && waitLeft(cookie.scannedAt, ONE_PER_BROWSER.window, services.now()) > 0) return;
   let scannedAt = cookie?.scannedAt ?? 0;
   try {
-    const blocked = chat !== null && (await isBlocked(services.db, chat));
+    const blocked = chat?.status === 'blocked';
     const scanner = { caller, browser, blocked, again: scannedAt > 0 };
     scannedAt = (await recordScan(services, tag, scanner)) ?? scannedAt;
   } catch (error) {
@@ -83,6 +84,7 @@ export async function startOrResumeChat(
 ): Promise<FinderChat> {
   const started = await startChat(services, tag.id, {
     network: caller.site,
+    language: languageOf(reply.request),
     browserSecret: cookie?.secret ?? null,
     token: chat?.finderToken ?? null,
     scannedAt: cookie?.scannedAt ?? (await recentScanTime(services, tag.id, browser)),

@@ -3,6 +3,7 @@ import { SECOND } from '@qr-tag/core/limits';
 import { releaseHeldAlerts } from '../alerts/alerts';
 import { mailDueAlerts } from '../alerts/emails';
 import { lapseOverduePlans } from '../billing/purchases';
+import { sweepChats } from '../chats/sweep';
 import { purgeDeleted } from '../deletion/purge';
 import type { Sockets } from '../realtime/sockets';
 import type { Services } from '../services';
@@ -30,6 +31,7 @@ export function backgroundJobs(services: Services, sockets: Sockets): Jobs {
     { name: 'Mailing alerts', pause: SECOND / 2, run: () => mailDueAlerts(services) },
     { name: 'Removing deleted records', pause: SECOND, run: () => purgeDeleted(services) },
     { name: 'Sweeping sign-ins', pause: 30 * SECOND, run: () => sweepSignIns(services) },
+    { name: 'Sweeping chats', pause: 30 * SECOND, run: () => sweepChats(services) },
     { name: 'Sweeping counters', pause: 30 * SECOND, run: counterSweeper(services) },
     { name: 'Checking sockets', pause: SECOND, run: sockets.patrol },
   ];

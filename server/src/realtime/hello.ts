@@ -57,7 +57,7 @@ export async function admit(
     return {
       ...watching,
       participant: finderOf(chat),
-      topics: watching.topics.concat(`chat:${chat.id}`),
+      topics: watching.topics.concat(`chat:${chat.firstChatId}`),
     };
   }
   if (type === 'watch' && typeof shortCode === 'string') {
