@@ -9,6 +9,7 @@ import {
   openChat,
   privateLink,
   say,
+  switchLanguage,
   write,
 } from './steps';
 
@@ -29,7 +30,7 @@ for (const way of ['socket', 'polling']) {
       visibility: { traveling: ['email'] },
     });
     await expect(page.getByRole('heading')).toHaveText(['Red suitcase']);
-    await expect(page.getByRole('listitem')).toHaveText(['Email me@example.com']);
+    await expect(page.getByRole('main').getByRole('listitem')).toHaveText(['Email me@example.com']);
     expect(await page.content()).not.toMatch(/912 ?345|Augusta|€50/);
     expect(await owner.scans(tag.id)).toHaveLength(1);
 
@@ -37,7 +38,8 @@ for (const way of ['socket', 'polling']) {
     await owner.editTag(tag.id, { name: 'Green suitcase' });
     await expect(page.getByRole('heading')).toHaveText('Green suitcase');
     await owner.delete(`/tags/${tag.id}`);
-    await expect(page.getByRole('main')).toHaveText('This tag is no longer active.');
+    await expect(page.getByLabel('Code on the tag')).toBeVisible();
+    await expect(page.getByRole('heading')).toHaveText('This tag is no longer active.');
   });
 }
 
@@ -96,9 +98,10 @@ test('the language comes from the browser, and a switch is remembered', async ({
   await page.goto(tag.url);
   await expect(button(page, 'راسل المالك')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
-  await page.locator('footer summary').click();
-  await page.getByRole('link', { name: '日本語' }).click();
+  await switchLanguage(page, '日本語');
   await expect(page.locator('html')).toHaveAttribute('lang', 'ja');
+  await owner.editTag(tag.id, { name: 'Pet collar' });
+  await expect(page.getByRole('heading')).toHaveText('ペットの首輪');
   await openChat(page, tag);
   await expect(button(page, '送信')).toBeVisible();
 });

@@ -66,6 +66,17 @@ test('a draft survives a reload, and is forgotten once sent', async ({ page, own
   expect(await page.evaluate(() => sessionStorage.length + localStorage.length)).toBe(0);
 });
 
+test('what release 0.1.0 left unsent in a tab is still there', async ({ page, owner }) => {
+  const { chatId } = await beginChat(page, owner);
+  const unsent = [{ clientId: crypto.randomUUID(), body: 'Desk 4', failure: { code: 'offline' } }];
+  const saved = JSON.stringify({ text: 'Half a thought', unsent });
+  await page.evaluate(([key, value]) => sessionStorage.setItem(key, value), [chatId, saved]);
+  await page.reload();
+  await expect(draft(page)).toHaveValue('Half a thought');
+  await button(page, 'Retry').click();
+  await expect(page.getByText('· Sent')).toHaveCount(2);
+});
+
 test('nothing that a browser sends for one tag comes from another', async ({ page, owner }) => {
   await owner.buy();
   const { tag } = await beginChat(page, owner);

@@ -31,6 +31,7 @@ async function inChat() {
 }
 
 const draftIn = ({ text }) => /<textarea[^>]*>([^<]*)</.exec(text)?.[1];
+const wordsIn = ({ text }) => text.replace(/<[^>]*>/g, '');
 
 test('a form posted twice stores one message, and with another text a second', async () => {
   const { browser, bodies } = await inChat();
@@ -47,7 +48,7 @@ test('every refusal names its cause and keeps the draft', async () => {
   async function expectRefusal(body, status, cause) {
     const answer = await browser.submit('messages', { formId: 'a', body });
     expect([answer.status, draftIn(answer)]).toEqual([status, body]);
-    expect(answer.text).toContain(cause);
+    expect(wordsIn(answer)).toContain(cause);
   }
   await expectRefusal('', 400, 'Write a message first.');
   await expectRefusal('😀'.repeat(1001), 400, 'Use at most 1000 characters.');
@@ -64,6 +65,54 @@ test('every refusal names its cause and keeps the draft', async () => {
   browser.cookies.clear();
   await expectRefusal('Gate 12', 403, 'Turn on cookies or JavaScript');
   expect(await bodies()).toEqual(Array(10).fill('Hello'));
+});
+
+const HANDED_IN = { formId: 'a', state: 'handedIn', placeKind: 'police', place: 'Rossio' };
+
+test.each([
+  ['placeKind', 'castle', 'Choose one of these.'],
+  ['place', ' \u200b', 'Name the place'],
+  ['place', '😀'.repeat(201), 'Use at most 200 characters.'],
+  ['reference', 'H'.repeat(61), 'Use at most 60 characters.'],
+  ['keptUntil', '2027-02-30', 'Enter a whole date'],
+])(
+  'a bad %s gets its cause at the field, and the form keeps the rest',
+  async (name, value, cause) => {
+    const { browser, bodies } = await inChat();
+    const { status, text } = await browser.submit('messages', { ...HANDED_IN, [name]: value });
+    expect(status).toBe(400);
+    expect(text).toContain(`id="${name}-problem" class="failure">${cause}`);
+    expect(text).toContain(`value="${name === 'placeKind' ? 'Rossio' : value}"`);
+    expect(await bodies()).toEqual([]);
+  },
+);
+
+test('whereabouts can be posted again after an outage, and are stored once', async () => {
+  const { browser, bodies } = await inChat();
+  const down = vi.spyOn(server.services.db, 'write').mockRejectedValue(unavailable('Down.'));
+  const { text } = await browser.submit('messages', HANDED_IN);
+  down.mockRestore();
+  const hidden = [...text.matchAll(/type="hidden" name="(\w+)" value="(\w+)"/g)];
+  const kept = Object.fromEntries(hidden.map(([, name, value]) => [name, value]));
+  await Promise.all([browser.submit('messages', kept), browser.submit('messages', kept)]);
+  expect(await bodies()).toEqual(['I handed it in: Police · Rossio']);
+});
+
+test('the quick reply that names no place is not offered, and still reads when stored', async () => {
+  const { browser } = await inChat();
+  await browser.submit('messages', { formId: 'a', quickReply: 'leftAtLostAndFound' });
+  const page = await browser.chatPage('?lang=de');
+  expect(page).toContain('im Fundbüro abgegeben</p>');
+  expect(page).not.toContain('value="leftAtLostAndFound"');
+});
+
+test('a first message that finds the tag full says when to try again', async () => {
+  const { tag, browser } = await inChat();
+  await server.advance(11 * MINUTE);
+  for (let count = 0; count < 20; count++) await (await server.finder(tag).startChat()).say('Hi');
+  const answer = await browser.submit('messages', { formId: 'a', body: 'Gate 12' });
+  expect([answer.status, draftIn(answer)]).toEqual([429, 'Gate 12']);
+  expect(wordsIn(answer)).toContain('cannot take new chats right now. Try again in 24 h.');
 });
 
 test('a long chat reads page by page without the script', async () => {
@@ -110,7 +159,7 @@ test('a browser with neither script nor cookies is told so, and uses up no chat'
 
 test('at the limit of new chats the form says when to try again', async () => {
   const { tag } = await server.ownerWithTag();
-  for (let count = 0; count < 20; count++) await server.finder(tag).startChat();
+  for (let count = 0; count < 20; count++) await (await server.finder(tag).startChat()).say('Hi');
   const browser = browserAt(tag);
   await browser.chatPage();
   const { status, text } = await browser.submit('chat');

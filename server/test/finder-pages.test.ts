@@ -53,6 +53,27 @@ test.each([
   expect(text).toContain(`<html lang="${language}"`);
 });
 
+test('the steps follow the Lost message, the button and the contacts', async () => {
+  const contact = { phone: '+442079460958' };
+  const lost = { mode: 'lost', lostMessage: 'Please!', contact, visibility: { lost: ['phone'] } };
+  const { tag } = await server.ownerWithTag(lost);
+  expect((await server.finder(tag, PAGE).scan()).text).toMatch(
+    /QR Luggage Tag.*Please!.*Message the owner.*\+44 20 7946 0958.*Say where it is.*No need to wait/,
+  );
+});
+
+test("suggestions are in the finder's language on the page, and as stored in JSON", async () => {
+  const lostMessage = 'My pet is lost. Please keep them safe and message me right away.';
+  const { tag } = await server.ownerWithTag({ name: 'Tierhalsband', mode: 'lost', lostMessage });
+  const finder = server.finder(tag, { 'accept-language': 'ja' });
+  expect((await finder.scan(PAGE)).text).toMatch(/ペットの首輪.*ペットが迷子になっています/);
+  const stored = { name: 'Tierhalsband', lost: { message: lostMessage } };
+  expect((await finder.scan()).body).toMatchObject(stored);
+  const state = `/t/${tag.shortCode}/state`;
+  expect((await finder.get(state)).body.page).toMatchObject(stored);
+  expect((await finder.get(`${state}?lang=ar`)).body.page.name).toBe('طوق حيوان أليف');
+});
+
 test('the script is served compressed and for good', async () => {
   const { tag } = await server.ownerWithTag();
   const [, path] = /<script defer src="([^"]+)"/.exec((await server.finder(tag, PAGE).scan()).text);

@@ -1,15 +1,16 @@
 /** The pages that show no tag. They have no script. */
+import { waitText } from '../complaints';
 import { html } from '../html';
 import type { Html } from '../html';
 import type { IconName } from '../icons';
 import type { ServedWords } from '../languages';
 import type { Complaint } from '../scene';
-import { actionComplaint, complaintText, icon, productMark } from './parts';
+import { actionComplaint, icon, productMark } from './parts';
 
 /** The language switch submits this form, so that a typed code is kept. */
 export const CODE_FORM_ID = 'code-form';
 
-export function notice(picture: IconName, heading: Html | string, below?: Html): Html {
+export function notice(picture: IconName, heading: string, below?: Html): Html {
   return html`<main id="notice">
     ${productMark()}
     <div class="disc">${icon(picture)}</div>
@@ -48,8 +49,10 @@ export function setbackScreen(words: ServedWords, { complaint, retryPath, posted
   const below = posted
     ? repost(words, retryPath, posted)
     : html`<a class="primary" href="${retryPath}">${words.retry}</a>`;
-  const heading = complaintText(words, complaint) || complaint.text;
-  return notice(complaint.retryAt ? 'clock' : 'cloud', heading, below);
+  const { text, retryAt } = complaint;
+  return retryAt
+    ? notice('clock', `${text} ${waitText(words, retryAt - Date.now())}`, below)
+    : notice('cloud', text, below);
 }
 
 export interface CodeEntry {
