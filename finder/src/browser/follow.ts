@@ -116,7 +116,8 @@ export function follow(
   }
 
   function hold(held: HeldChat): void {
-    if (held.id === followed.chat?.id) followed.chat = held;
+    const { id, finderToken } = followed.chat ?? {};
+    if (held.id === id && held.finderToken === finderToken) followed.chat = held;
     else {
       disconnect();
       listen(held);

@@ -80,6 +80,6 @@ export const ar: OwnWords = {
     forOwners: 'لديك بطاقة؟ سجّل الدخول',
     stopQuestion: 'إيقاف رسائل البريد عن هذه المحادثة؟',
     stopped: 'توقفت الرسائل وحُذف بريدك.',
-    mailLinkInvalid: 'لم يعد هذا الرابط يفتح أي محادثة.',
+    mailLinkInvalid: 'لم يعد هذا الرابط يعمل.',
   },
 };

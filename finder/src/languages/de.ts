@@ -82,6 +82,6 @@ export const de: OwnWords = {
     forOwners: 'Eigener Anhänger? Anmelden',
     stopQuestion: 'E-Mails zu diesem Chat abbestellen?',
     stopped: 'Die E-Mails sind abbestellt, und Ihre Adresse ist gelöscht.',
-    mailLinkInvalid: 'Dieser Link öffnet keinen Chat mehr.',
+    mailLinkInvalid: 'Dieser Link funktioniert nicht mehr.',
   },
 };

@@ -81,7 +81,7 @@ export const en = {
     forOwners: 'Own a tag? Sign in',
     stopQuestion: 'Stop the emails about this chat?',
     stopped: 'The emails have stopped, and your address is erased.',
-    mailLinkInvalid: 'This link no longer opens a chat.',
+    mailLinkInvalid: 'This link no longer works.',
   },
 };
 

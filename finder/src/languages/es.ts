@@ -82,6 +82,6 @@ export const es: OwnWords = {
     forOwners: '¿Tienes una etiqueta? Inicia sesión',
     stopQuestion: '¿Dejar de recibir correos de este chat?',
     stopped: 'Ya no recibirás correos y tu dirección se ha borrado.',
-    mailLinkInvalid: 'Este enlace ya no abre ningún chat.',
+    mailLinkInvalid: 'Este enlace ya no funciona.',
   },
 };

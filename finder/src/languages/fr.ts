@@ -82,6 +82,6 @@ export const fr: OwnWords = {
     forOwners: 'Vous avez une étiquette\u00a0? Connectez-vous',
     stopQuestion: 'Arrêter les e-mails de cette discussion\u00a0?',
     stopped: 'Les e-mails sont arrêtés et votre adresse est effacée.',
-    mailLinkInvalid: 'Ce lien n’ouvre plus de discussion.',
+    mailLinkInvalid: 'Ce lien ne fonctionne plus.',
   },
 };

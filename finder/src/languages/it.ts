@@ -81,6 +81,6 @@ export const it: OwnWords = {
     forOwners: 'Hai un’etichetta? Accedi',
     stopQuestion: 'Interrompere le email di questa chat?',
     stopped: 'Le email sono interrotte e il tuo indirizzo è stato cancellato.',
-    mailLinkInvalid: 'Questo link non apre più nessuna chat.',
+    mailLinkInvalid: 'Questo link non funziona più.',
   },
 };

@@ -82,6 +82,6 @@ export const ja: OwnWords = {
     forOwners: 'タグをお持ちの方はログイン',
     stopQuestion: 'このチャットのメールを停止しますか？',
     stopped: 'メールを停止し、アドレスを削除しました。',
-    mailLinkInvalid: 'このリンクではもうチャットを開けません。',
+    mailLinkInvalid: 'このリンクはもう使えません。',
   },
 };

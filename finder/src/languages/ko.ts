@@ -80,6 +80,6 @@ export const ko: OwnWords = {
     forOwners: '태그 주인이신가요? 로그인',
     stopQuestion: '이 채팅의 이메일을 중지할까요?',
     stopped: '이메일이 중지되었고 주소가 삭제되었습니다.',
-    mailLinkInvalid: '이 링크로는 더 이상 채팅을 열 수 없습니다.',
+    mailLinkInvalid: '이 링크는 더 이상 사용할 수 없습니다.',
   },
 };

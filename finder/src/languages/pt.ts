@@ -81,6 +81,6 @@ export const pt: OwnWords = {
     forOwners: 'Tem uma etiqueta? Entrar',
     stopQuestion: 'Parar os e-mails desta conversa?',
     stopped: 'Os e-mails pararam e o seu endereço foi apagado.',
-    mailLinkInvalid: 'Este link já não abre nenhuma conversa.',
+    mailLinkInvalid: 'Este link já não funciona.',
   },
 };

@@ -81,6 +81,6 @@ export const ru: OwnWords = {
     forOwners: 'Есть своя бирка? Войти',
     stopQuestion: 'Отключить письма об этом чате?',
     stopped: 'Письма отключены, ваш адрес удалён.',
-    mailLinkInvalid: 'Эта ссылка больше не открывает чат.',
+    mailLinkInvalid: 'Эта ссылка больше не работает.',
   },
 };

@@ -81,6 +81,6 @@ export const vi: OwnWords = {
     forOwners: 'Bạn có thẻ? Đăng nhập',
     stopQuestion: 'Ngừng gửi email về cuộc trò chuyện này?',
     stopped: 'Đã ngừng gửi email và xóa địa chỉ của bạn.',
-    mailLinkInvalid: 'Liên kết này không còn mở được cuộc trò chuyện.',
+    mailLinkInvalid: 'Liên kết này không còn hoạt động.',
   },
 };

@@ -80,6 +80,6 @@ export const zh: OwnWords = {
     forOwners: '有自己的标签？登录',
     stopQuestion: '停止此对话的邮件通知？',
     stopped: '邮件通知已停止，您的邮箱已删除。',
-    mailLinkInvalid: '此链接已无法打开对话。',
+    mailLinkInvalid: '此链接已失效。',
   },
 };

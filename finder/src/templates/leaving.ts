@@ -71,7 +71,7 @@ export function otherChatScreen(words: Words, own: OwnChat): Html {
     ${privateLink(words, own)}${actionComplaint(words, own.complaints)}
     <a ${leadsTo(own.code, 'chat')} class="primary">${stay}</a>
     <form method="post">
-      <button class="primary quiet" data-action="resume">${open}</button>
+      <button class="primary quiet" name="replace" value="1" data-action="resume">${open}</button>
     </form>
   </main>`;
 }

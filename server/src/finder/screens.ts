@@ -6,6 +6,7 @@ import type { Complaints, Scene, TagState } from '@qr-tag/finder/scene';
 import { tagContent } from '@qr-tag/finder/tag-content';
 import { chatScreen } from '@qr-tag/finder/templates/chat';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { noteLanguage } from '../chats/language';
 import { listMessages, markSeen } from '../chats/messages';
 import { finderOf } from '../chats/participants';
 import type { Refusal } from '../errors';
@@ -50,7 +51,9 @@ export async function sendTagPage(
   visit: Visit,
   { complaints, refused }: Aftermath = {},
 ): Promise<FastifyReply> {
-  const state = await stateIn(services, visit, languageOf(reply.request));
+  const language = languageOf(reply.request);
+  if (visit.chat) await noteLanguage(services, visit.chat, language);
+  const state = await stateIn(services, visit, language);
   const code = visit.tag.shortCode;
   return sendPage(reply, (words) => tagContent(words, code, state, complaints), refused);
 }
@@ -80,6 +83,7 @@ export async function sendChat(
   const { step = 'chat', typed = {}, complaints = {}, refused } = aftermath;
   const { request } = reply;
   const language = languageOf(request);
+  await noteLanguage(services, row, language);
   const before = Number(parameter(request, 'before', /^\d{1,9}$/)) || 'latest';
   const { messages, seen } = await listMessages(services.db, row, { before });
   const chat = await toHeldChat(services, row);
