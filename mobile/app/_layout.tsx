@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { GestureHandlerRootView, KeyboardProvider } from '@/components/layout/phone-views';
 import { ScreenStack } from '@/components/layout/ScreenStack';
 import { TapShield } from '@/components/layout/TapShield';
 import { LanguageProvider } from '@/context/LanguageProvider';

@@ -1,12 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WindowProvider } from '@/context/WindowContext';
 import { usePalette } from '@/hooks/usePalette';
 import { TapShield } from './TapShield';
+import { GestureHandlerRootView, KeyboardAvoidingView } from './phone-views';
 
 interface OverlayProps {
   label: string;

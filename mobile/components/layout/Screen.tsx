@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE } from '@/constants/theme';
@@ -9,6 +8,7 @@ import { paletteStyles } from '@/hooks/usePalette';
 import { SCROLLER } from '@/services/display/scrolling';
 import { ScreenHeader } from './ScreenHeader';
 import type { ScreenHeaderProps } from './ScreenHeader';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './phone-views';
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;

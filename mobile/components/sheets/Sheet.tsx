@@ -1,4 +1,3 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/locales';
 import { SheetScroller } from './SheetScroller';
+import { BottomSheet } from './bottom-sheet';
 
 interface SheetProps {
   title: string;

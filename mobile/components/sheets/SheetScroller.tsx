@@ -1,9 +1,9 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef } from 'react';
 import { TextInput, View } from 'react-native';
 import type { LayoutChangeEvent, ViewProps } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { KeyboardController } from '@/components/layout/phone-views';
+import { BottomSheetScrollView } from './bottom-sheet';
 
 const ROOM_FOR_ERROR = 28;
 

@@ -1,0 +1,1 @@
+export { BottomSheet, BottomSheetScrollView } from './sheet-library';
