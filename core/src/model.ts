@@ -73,6 +73,10 @@ export interface Tag extends TagDetails {
   shortCode: string;
   url: string;
   version: number;
+  /** The `editId` of the last save, by which a client knows a save whose answer it missed. */
+  lastEditId: string | null;
+  /** The last mode other than Lost, which a recovered tag goes back to. */
+  modeBeforeLost: Exclude<Mode, 'lost'>;
   active: boolean;
   /** A lapsed plan leaves only the tag saved last editable. */
   locked: boolean;
