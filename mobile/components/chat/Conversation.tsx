@@ -1,8 +1,8 @@
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Banner } from '@/components/feedback/Banner';
+import { KeyboardAvoidingView } from '@/components/layout/phone-views';
 import { SIZE } from '@/constants/theme';
 import { useDismissal } from '@/hooks/useDismissal';
 import type { OpenThread } from '@/hooks/useThread';
