@@ -1,5 +1,6 @@
 /** The product's records as they travel over the wire. Times are ISO 8601 strings. */
 import type { Language } from './languages';
+import type { Phrase } from './locales/phrase';
 import type { QuickReply } from './quick-replies';
 import type { Whereabouts } from './whereabouts';
 
@@ -50,6 +51,8 @@ export interface User extends Plan {
   language: Language;
   pushEnabled: boolean;
   emailAlerts: boolean;
+  /** The last mail to `email` was refused, or given up. */
+  mailFailing: boolean;
   /** A lapse switched Private Mode off, and the owner has not dismissed the notice. */
   lapseNotice: boolean;
   createdAt: string;
@@ -139,7 +142,9 @@ export interface Chat {
 
 export interface Alert {
   id: string;
+  /** In English. `phrase` is the same for any language. */
   text: string;
+  phrase: Phrase;
   tagId: string;
   /** Set for a message's alert, null for a scan's. */
   sessionId: string | null;

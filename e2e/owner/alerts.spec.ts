@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '@qr-tag/core/limits';
 import { finderClient } from '../../server/test/support/clients';
+import { linksIn, smtpError } from '../../server/test/support/mailbox';
 import { expect, test } from '../support/fixtures';
+import { recordAcknowledgements } from './alert-steps';
 import {
   button,
   chatAbout,
@@ -27,14 +29,6 @@ async function allowNotifications(page: Page) {
     };
   });
   return () => page.evaluate(() => window.raised.map(({ title }) => title));
-}
-
-function recordAcknowledgements(page: Page) {
-  const sent: string[] = [];
-  page.on('websocket', (socket) =>
-    socket.on('framesent', ({ payload }) => payload.includes('alert:ack') && sent.push(payload)),
-  );
-  return sent;
 }
 
 test('Acceptance 6: with the app hidden, a notification names the tag and the city', async ({
@@ -67,14 +61,13 @@ test('Acceptance 6: with no app connected, an email comes within 10 seconds', as
 }) => {
   const tag = await owner.createTag();
   await finderPage.goto(tag.url);
-  const alerts = () =>
-    mailbox.mails.filter(({ to, subject }) => to === owner.email && !/^Sign in/.test(subject));
+  const alerts = () => mailbox.sentTo(owner.email);
   await expect
     .poll(alerts, { timeout: 10_000, intervals: [100] })
     .toMatchObject([{ subject: scannedIn('Unknown city') }]);
 
   const page = await openApp();
-  await page.goto(/http\S+/.exec(alerts()[0].text)![0]);
+  await page.goto(linksIn(alerts()[0])[0]);
   await button(page, 'Scan history').click();
   await expect(page.getByRole('group', { name: 'Scan history' })).toContainText('Unknown city');
 });
@@ -148,4 +141,47 @@ test('a long scan history reads on as it is scrolled', async ({ server, owner, o
     await page.mouse.wheel(0, 2000);
     expect(await page.getByText('City 1', { exact: true }).count()).toBe(1);
   }).toPass({ intervals: [100] });
+});
+
+test('an email’s link in a signed-out browser offers the same chat in the app', async ({
+  server,
+  owner,
+  mailbox,
+  page,
+}) => {
+  const chat = await chatAbout(server, await owner.createTag(), 'Hello');
+  await page.goto(linksIn(await mailbox.take(owner.email, /New message/))[0]);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.enable');
+  const opened: string[] = [];
+  browser.on('Page.frameRequestedNavigation', ({ url }) => opened.push(url));
+  await button(page, 'Open in the app').click();
+  await expect.poll(() => opened).toEqual([`qrluggagetag://chats/${chat.id}`]);
+});
+
+test('the app says that mail is failing, and what turning email alerts off leaves', async ({
+  server,
+  owner,
+  mailbox,
+  ownerPage: page,
+}) => {
+  const tag = await owner.createTag();
+  mailbox.faults.recipient = (to) => to === owner.email && Promise.reject(smtpError(550));
+  await page.goto('about:blank');
+  await finderClient(server.url, tag.shortCode).scan();
+  await gotoLive(page, '/app');
+  await expect(page.getByText(`Mail to ${owner.email} is failing`)).toBeVisible({
+    timeout: 20_000,
+  });
+  mailbox.faults.recipient = null;
+
+  await button(page, 'Open settings').first().click();
+  const toggle = page.getByRole('switch', { name: 'Email alerts' });
+  await expect(page.getByText(/are emailed/)).toBeVisible();
+  await toggle.click();
+  await expect(page.getByRole('dialog')).toContainText('nothing tells you of them');
+  await button(page, 'Turn off').click();
+  await expect(toggle).not.toBeChecked();
+  await expect(page.getByText(/are emailed/)).toBeHidden();
+  await expect(page.getByText(/alerted only while the app is running/)).toBeVisible();
 });

@@ -1,15 +1,18 @@
 import { SECOND } from '@qr-tag/core/limits';
 import { createContext, use, useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { Toast } from '@/components/toasts/Toast';
-import type { ToastContent } from '@/components/toasts/Toast';
+import { AccessibilityInfo, View } from 'react-native';
+import { EdgeStrip } from '@/components/toasts/EdgeStrip';
+import { ToastMessage } from '@/components/toasts/ToastMessage';
+import type { ToastContent } from '@/components/toasts/ToastMessage';
+import { paletteStyles } from '@/hooks/usePalette';
 
 const SHOWN_FOR = 5 * SECOND;
 
 const ToastContext = createContext<(content: ToastContent) => void>(() => {});
 
 export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   const [content, setContent] = useState<ToastContent | null>(null);
   useEffect(() => {
     if (!content) return;
@@ -19,8 +22,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   }, [content]);
   return (
     <ToastContext value={setContent}>
-      {children}
-      <Toast content={content} onDone={() => setContent(null)} />
+      <View style={styles.window}>
+        {children}
+        <EdgeStrip edge="bottom">{content && <ToastMessage {...content} />}</EdgeStrip>
+      </View>
     </ToastContext>
   );
 }
@@ -29,3 +34,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 export function useToast(): (content: ToastContent) => void {
   return use(ToastContext);
 }
+
+const useStyles = paletteStyles((palette) => ({
+  window: { flex: 1, backgroundColor: palette.background },
+}));

@@ -1,6 +1,8 @@
 import Fastify from 'fastify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { accountRoutes } from './account/routes';
+import { alertRoutes } from './alerts/routes';
+import { unsubscribeRoutes } from './alerts/unsubscribing';
 import { authenticateOwner } from './auth/logins';
 import type { Login } from './auth/logins';
 import { loginRoutes, signInRoutes } from './auth/routes';
@@ -18,6 +20,7 @@ import type { Jobs } from './operations/jobs';
 import { statusRoutes } from './operations/routes';
 import ownerApp from './owner-app/routes';
 import { serveSockets } from './realtime/sockets';
+import { replyEmailRoutes } from './reply-emails/routes';
 import { scanRoutes } from './scans/routes';
 import type { Services } from './services';
 import { tagRoutes } from './tags/routes';
@@ -40,6 +43,7 @@ const OWNER_ROUTES = [
   accountRoutes,
   billingRoutes,
   tagRoutes,
+  alertRoutes,
   scanRoutes,
   labelRoutes,
   inboxRoutes,
@@ -82,6 +86,8 @@ export function buildApp(services: Services): FastifyInstance {
   signInRoutes(app, services);
   messageRoutes(app, services);
   const refuse = serveFinders(app, services);
+  replyEmailRoutes(app, services);
+  app.register((open) => unsubscribeRoutes(open, services));
   app.register(ownerApp, {
     publicUrl: settings.publicUrl,
     socialIssuer: settings.social?.issuer ?? null,

@@ -164,7 +164,7 @@ test.each(Object.entries(TO_SERVER))('a stranger’s %s frame gains nothing', as
   const { tag, chat } = scene;
   const strangers = await strangersTo(scene);
   const alertsOfTag = async () =>
-    (await server.dump()).alerts.filter((row) => row.tagId === tag.id);
+    (await server.dump()).outbox.filter((row) => row.tagId === tag.id);
   const [alert] = await alertsOfTag();
   const before = await stateOf(scene);
   const frame = { type, sessionId: chat.id, id: alert.id, ...someMessage() };

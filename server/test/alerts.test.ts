@@ -5,8 +5,7 @@ import { useTestServer } from './support/test-server';
 import { eventually } from './support/waiting';
 
 const server = useTestServer();
-const alertMails = ({ email }) =>
-  server.mailbox.mails.filter(({ to, subject }) => to === email && !subject.startsWith('Sign in'));
+const alertMails = ({ email }) => server.mailbox.sentTo(email);
 
 test('the cap limits alerts, never events, and what it held goes out at the minute’s end', async () => {
   const { owner, tag } = await server.ownerWithTag();

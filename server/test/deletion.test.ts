@@ -28,7 +28,7 @@ test('a deleted tag leaves only its retired code, ends its chats and frees the s
       .filter(([, rows]) => JSON.stringify(rows).includes(text))
       .map(([name]) => name)
       .sort();
-  expect(await holding(tag.id)).toEqual(['alerts', 'chats', 'counters', 'scans', 'tags']);
+  expect(await holding(tag.id)).toEqual(['chats', 'counters', 'outbox', 'scans', 'tags']);
 
   expect((await owner.delete(`/tags/${tag.id}`)).status).toBe(204);
   for (const trace of [tag.id, tag.name, chat.id, 'gate 12', 'Lisbon'])

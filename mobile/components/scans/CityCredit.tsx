@@ -9,7 +9,7 @@ export function CityCredit() {
   return (
     <Link href={CITY_DATA.dbIp} target="_blank" rel="noreferrer" style={styles.link}>
       <Text variant="label" color="muted">
-        {t('scans.approximate')}{' '}
+        {t('notices.cityIsAGuess')}{' '}
         <Text variant="label" color="muted" style={styles.underlined}>
           {t('scans.credit')}
         </Text>

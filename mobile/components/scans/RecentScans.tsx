@@ -4,6 +4,7 @@ import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Skeleton } from '@/components/skeletons/Skeleton';
+import { useMarkTagSeen } from '@/hooks/useMarkTagSeen';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
 import { readRecentScans, writeRecentScans } from '@/services/storage/recent-scans';
@@ -16,6 +17,7 @@ const SHOWN = 3;
 /** The last few scans of a tag. They are kept on the device, like the rest of its details. */
 export function RecentScans({ tagId }: { tagId: string }) {
   const router = useRouter();
+  useMarkTagSeen(tagId);
   const { currentData, error, refetch } = useListScansInfiniteQuery(tagId);
   const fresh = useMemo(() => currentData?.pages[0]?.scans.slice(0, SHOWN), [currentData]);
   useEffect(() => fresh && writeRecentScans(tagId, fresh), [tagId, fresh]);

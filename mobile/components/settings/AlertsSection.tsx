@@ -1,4 +1,6 @@
 import type { User } from '@qr-tag/core/model';
+import { useState } from 'react';
+import { EmailsOffDialog } from '@/components/alerts/EmailsOffDialog';
 import { Toggle } from '@/components/inputs/Toggle';
 import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
@@ -10,23 +12,33 @@ import { systemNotifications } from '@/services/push/system-notifications';
 import type { PushPermission } from '@/services/push/types';
 
 function adviceFor(permission: PushPermission | null): string | undefined {
-  if (permission === 'undetermined') return t('settings.advice.turnOn');
-  if (permission === 'unavailable') return t('settings.advice.unavailable');
-  if (systemNotifications.openSettings) return t('settings.advice.system');
-  return permission === 'denied' ? t('settings.advice.browser') : undefined;
+  if (permission === 'undetermined') return t('alerts.advice.turnOn');
+  if (permission === 'unavailable') return t('alerts.advice.unavailable');
+  if (systemNotifications.openSettings) return t('alerts.advice.system');
+  return permission === 'denied' ? t('alerts.advice.browser') : undefined;
+}
+
+function emailTrouble({ email, mailFailing }: User): string | undefined {
+  if (!email) return t('alerts.email.noAddress');
+  return mailFailing ? t('alerts.email.failing', { email }) : undefined;
 }
 
 export function AlertsSection({ user }: { user: User }) {
   const [permission, request] = usePushPermission();
   const editProfile = useEditProfile();
+  const [isTurningOff, setIsTurningOff] = useState(false);
+  const isEmailed = user.emailAlerts && user.email !== null;
   return (
-    <Section title={t('settings.alerts')} note={t('settings.alertsNote')}>
+    <Section
+      title={t('alerts.title')}
+      note={t(isEmailed ? 'alerts.noteWithEmail' : 'alerts.noteWithoutEmail')}
+    >
       <RowGroup>
         <Row
           icon="bell"
-          label={t('settings.notifications')}
+          label={t('alerts.notifications')}
           detail={adviceFor(permission)}
-          value={permission ? t(`settings.permission.${permission}`) : undefined}
+          value={permission ? t(`alerts.permission.${permission}`) : undefined}
           onPress={
             permission === 'undetermined'
               ? request
@@ -35,18 +47,19 @@ export function AlertsSection({ user }: { user: User }) {
         />
         <Row
           icon="email"
-          label={t('settings.emailAlerts')}
-          detail={user.email ? undefined : t('settings.noEmail')}
+          label={t('alerts.email.label')}
+          detail={emailTrouble(user)}
           trailing={
             <Toggle
-              label={t('settings.emailAlerts')}
-              value={user.emailAlerts && user.email !== null}
+              label={t('alerts.email.label')}
+              value={isEmailed}
               locked={user.email === null}
-              onChange={(emailAlerts) => editProfile({ emailAlerts })}
+              onChange={(on) => (on ? editProfile({ emailAlerts: true }) : setIsTurningOff(true))}
             />
           }
         />
       </RowGroup>
+      {isTurningOff && <EmailsOffDialog onClose={() => setIsTurningOff(false)} />}
     </Section>
   );
 }

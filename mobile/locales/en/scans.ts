@@ -3,7 +3,11 @@ export const scans = {
   recent: 'Scans',
   chatStarted: 'Chat started',
   noChat: 'No chat',
-  approximate: 'Cities are approximate.',
+  near: 'Near %{city}',
+  again: 'Same browser as before, perhaps a reopened tab',
   credit: 'IP geolocation by DB-IP',
-  empty: { title: 'No scans yet', body: 'Each scan appears here with its time and city.' },
+  empty: {
+    title: 'No scans yet',
+    body: 'Each scan appears here with its time and approximate city.',
+  },
 };

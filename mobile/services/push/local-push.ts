@@ -4,8 +4,11 @@ import { isAppInUse } from './presence';
 import { systemNotifications } from './system-notifications';
 import type { PushService } from './types';
 
-function acknowledge({ id }: Alert): void {
-  ownerSocket.send({ type: 'alert:ack', id });
+let lastAcknowledged: Alert | null = null;
+
+function acknowledge(alert: Alert): void {
+  lastAcknowledged = alert;
+  ownerSocket.send({ type: 'alert:ack', id: alert.id });
 }
 
 async function notify(alert: Alert): Promise<void> {
@@ -14,35 +17,31 @@ async function notify(alert: Alert): Promise<void> {
   await systemNotifications.show(alert).catch(() => {});
 }
 
-/**
- * Raises alerts from the owner's socket, with no push vendor. The server emails an alert that
- * no app acknowledges, so one is acknowledged only when the owner is known to have met it.
- */
+/** Raises alerts from the owner's socket, with no push vendor. */
 export const localPush: PushService = {
   register: systemNotifications.requestPermission,
   permissionStatus: systemNotifications.permissionStatus,
+  acknowledge,
 
   onAlert(handler) {
-    let lastTapped: Alert | null = null;
     const stopFrames = ownerSocket.onFrame((frame) => {
       if ('alert' in frame && frame.alert) {
-        if (isAppInUse()) acknowledge(frame.alert);
-        else void notify(frame.alert);
+        if (!isAppInUse()) void notify(frame.alert);
         handler({ alert: frame.alert, tapped: false });
-      } else if (frame.type === 'ready' && lastTapped) {
-        // A tap also resumes the app, which replaces the socket that the first answer went to.
-        acknowledge(lastTapped);
-        lastTapped = null;
+      } else if (frame.type === 'ready' && lastAcknowledged) {
+        // Coming back to the app replaces the socket that the first answer went to.
+        acknowledge(lastAcknowledged);
+        lastAcknowledged = null;
       }
     });
     const stopTaps = systemNotifications.onTap((alert) => {
-      lastTapped = alert;
       acknowledge(alert);
       handler({ alert, tapped: true });
     });
     return () => {
       stopFrames();
       stopTaps();
+      lastAcknowledged = null;
     };
   },
 };

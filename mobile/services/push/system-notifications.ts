@@ -2,6 +2,7 @@ import type { Alert } from '@qr-tag/core/model';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { t } from '@/locales';
+import { wordsOfAlert } from '@/utils/alerts';
 import type { PushPermission, SystemNotifications } from './types';
 
 const CHANNEL_ID = 'alerts';
@@ -26,6 +27,7 @@ async function ensureChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: t('alerts.channel'),
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
 }
 
@@ -38,10 +40,11 @@ export const systemNotifications: SystemNotifications = {
   },
 
   async show(alert) {
+    const { text, note } = wordsOfAlert(alert);
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
-      content: { body: alert.text, data: { alert }, sound: true },
+      content: { body: note ? `${text}\n${note}` : text, data: { alert }, sound: true },
       trigger: { channelId: CHANNEL_ID },
     });
   },

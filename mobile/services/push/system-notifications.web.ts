@@ -1,5 +1,6 @@
 import { listeners } from '@qr-tag/core/chat/listeners';
 import type { Alert } from '@qr-tag/core/model';
+import { wordsOfAlert } from '@/utils/alerts';
 import type { PushPermission, SystemNotifications } from './types';
 
 const taps = listeners<Alert>();
@@ -19,8 +20,9 @@ export const systemNotifications: SystemNotifications = {
   },
 
   async show(alert) {
+    const { text, note } = wordsOfAlert(alert);
     // The shared tag makes one notification of an alert that reaches several tabs.
-    const notification = new Notification(alert.text, { tag: alert.id });
+    const notification = new Notification(text, { body: note, tag: alert.id });
     shown.add(notification);
     notification.onclose = () => shown.delete(notification);
     notification.onclick = () => {

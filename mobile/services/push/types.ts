@@ -13,6 +13,8 @@ export interface PushService {
   /** Asks for permission to notify. */
   register(): Promise<PushPermission>;
   permissionStatus(): Promise<PushPermission>;
+  /** Tells the server that the owner has met the alert, so that it sends no email. */
+  acknowledge(alert: Alert): void;
   /** Returns the function that removes the handler. */
   onAlert(handler: (event: AlertEvent) => void): () => void;
 }

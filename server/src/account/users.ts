@@ -17,6 +17,7 @@ export function toUser(user: Row<'users'>, now: number): User {
     ...toPlan(user, now),
     pushEnabled: user.pushEnabled === 1,
     emailAlerts: user.emailAlerts === 1,
+    mailFailing: user.mailFailing === 1,
     lapseNotice: user.lapseNotice === 1,
     createdAt: toIso(user.createdAt),
   };

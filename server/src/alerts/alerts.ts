@@ -1,30 +1,40 @@
-import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@qr-tag/core/limits';
+import { say } from '@qr-tag/core/locales/all';
+import { phrase } from '@qr-tag/core/locales/phrase';
+import type { Phrase } from '@qr-tag/core/locales/phrase';
 import type { Alert } from '@qr-tag/core/model';
-import type { Insertable } from 'kysely';
 import { batchedWrite } from '../db/batches';
 import type { Transaction } from '../db/database';
-import type { Flag, Tables } from '../db/tables';
+import type { Flag } from '../db/tables';
 import { isDue, waitLeft } from '../limits/waits';
+import { enqueue, remove, toQueued } from '../mail/queue';
+import type { NewlyQueued } from '../mail/queue';
 import type { Services } from '../services';
 import { lockTags, saveActivity } from '../tags/activity';
 import type { LockedTag } from '../tags/activity';
 
-const CAP = MINUTE;
+export const CAP = MINUTE;
 const WAIT_FOR_ACK = 5 * SECOND;
 const NOTHING_HELD = { heldUntil: null, heldChatId: null, heldCity: null, heldAgain: 0 };
 
 /** A message when it has a chat, and otherwise a scan. */
-interface Cause {
+export interface Cause {
   chatId: string | null;
   city: string | null;
   again: Flag;
 }
 
+export function alertPhrase(name: string, { chatId, city }: Cause): Phrase {
+  if (chatId) return phrase('notices.message', { name });
+  return city
+    ? phrase('notices.scan', { name, city })
+    : phrase('notices.scanWithoutCity', { name });
+}
+
 /** The alerts of one write. They are decided one by one, and stored together. */
 export class RaisedAlerts {
   private readonly now: number;
-  private readonly emails: Insertable<Tables['alerts']>[] = [];
+  private readonly emails: NewlyQueued[] = [];
 
   constructor(now: number) {
     this.now = now;
@@ -42,23 +52,24 @@ export class RaisedAlerts {
 
   releaseIfDue(tag: LockedTag): Alert | null {
     const { now } = this;
-    const { id: tagId, ownerId, name, heldUntil, heldChatId: chatId, heldAgain: again } = tag;
+    const { id: tagId, ownerId: recipient, heldUntil } = tag;
     if (heldUntil === null || waitLeft(heldUntil - CAP, CAP, now) > 0) return null;
-    // Starting with the time keeps new rows together at the table's end.
-    const id = `${now.toString(36)}-${randomUUID()}`;
-    const text = chatId
-      ? `New message about '${name}'`
-      : `Your tag '${name}' was scanned in ${tag.heldCity ?? 'Unknown city'}`;
-    if (tag.emailAlerts) {
-      const dueAt = now + WAIT_FOR_ACK;
-      this.emails.push({ id, tagId, ownerId, chatId, text, again, dueAt, createdAt: now });
-    }
+    const details: Cause = { chatId: tag.heldChatId, city: tag.heldCity, again: tag.heldAgain };
+    const email = toQueued({ kind: 'alert', recipient, tagId, details }, WAIT_FOR_ACK, now);
+    if (tag.emailAlerts) this.emails.push(email);
     Object.assign(tag, NOTHING_HELD, { lastAlertAt: now });
-    return { id, text, tagId, sessionId: chatId };
+    const words = alertPhrase(tag.name, details);
+    return {
+      id: email.id,
+      text: say('en', words),
+      phrase: words,
+      tagId,
+      sessionId: details.chatId,
+    };
   }
 
-  async save(tx: Transaction): Promise<void> {
-    if (this.emails.length > 0) await tx.insertInto('alerts').values(this.emails).execute();
+  save(tx: Transaction): Promise<void> {
+    return enqueue(tx, this.emails);
   }
 }
 
@@ -93,17 +104,34 @@ export async function releaseHeldAlerts(services: Services): Promise<boolean> {
   return ids.length === RELEASE_BATCH;
 }
 
+/** The owner has looked, so the next emails about these tags are not slowed. */
+export async function markTagsSeen(tx: Transaction, tagIds: string[]): Promise<void> {
+  if (tagIds.length === 0) return;
+  await tx
+    .updateTable('tags')
+    .set({ unseenMails: 0 })
+    .where('id', 'in', tagIds)
+    .where('unseenMails', '>', 0)
+    .execute();
+}
+
 const deleteAlert = batchedWrite(
-  async (_: Services, tx, alerts: { id: string; ownerId: string }[]) => {
-    await tx
-      .deleteFrom('alerts')
-      .where((eb) => eb.or(alerts.map((alert) => eb.and(alert))))
+  async (_: Services, tx, alerts: { id: string; recipient: string }[]) => {
+    const emails = await tx
+      .selectFrom('outbox')
+      .selectAll()
+      .where((eb) => eb.or(alerts.map((alert) => eb.and({ ...alert, kind: 'alert' }))))
       .execute();
+    await markTagsSeen(
+      tx,
+      emails.flatMap(({ tagId }) => tagId ?? []),
+    );
+    await remove(tx, emails);
     return alerts.map(() => undefined);
   },
 );
 
 /** The alert has reached its owner, so no email is due. */
 export function acknowledgeAlert(services: Services, ownerId: string, id: string): Promise<void> {
-  return deleteAlert(services, { id, ownerId });
+  return deleteAlert(services, { id, recipient: ownerId });
 }

@@ -5,6 +5,7 @@ import type { Engine, Executor } from './database';
 import { firstRelease } from './migrations/001-first-release';
 import { deletionAndScans } from './migrations/002-deletion-and-scans';
 import { edits } from './migrations/003-edits';
+import { outbox } from './migrations/005-outbox';
 import { account } from './migrations/007-account';
 import { returns } from './migrations/004-returns';
 
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-deletion-and-scans': deletionAndScans,
   '003-edits': edits,
+  '005-outbox': outbox,
   '007-account': account,
   '004-returns': returns,
 };

@@ -2,6 +2,7 @@ import type { Language } from '@qr-tag/core/languages';
 import type { ChatStatus, ItemType, Mode, Plan, Side } from '@qr-tag/core/model';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import type { Generated, Selectable } from 'kysely';
+import type { MailTables } from './mail-tables';
 
 /** SQLite has no booleans. Times are milliseconds since 1970. */
 export type Flag = 0 | 1;
@@ -9,7 +10,7 @@ export type Flag = 0 | 1;
 export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 export const toIso = (time: number): string => new Date(time).toISOString();
 
-export interface Tables {
+export interface Tables extends MailTables {
   users: {
     id: string;
     authSubject: string;
@@ -25,6 +26,7 @@ export interface Tables {
     planEndsAt: number | null;
     pushEnabled: Generated<Flag>;
     emailAlerts: Generated<Flag>;
+    mailFailing: Generated<Flag>;
     lapseNotice: Generated<Flag>;
     /** Counts the owner's saves, to order tags without trusting a clock. */
     saveCount: Generated<number>;
@@ -91,6 +93,11 @@ export interface Tables {
     lastScanAt: number | null;
     lastScanCity: string | null;
     lastAlertAt: Generated<number>;
+    /** Alert emails since the owner last looked. */
+    unseenMails: Generated<number>;
+    lastMailAt: Generated<number>;
+    /** The sum of its chats' `ownerSeen` at the last email. A larger one shows a look since. */
+    readAtLastMail: Generated<number>;
     /** Set while the cap holds an alert back: for `heldChatId`, or else a scan in `heldCity`. */
     heldUntil: number | null;
     heldChatId: string | null;
@@ -122,6 +129,10 @@ export interface Tables {
     ownerSeen: Generated<number>;
     finderSeen: Generated<number>;
     unread: Generated<number>;
+    /** An email has told the owner of this chat. */
+    announced: Generated<Flag>;
+    /** The finder's address is in `replyEmails`. */
+    replyByEmail: Generated<Flag>;
     createdAt: number;
     lastMessageAt: number;
     /** The language of the finder's page, and the city of their scan. */
@@ -141,18 +152,6 @@ export interface Tables {
     /** `Whereabouts` as JSON. */
     whereabouts: string | null;
     sentAt: number;
-  };
-  /** Alerts that go out by email at `dueAt` unless an app acknowledges them first. */
-  alerts: {
-    id: string;
-    tagId: string;
-    ownerId: string;
-    chatId: string | null;
-    text: string;
-    again: Generated<Flag>;
-    attempts: Generated<number>;
-    dueAt: number;
-    createdAt: number;
   };
   /** `scope` is a tag's id, so that its counters go with it, or the name of a server-wide limit. */
   counters: { scope: string; key: string; count: number; expiresAt: number };

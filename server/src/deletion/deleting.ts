@@ -39,7 +39,6 @@ export function deleteTag(services: Services, ownerId: string, tagId: string): P
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) throw notFound('tag');
     await tx.updateTable('chats').set({ ownerId: id }).where('tagId', '=', tagId).execute();
-    await tx.deleteFrom('alerts').where('tagId', '=', tagId).execute();
     await purgeSome(tx, id);
 
     closePages(tx, `page:${tagId}`);

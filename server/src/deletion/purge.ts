@@ -36,7 +36,7 @@ export async function purgeSome(tx: Transaction, ownerId: string): Promise<boole
     const ofChats = sql<SqlBool>`"chatId" in (select id from chats where ${ofTags('tagId')})`;
     // These are the tables that can hold many rows for one tag. The others follow by cascade.
     const moreIsLeft =
-      (await deleteSome(tx, 'alerts', ['id'], ofTags('tagId'))) ||
+      (await deleteSome(tx, 'outbox', ['id'], ofTags('tagId'))) ||
       (await deleteSome(tx, 'messages', ['chatId', 'seq'], ofChats)) ||
       (await deleteSome(tx, 'chats', ['id'], ofTags('tagId'))) ||
       (await deleteSome(tx, 'counters', ['scope', 'key'], ofTags('scope'))) ||

@@ -1,11 +1,15 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@qr-tag/core/limits';
 import { releaseHeldAlerts } from '../alerts/alerts';
-import { mailDueAlerts } from '../alerts/emails';
+import { composeAlertEmail } from '../alerts/emails';
 import { lapseOverduePlans } from '../billing/purchases';
 import { sweepChats } from '../chats/sweep';
 import { purgeDeleted } from '../deletion/purge';
+import { composeNotice } from '../mail/notices';
+import { Outbox } from '../mail/outbox';
 import type { Sockets } from '../realtime/sockets';
+import { sweepReplyEmails } from '../reply-emails/addresses';
+import { composeReplyEmail } from '../reply-emails/mail';
 import type { Services } from '../services';
 import { counterSweeper, sweepSignIns } from './sweep';
 
@@ -25,10 +29,21 @@ export interface Jobs {
 
 /** All that is due is in the database, so any server can do it, also after a restart. */
 export function backgroundJobs(services: Services, sockets: Sockets): Jobs {
+  const outbox = new Outbox(services, {
+    alert: composeAlertEmail,
+    reply: composeReplyEmail,
+    notice: composeNotice,
+  });
   const jobs: Job[] = [
     { name: 'Ending plans', pause: SECOND, run: () => lapseOverduePlans(services) },
     { name: 'Releasing alerts', pause: SECOND / 2, run: () => releaseHeldAlerts(services) },
-    { name: 'Mailing alerts', pause: SECOND / 2, run: () => mailDueAlerts(services) },
+    { name: 'Tending the outbox', pause: 10 * SECOND, run: () => outbox.tend() },
+    { name: 'Sending queued mail', pause: SECOND / 2, run: () => outbox.sendNext() },
+    {
+      name: 'Erasing finders’ addresses',
+      pause: 30 * SECOND,
+      run: () => sweepReplyEmails(services),
+    },
     { name: 'Removing deleted records', pause: SECOND, run: () => purgeDeleted(services) },
     { name: 'Sweeping sign-ins', pause: 30 * SECOND, run: () => sweepSignIns(services) },
     { name: 'Sweeping chats', pause: 30 * SECOND, run: () => sweepChats(services) },
@@ -54,11 +69,14 @@ export function backgroundJobs(services: Services, sockets: Sockets): Jobs {
   return {
     start: () => void (loops = jobs.map(loop)),
     async runDue() {
-      for (const job of jobs) await finish(job);
+      do {
+        for (const job of jobs) await finish(job);
+      } while (await outbox.finishSlowMails());
     },
     async stop() {
       stopping.abort();
       await Promise.all(loops);
+      await outbox.stop();
     },
   };
 }

@@ -110,11 +110,11 @@ test('signing out on one server closes the socket on the other', async () => {
 test('the alert cap is shared, and each alert is raised and mailed once', async () => {
   const { owner, tag, app } = await ownerOnA();
   const ofTag = `"tagId" = '${tag.id}'`;
-  const allMailed = async () => (await sql(`select 1 from alerts where ${ofTag}`)).length === 0;
+  const allMailed = async () => (await sql(`select 1 from outbox where ${ofTag}`)).length === 0;
   const mailDue = async () => {
     await makeBothRace(
-      'alerts',
-      `update alerts set "dueAt" = 0 where ${ofTag} and attempts = 0`,
+      'outbox',
+      `update outbox set "dueAt" = 0 where ${ofTag} and "scheduledAt" = "createdAt"`,
       allMailed,
     );
     await eventually(allMailed);

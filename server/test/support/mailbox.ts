@@ -17,6 +17,26 @@ export interface ReceivedMail {
 export const smtpError = (responseCode: number) =>
   Object.assign(new Error('Refused'), { responseCode });
 
+/** A fault that keeps a step `waiting` until the test calls `end`. */
+export function hang() {
+  let end;
+  const ended = new Promise<void>((resolve) => (end = resolve));
+  const stall = {
+    end,
+    waiting: 0,
+    wait() {
+      stall.waiting++;
+      return ended;
+    },
+  };
+  return stall;
+}
+
+/** The addresses in a mail's text, the button's first. */
+export const linksIn = ({ text }: ReceivedMail) => text.match(/https?:\S+/g);
+
+const isSignIn = ({ text }: ReceivedMail) => text.includes('#token=');
+
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox(options = {}) {
   /** A test sets these to delay or refuse a step. The last two are given the recipient. */
@@ -63,9 +83,9 @@ export async function startMailbox(options = {}) {
   }
 
   /** Waits for a mail that no earlier call has returned. */
-  async function take(to: string, subject = /./) {
+  async function takeWhere(to: string, matches: (mail: ReceivedMail) => boolean) {
     const mail = await eventually(
-      () => mails.find((one) => one.to === to && subject.test(one.subject) && !taken.has(one)),
+      () => mails.find((one) => one.to === to && matches(one) && !taken.has(one)),
       `a mail to ${to}`,
     );
     taken.add(mail);
@@ -77,8 +97,10 @@ export async function startMailbox(options = {}) {
     url: `smtp://127.0.0.1:${port}`,
     mails,
     faults,
-    take,
-    signInLink: async (to: string) => /http\S+/.exec((await take(to, /^Sign in/)).text)![0],
+    take: (to: string, subject = /./) => takeWhere(to, (one) => subject.test(one.subject)),
+    /** All that has come for this address, apart from sign-in mails. */
+    sentTo: (to: string) => mails.filter((one) => one.to === to && !isSignIn(one)),
+    signInLink: async (to: string) => linksIn(await takeWhere(to, isSignIn))[0],
     start,
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
   };
