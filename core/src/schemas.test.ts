@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { codeRequestSchema } from './account';
 import { check } from './fields';
 import { say } from './locales/all';
-import { contactSchema, emailLinkSchema, newTagSchema } from './schemas';
+import { contactSchema, newTagSchema } from './schemas';
 
 describe('phone numbers', () => {
   test.each([
@@ -93,7 +94,7 @@ test.each(['privatemode', 'constructor', 'toString'])(
 );
 
 test('a sign-in email ignores case, outer spaces and pasted marks, and is one address', () => {
-  expect(check(emailLinkSchema, { email: ' \u200eAna+Tags@Example.COM ' }).value.email).toBe(
+  expect(check(codeRequestSchema, { email: ' \u200eAna+Tags@Example.COM ' }).value.email).toBe(
     'ana+tags@example.com',
   );
   for (const email of [
@@ -102,6 +103,6 @@ test('a sign-in email ignores case, outer spaces and pasted marks, and is one ad
     'a b@example.com',
     '',
   ]) {
-    expect(check(emailLinkSchema, { email }).fields).toHaveProperty('email');
+    expect(check(codeRequestSchema, { email }).fields).toHaveProperty('email');
   }
 });

@@ -89,21 +89,6 @@ export const newTagSchema = record({
 
 export const tagEditSchema = record({ ...tagFields, version: wholeNumber().defined(REQUIRED) });
 
-export const profileSchema = record({
-  alias: text(MAX_LENGTH.alias, { oneLine: true }),
-  pushEnabled: flag(),
-  emailAlerts: flag(),
-  lapseNotice: flag(),
-});
-
-export const emailLinkSchema = record({
-  email: email()
-    .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
-    .defined(phrase('validation.emailMissing')),
-});
-
-export const verifySchema = record({ token: rawText().defined(REQUIRED) });
-export const socialSchema = record({ idToken: rawText().defined(REQUIRED) });
 export const purchaseSchema = record({ product: choice(PRODUCTS).defined(REQUIRED) });
 export const cancelSchema = record({ immediately: flag() });
 export const chatStatusSchema = record({ status: choice(CHAT_STATUSES).defined(REQUIRED) });
@@ -120,4 +105,3 @@ export const messageSchema = record({
 export type ContactEdit = InferType<ReturnType<typeof contactSchema>>;
 export type NewTag = InferType<typeof newTagSchema>;
 export type TagEdit = InferType<typeof tagEditSchema>;
-export type ProfileEdit = InferType<typeof profileSchema>;

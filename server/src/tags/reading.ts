@@ -1,8 +1,9 @@
 import type { Tag } from '@qr-tag/core/model';
 import { tagUrl } from '@qr-tag/core/short-code';
 import type { TagList } from '@qr-tag/core/wire';
-import { findUser } from '../account/users';
 import { toPlan } from '../account/plan';
+import { tagsByLastSave } from '../account/tag-locks';
+import { findUser } from '../account/users';
 import type { Executor } from '../db/database';
 import { toIso } from '../db/tables';
 import type { Row } from '../db/tables';
@@ -13,7 +14,7 @@ import { toVisibility } from './grid';
 
 export type OwnedTag = Row<'tags'> & { unreadChats: number | null };
 
-const ownedTags = (db: Executor, ownerId: string) =>
+export const ownedTags = (db: Executor, ownerId: string) =>
   db
     .selectFrom('tags')
     .selectAll()
@@ -26,15 +27,6 @@ const ownedTags = (db: Executor, ownerId: string) =>
         .as('unreadChats'),
     )
     .where('ownerId', '=', ownerId);
-
-const findLastSaved = (db: Executor, ownerId: string) =>
-  db
-    .selectFrom('tags')
-    .select('id')
-    .where('ownerId', '=', ownerId)
-    .orderBy('lastSave', 'desc')
-    .limit(1)
-    .executeTakeFirst();
 
 export async function findOwnedTag(db: Executor, ownerId: string, id: string): Promise<OwnedTag> {
   const tag = await ownedTags(db, ownerId).where('id', '=', id).executeTakeFirst();
@@ -49,7 +41,9 @@ export async function tagPresenter(
   ownerId: string,
 ): Promise<(row: OwnedTag) => Tag> {
   const isFree = toPlan(await findUser(db, ownerId), now()).plan === 'free';
-  const editable = isFree ? await findLastSaved(db, ownerId) : undefined;
+  const editable = isFree
+    ? await tagsByLastSave(db, ownerId).limit(1).executeTakeFirst()
+    : undefined;
   return (row) => ({
     id: row.id,
     ownerId,
