@@ -8,7 +8,11 @@ const ACCENT = '#FF7B50';
 
 // The server mounts the web build under /app. Expo would put that prefix on a phone's
 // routes and assets too, so it is set only for a command that names the web platform.
-const isForWeb = process.argv.some((argument) => /^(?:--platform=|--)?web$/.test(argument));
+// Metro's workers read this file too, and inherit the environment but not the arguments.
+if (process.argv.some((argument) => /^(?:--platform=|--)?web$/.test(argument))) {
+  process.env.BUILDING_FOR_WEB = '1';
+}
+const isForWeb = process.env.BUILDING_FOR_WEB === '1';
 
 const server = process.env.EXPO_PUBLIC_API_URL ?? '';
 const isPlainHttp = server.startsWith('http://');
