@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const APP_ID = 'app.qrluggagetag';
@@ -36,6 +36,10 @@ function refuseUnusableRelease(): void {
 }
 
 if (process.env.NODE_ENV === 'production' && !isForWeb) refuseUnusableRelease();
+
+const supportedLocales = readdirSync(path.join(__dirname, 'locales'), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
 
 /** What Expo's template and the libraries ask for, and this app never uses. */
 const UNUSED_PERMISSIONS = [
@@ -93,7 +97,7 @@ const config: ExpoConfig = {
       'expo-build-properties',
       { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: isPlainHttp } },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT }],
     [

@@ -16,15 +16,22 @@ let settings;
 function run(program, ...args) {
   return execFileSync(process.execPath, [require.resolve(program), ...args], {
     cwd: project,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...settings },
+    env: {
+      ...process.env,
+      NODE_ENV: undefined,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      CI: '1',
+      ...settings,
+    },
     encoding: 'utf8',
     stdio: 'pipe',
   });
 }
 
 const manifestIn = (folder) => path.join(folder, 'src/main/AndroidManifest.xml');
-const readPlist = (name) =>
-  plist.parse(fs.readFileSync(path.join(project, 'ios/QRLuggageTag', name), 'utf8'));
+const readText = (file) => fs.readFileSync(path.join(project, file), 'utf8');
+const readPlist = (name) => plist.parse(readText(`ios/QRLuggageTag/${name}`));
 
 const appManifest = () => readAndroidManifestAsync(manifestIn(path.join(project, 'android/app')));
 const allowsPlainHttp = async () =>
@@ -38,7 +45,7 @@ function prebuild(server) {
 // Prebuild rewrites package.json, so it runs on a copy.
 beforeAll(() => {
   project = fs.mkdtempSync(path.join(tmpdir(), 'qr-tag-prebuild-'));
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'locales']) {
     fs.cpSync(path.join(mobile, name), path.join(project, name), { recursive: true });
   }
   fs.symlinkSync(modules, path.join(project, 'node_modules'), 'junction');
@@ -89,6 +96,13 @@ test('iOS opens our links and asks for nothing but the local network', () => {
   expect(Object.keys(readPlist('QRLuggageTag.entitlements'))).toEqual([]);
 });
 
+test('both systems are told the twelve languages', () => {
+  const languages = readPlist('Info.plist').CFBundleLocalizations;
+  expect(languages.join(' ')).toBe('ar de en es fr it ja ko pt ru vi zh');
+  const listed = readText('android/app/src/main/res/xml/locales_config.xml');
+  expect(listed.match(/(?<=android:name=")\w+/g)).toEqual(languages);
+});
+
 test('phones get no /app prefix', () => {
   expect(JSON.parse(run('expo/bin/cli', 'config', '--json')).experiments.baseUrl).toBeUndefined();
 });
@@ -98,10 +112,7 @@ test('iOS adopts the scene life cycle, without which a build from Xcode 27 is en
   expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
     { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
   ]);
-  const delegate = fs.readFileSync(
-    path.join(project, 'ios/QRLuggageTag/AppDelegate.swift'),
-    'utf8',
-  );
+  const delegate = readText('ios/QRLuggageTag/AppDelegate.swift');
   expect(delegate).toContain('ExpoReactNativeFactoryProvider');
   expect(delegate).not.toContain('UIWindow(frame:');
 });

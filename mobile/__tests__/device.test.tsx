@@ -1,5 +1,8 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, render, screen, waitFor, within } from 'expo-router/testing-library';
+import { Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { PillButton } from '@/components/buttons/PillButton';
 import { http } from '@/services/api/http';
 import { serverCopies } from '@/services/storage/shelves';
 import { launch, moveToNetwork, newOwner } from './support/app';
@@ -56,4 +59,46 @@ test('a fault while drawing shows a way on, not a blank screen', async () => {
   broken.mockRestore();
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByText('Blue suitcase')).toBeOnTheScreen();
+});
+
+test("a phone never shows one owner's copies to another", async () => {
+  await (await newOwner()).createTag();
+  const firstRun = launch('/');
+  await screen.findByText('Blue suitcase');
+  await waitFor(() => expect(serverCopies.read('account').user).toBeTruthy());
+  firstRun.unmount();
+
+  await newOwner();
+  jest.spyOn(http, 'request').mockRejectedValue({ isAxiosError: true });
+  launch('/');
+  await screen.findByText('Could not load this');
+  expect(screen.queryByText('Blue suitcase')).toBeNull();
+});
+
+test('a second tap that a busy phone reports on the same control counts for nothing', () => {
+  const onPress = jest.fn();
+  render(<PillButton label="Send" onPress={onPress} />);
+  const tapAt = (pageX) =>
+    fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX, pageY: 500 } });
+  tapAt(100);
+  tapAt(108);
+  expect(onPress).toHaveBeenCalledTimes(1);
+  tapAt(200);
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test("a sheet stands in keyboard-controller's avoiding view, behind a shield at first", async () => {
+  const tag = await (await newOwner()).createTag();
+  launch(`/tags/${tag.id}`);
+  fireEvent.press(await screen.findByRole('button', { name: /Mode/ }), {
+    nativeEvent: { pageX: 100, pageY: 300 },
+  });
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  const shields = () => sheet.queryAllByTestId('tap-shield', { includeHiddenElements: true });
+  expect(shields().at(-1)).toHaveStyle(StyleSheet.absoluteFill);
+  await waitFor(() => expect(shields()).toHaveLength(0));
+
+  const avoiding = sheet.UNSAFE_getByType(KeyboardAvoidingView);
+  expect(avoiding.props.behavior).toBe('padding');
+  expect(within(avoiding).getByRole('radio', { name: /Lost/ })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import type { Middleware } from '@reduxjs/toolkit';
+import { claimsOf } from '@/services/session/claims';
 import { forgetOwner, serverCopies } from '@/services/storage/shelves';
 import { readToken, writeToken } from '@/services/storage/token';
 import type { RootState } from './index';
@@ -7,10 +8,16 @@ import { sessionEnded } from './session';
 export function restoreState(): Partial<RootState> {
   const token = readToken();
   if (!token) return {};
+  const account = serverCopies.read<RootState['account']>('account');
+  // Someone else can have signed in during a run in which the keychain kept these files shut.
+  if (account?.user && account.user.id !== claimsOf(token).sub) {
+    forgetOwner();
+    return { session: { token } };
+  }
   const tags = serverCopies.read<RootState['tags']>('tags');
   return {
     session: { token },
-    account: serverCopies.read<RootState['account']>('account'),
+    account,
     // Turns count the requests of one run.
     tags: tags && { ...tags, turns: {} },
   };

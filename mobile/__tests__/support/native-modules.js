@@ -2,13 +2,19 @@
 
 // MMKV keeps its values in memory under Jest, but still imports its native bridge.
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  // The library's stand-in is a plain view, which a test could not tell from any other.
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 
 // Only NetInfo's native half is replaced, so that its own handling of events runs.
 Object.assign(require('react-native').NativeModules.RNCNetInfo, {
@@ -28,6 +34,8 @@ jest.mock('expo-secure-store', () => {
   const getItem = (key) => values.get(key) ?? null;
   const setItem = (key, value) => void values.set(key, value);
   return {
+    __esModule: true,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
     getItem,
     setItem,
     getItemAsync: async (key) => getItem(key),

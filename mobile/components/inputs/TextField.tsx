@@ -7,6 +7,7 @@ import { Text } from '@/components/text/Text';
 import { SIZE, TYPE } from '@/constants/theme';
 import { paletteStyles, usePalette } from '@/hooks/usePalette';
 import { t } from '@/locales';
+import { LINE_START } from '@/services/language/platform';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -104,7 +105,7 @@ const useStyles = paletteStyles((palette) => ({
     paddingTop: LABEL_HEIGHT,
     paddingBottom: 10,
     color: palette.text,
-    textAlign: 'left',
+    textAlign: LINE_START,
     textAlignVertical: 'top',
     outlineStyle: 'solid',
     outlineWidth: 0,
