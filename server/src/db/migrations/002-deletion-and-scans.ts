@@ -13,10 +13,8 @@ export async function deletionAndScans(db: Kysely<unknown>): Promise<void> {
       .on('users')
       .column('deletedAt')
       .where('deletedAt', 'is not', null),
-    db.schema.createIndex('alerts_tagId').on('alerts').column('tagId'),
     db.schema.dropIndex('counters_expiresAt'),
     addFlag('scans', 'again'),
-    addFlag('alerts', 'again'),
     addFlag('tags', 'heldAgain'),
   ];
   for (const step of steps) await step.execute();
