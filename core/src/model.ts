@@ -134,6 +134,8 @@ export interface Chat {
   whereaboutsAt: string | null;
   status: ChatStatus;
   archived: boolean;
+  /** The finder gave an address, so a reply that they do not see is emailed. */
+  replyEmail: boolean;
   unread: number;
   lastMessage: (MessageContent & { sender: Side }) | null;
   createdAt: string;

@@ -29,7 +29,7 @@ const ownedChats = (db: Executor, ownerId: string) =>
       join.onRef('located.chatId', '=', 'chats.id').on('located.seq', '=', LATEST_WHEREABOUTS),
     )
     .select(['chats.id', 'tagId', 'name', 'itemType', 'privateMode', 'number', 'status', 'endedAt'])
-    .select(['unread', 'city', 'language', 'chats.createdAt', 'lastMessageAt'])
+    .select(['unread', 'city', 'language', 'replyByEmail', 'chats.createdAt', 'lastMessageAt'])
     .select(['messages.sender', 'messages.body', 'messages.quickReply', 'messages.whereabouts'])
     .select(['located.whereabouts as latestWhereabouts', 'located.sentAt as whereaboutsAt'])
     .where('chats.ownerId', '=', ownerId);
@@ -53,6 +53,7 @@ function toChat(row: InferResult<ReturnType<typeof ownedChats>>[number], now: nu
     number: row.number,
     city: row.privateMode ? null : row.city,
     language: row.language,
+    replyEmail: row.replyByEmail === 1,
     whereabouts: latestWhereabouts ? JSON.parse(latestWhereabouts) : null,
     whereaboutsAt: whereaboutsAt === null ? null : toIso(whereaboutsAt),
     status: row.status,

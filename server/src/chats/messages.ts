@@ -3,6 +3,7 @@ import type { Alert, Message, MessageContent, Side } from '@qr-tag/core/model';
 import { phrases as english } from '@qr-tag/core/phrases/en';
 import type { MessageDraft, MessageList, ServerFrame } from '@qr-tag/core/wire';
 import { sql } from 'kysely';
+import { queueReplyEmails } from '../alerts/finder-replies';
 import type { Executor, Transaction } from '../db/database';
 import { toIso } from '../db/tables';
 import type { Row } from '../db/tables';
@@ -81,6 +82,7 @@ export async function saveMessages(
 ): Promise<void> {
   await tx.insertInto('messages').values(added).execute();
   await updateEach(tx, 'chats', LAST_MESSAGE, chats);
+  await queueReplyEmails(tx, chats, added);
 }
 
 export function announceMessage(

@@ -17,11 +17,19 @@ export const finderOf = ({ firstChatId, tagId }: Row<'chats'>): Participant => (
 });
 
 export async function findChatByToken(db: Executor, token: string): Promise<Row<'chats'> | null> {
+  const tokenHash = hashToken(token);
+  const opened = db
+    .selectFrom('chats')
+    .select('id')
+    .where('tokenHash', '=', tokenHash)
+    .unionAll(
+      db.selectFrom('mailedTokens').select('chatId as id').where('tokenHash', '=', tokenHash),
+    );
   const chat = await db
     .selectFrom('chats')
     .innerJoin('users', 'users.id', 'chats.ownerId')
     .selectAll('chats')
-    .where('tokenHash', '=', hashToken(token))
+    .where('chats.id', '=', opened)
     .where('users.deletedAt', 'is', null)
     .executeTakeFirst();
   return chat ?? null;

@@ -1,5 +1,6 @@
 /** Closing, blocking and reopening. A browser has at most one open chat about a tag. */
 import type { Chat, ChatStatus } from '@qr-tag/core/model';
+import { eraseReplyEmails } from '../alerts/finder-replies';
 import type { Transaction } from '../db/database';
 import type { Row } from '../db/tables';
 import type { Services } from '../services';
@@ -30,6 +31,7 @@ export async function saveStatus(
       changed.map(({ id }) => id),
     )
     .execute();
+  if (status === 'blocked') await eraseReplyEmails(tx, changed);
   for (const chat of changed)
     tellBothSides(tx, chat, { type: 'session:status', sessionId: chat.id, status });
 }
