@@ -7,7 +7,7 @@ import { en } from './en';
 export type StringKey = Paths<typeof en>;
 
 /** On the web each of these is a file of its own, fetched only by those who read it. */
-const TABLES: Record<Language, () => Promise<object>> = {
+const TABLES: Record<Language, () => Promise<Pick<typeof en, 'conversation'>>> = {
   en: async () => en,
   es: async () => (await import('./es')).es,
   pt: async () => (await import('./pt')).pt,
@@ -24,17 +24,23 @@ const TABLES: Record<Language, () => Promise<object>> = {
 
 const translator = createTranslator<StringKey>({ en });
 let language: Language = 'en';
+let { conversation } = en;
 
 // Most strings take no values, and a screen asks for dozens when it opens.
 let plainStrings: Partial<Record<StringKey, string>> = {};
 
 export const currentLanguage = (): Language => language;
 
+/** For the code that words messages, which the app shares with the finder's page. */
+export const conversationTexts = (): typeof conversation => conversation;
+
 export const currentDirection = (): 'ltr' | 'rtl' => LANGUAGES[language].direction;
 
 /** What is drawn already keeps its words, so the app waits for this before it draws. */
 export async function loadLanguage(wanted: Language): Promise<void> {
-  translator.add(wanted, await TABLES[wanted]());
+  const table = await TABLES[wanted]();
+  translator.add(wanted, table);
+  conversation = table.conversation;
   language = wanted;
   plainStrings = {};
 }
