@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { currentDirection } from '@/locales';
@@ -19,8 +18,8 @@ interface IconProps {
 const DIRECTED = /\b(?:left|right)\b|^(?:send|reply|undo|redo|login|logout|open-in-new)/;
 
 /** Decoration only: the control around it carries the label. */
-export const Icon = memo(function Icon({ name, size = 20, color = 'text', tint }: IconProps) {
+export function Icon({ name, size = 20, color = 'text', tint }: IconProps) {
   const palette = usePalette();
   const mirrored = currentDirection() === 'rtl' && DIRECTED.test(name);
   return <Glyph name={name} size={size} color={tint ?? palette[color]} mirrored={mirrored} />;
-});
+}

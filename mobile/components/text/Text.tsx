@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { TYPE } from '@/constants/theme';
@@ -14,7 +13,7 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export const Text = memo(function Text({
+export function Text({
   variant = 'body',
   color = 'text',
   centered,
@@ -30,7 +29,7 @@ export const Text = memo(function Text({
       style={[styles.text, styles[variant], inks[color], centered && styles.centered, style]}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   ...TYPE,
