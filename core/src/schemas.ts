@@ -17,8 +17,6 @@ import { MAX_LENGTH } from './limits';
 import { phrase } from './locales/phrase';
 import { CHANNELS, CHAT_STATUSES, ITEM_TYPES, MODES, PRODUCTS } from './model';
 import type { Channel, Mode } from './model';
-import { QUICK_REPLY_TEXT } from './quick-replies';
-import type { QuickReply } from './quick-replies';
 import { isCellLocked } from './visibility';
 
 const blankToNull = (value: unknown): unknown => (value === '' ? null : value);
@@ -93,14 +91,6 @@ export const purchaseSchema = record({ product: choice(PRODUCTS).defined(REQUIRE
 export const cancelSchema = record({ immediately: flag() });
 export const chatStatusSchema = record({ status: choice(CHAT_STATUSES).defined(REQUIRED) });
 export const seenSchema = record({ seq: wholeNumber().defined(REQUIRED) });
-
-const BODY_MISSING = 'Write a message first.';
-
-export const messageSchema = record({
-  clientId: uuid().defined(REQUIRED),
-  body: text(MAX_LENGTH.body, { ifEmpty: BODY_MISSING }).defined(BODY_MISSING),
-  quickReply: choice(Object.keys(QUICK_REPLY_TEXT) as QuickReply[]).nullable(),
-});
 
 export type ContactEdit = InferType<ReturnType<typeof contactSchema>>;
 export type NewTag = InferType<typeof newTagSchema>;
