@@ -3,7 +3,7 @@ import type { InferType } from 'yup';
 import { choice, email, flag, rawText, record, REQUIRED, text, uuid } from './fields';
 import { LANGUAGE_CODES } from './languages';
 import { MAX_LENGTH, MINUTE } from './limits';
-import { account } from './locales/en/account';
+import { phrase } from './locales/phrase';
 import { asciiDigits, plainCharacters } from './text';
 
 export const APP_SCHEME = 'qrluggagetag';
@@ -25,7 +25,7 @@ export const profileSchema = record({
 export const codeRequestSchema = record({
   email: email()
     .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
-    .defined(REQUIRED),
+    .defined(phrase('validation.emailMissing')),
   /** A device that repeats its id can type the code of any of those mails. */
   requestId: uuid(),
   language,
@@ -36,7 +36,7 @@ export const typedCodeSchema = record({
   code: rawText((typed) => asciiDigits(plainCharacters(typed)).replace(/[\s\p{Pd}]/gu, ''))
     .defined(REQUIRED)
     .test({
-      message: account.codeLength,
+      message: phrase('account.codeLength'),
       test: (code) => code == null || (code.length === CODE_DIGITS && /^\d+$/.test(code)),
     }),
   language,

@@ -5,6 +5,10 @@ import { button, inDatabase } from './steps';
 export const storedToken = (page) => page.evaluate(() => localStorage.getItem('session-token'));
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
+/** What the browser stores, apart from the device's own preferences. */
+export const ownersKeys = (page) =>
+  page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('preferences')));
+
 export async function typeMailedCode(page, mailbox, email) {
   await field(page, '8-digit code').fill((await takeCode(mailbox, email)).code);
 }

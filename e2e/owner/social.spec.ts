@@ -1,7 +1,8 @@
+import { ownerClient } from '../../server/test/support/clients';
 import { CLIENT_SECRET, loginProvider } from '../../server/test/support/login-provider';
 import { test as base, expect } from '../support/fixtures';
 import { startSite } from '../support/site';
-import { ageSignIns, field, typeMailedCode } from './account-steps';
+import { ageSignIns, field, storedToken, typeMailedCode } from './account-steps';
 import { button } from './steps';
 
 const test = base.extend({
@@ -60,15 +61,22 @@ test('a provider that hangs ends in an error', async ({ page, provider }) => {
 test.describe('with a client secret and no verified email', () => {
   test.use({ client: { secret: CLIENT_SECRET, verifiesEmail: false } });
 
-  test('the owner signs in, and is asked to add an address', async ({ page, mailbox }) => {
+  test('the owner signs in, and is asked for an address until they add one', async ({
+    page,
+    mailbox,
+    server,
+  }) => {
     await page.goto('/app');
     await signInAs(page, 'ana@example.com');
+    await expect(field(page, 'New email')).toBeVisible();
+    await button(page, 'Back').click();
+    await ownerClient(server.url, await storedToken(page)).createTag();
     await button(page, 'Add email').click();
     await field(page, 'New email').fill('ana@example.com');
     await button(page, 'Send a code to this address').click();
     await typeMailedCode(page, mailbox, 'ana@example.com');
     await button(page, 'Done').click();
-    await expect(page.getByText('Create your first tag')).toBeVisible();
+    await expect(page.getByText('Blue suitcase')).toBeVisible();
     await expect(button(page, 'Add email')).toBeHidden();
   });
 });

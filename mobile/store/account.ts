@@ -42,9 +42,10 @@ export const account = createSlice({
       }),
   selectors: {
     selectUser: (state) => state.user,
+    selectLacksEmail: (state) => state.user?.email === null,
     selectContact: (state) => state.contact,
   },
 });
 
 export const { userReceived, contactSaved } = account.actions;
-export const { selectUser, selectContact } = account.selectors;
+export const { selectUser, selectLacksEmail, selectContact } = account.selectors;

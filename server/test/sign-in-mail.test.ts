@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { signIn } from './support/clients';
 import { inParallel, tally } from './support/counting';
 import { startMailbox } from './support/mailbox';
 import { takeCode } from './support/mailed-codes';
@@ -31,6 +32,13 @@ test('an address that the mail server refuses is called a slip, not an outage', 
   const { status, body } = await ask();
   expect(status).toBe(400);
   expect(body.error.fields.email).toMatch(/Check the address/);
+});
+
+test('signing in by mail shows that mail arrives again', async () => {
+  const { server, relay } = await serverWithRelay({});
+  const owner = await signIn(server.url, relay);
+  await server.services.db.write((tx) => tx.updateTable('users').set({ mailFailing: 1 }).execute());
+  expect((await signIn(server.url, relay, owner.email)).user.mailFailing).toBe(false);
 });
 
 test('an outage uses up no requests, and looks the same to an address that is not allowed', async () => {

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { Banner } from '@/components/feedback/Banner';
 import { t } from '@/locales';
-import { selectUser } from '@/store/account';
+import { selectLacksEmail } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
 
 /** Some sign-in providers vouch for no address, and only mail reaches a sleeping phone. */
 export function AddEmailBanner() {
-  if (!useAppSelector((state) => selectUser(state)?.email === null)) return null;
+  if (!useAppSelector(selectLacksEmail)) return null;
   return (
     <Banner
       tone="warning"

@@ -10,6 +10,7 @@ import type { CodeMailing } from '@/hooks/useCodeRequest';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
+import { fieldErrors } from '@/utils/field-errors';
 import { TerminalNotice } from './TerminalNotice';
 
 interface CodeEntryProps {
@@ -54,8 +55,7 @@ function CodeEntry({ requestId, submitLabel, onCode }: CodeEntryProps & { reques
     if ('value' in checked) task.run('try', () => onCode(checked.value));
   }
 
-  const checked = read(typed);
-  const fault = 'fields' in checked ? checked.fields.code : task.error;
+  const fault = fieldErrors(read(typed)).code ?? task.error;
   return (
     <>
       <RowGroup>

@@ -7,6 +7,7 @@ import { TextField } from '@/components/inputs/TextField';
 import { RowGroup } from '@/components/rows/RowGroup';
 import type { CodeMailing } from '@/hooks/useCodeRequest';
 import { t } from '@/locales';
+import { fieldErrors } from '@/utils/field-errors';
 
 interface EmailFormProps {
   label: string;
@@ -18,10 +19,7 @@ interface EmailFormProps {
 export function EmailForm({ label, sendLabel, request }: EmailFormProps) {
   const form = useFormik({
     initialValues: { email: '' },
-    validate(values) {
-      const checked = check(codeRequestSchema, values);
-      return 'fields' in checked ? checked.fields : {};
-    },
+    validate: (values) => fieldErrors(check(codeRequestSchema, values)),
     onSubmit: async (values) => request.send(codeRequestSchema.cast(values).email),
   });
   const send = (): void => void form.submitForm();

@@ -15,6 +15,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/locales';
 import { useEditProfileMutation } from '@/store/profile-api';
+import { fieldErrors } from '@/utils/field-errors';
 
 export function AccountSection({ user }: { user: User }) {
   const toast = useToast();
@@ -54,7 +55,7 @@ export function AccountSection({ user }: { user: User }) {
           placeholder={t('settings.aliasPlaceholder')}
           limit={MAX_LENGTH.alias}
           value={alias}
-          error={'fields' in checked ? checked.fields.alias : saveError}
+          error={fieldErrors(checked).alias ?? saveError}
           returnKeyType="done"
           onChangeText={setTyped}
           onSubmitEditing={save}

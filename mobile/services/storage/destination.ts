@@ -19,9 +19,3 @@ export function readDestination(): string | null {
 export function forgetDestination(): void {
   drafts.remove(KEY);
 }
-
-export function takeDestination(): string | null {
-  const path = readDestination();
-  forgetDestination();
-  return path;
-}

@@ -5,6 +5,7 @@ import { writeAsOwner } from '../account/owner-write';
 import { findUserByEmail, isAllowed } from '../account/signing-up';
 import { findUser, toUser, updateUser } from '../account/users';
 import { badFields, refusal } from '../errors';
+import { queueNotice } from '../mail/notices';
 import type { Services } from '../services';
 import { newAddressLetter, oldAddressLetter } from './letters';
 import { demandFreshSignIn } from './logins';
@@ -43,12 +44,12 @@ export async function changeEmail(
     if (await findUserByEmail(tx, email)) throw refusal('conflict', phrase('account.addressTaken'));
     if (owner.email) {
       const letter = oldAddressLetter(owner.language, services.settings.publicUrl, email);
-      void services.mailer.deliver({ to: owner.email, ...letter });
+      await queueNotice(tx, { ownerId: owner.id, to: owner.email, letter }, now);
     }
     // A subject that still named the old address would let that address sign in here.
     const authSubject = owner.authSubject.startsWith('email:')
       ? `email:${email}`
       : owner.authSubject;
-    return toUser(await updateUser(tx, owner.id, { email, authSubject }), now);
+    return toUser(await updateUser(tx, owner.id, { email, authSubject, mailFailing: 0 }), now);
   });
 }

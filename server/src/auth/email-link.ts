@@ -2,8 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { CodeRequest, CodeRequested } from '@qr-tag/core/account';
 import { phrase } from '@qr-tag/core/locales/phrase';
 import { findOrCreateUser, findUserByEmail, isAllowed } from '../account/signing-up';
-import type { Delivery, Mail } from '../mail/mailer';
 import { refusal } from '../errors';
+import type { Delivery, Mail } from '../mail/mailer';
+import { recordOwnersMail } from '../mail/notices';
 import type { Services } from '../services';
 import { signInLetter } from './letters';
 import { createLogin } from './logins';
@@ -45,6 +46,7 @@ export function signInByMail(services: Services, hash: string, arrival: Arrival)
     if (!email) throw refusal('link_expired', phrase('errors.code.link_expired'));
     const newcomer = { authSubject: `email:${email}`, email, language: arrival.language };
     const ownerId = await findOrCreateUser(tx, services, newcomer);
+    await recordOwnersMail(tx, { ownerId, to: email }, 'sent');
     return createLogin(tx, ownerId, arrival.device, now);
   });
 }
