@@ -1,6 +1,6 @@
 import type { Thread, ThreadState } from '@qr-tag/core/chat/thread';
 import { useEffect, useState } from 'react';
-import { openOwnerThread } from '@/services/chat/owner-thread';
+import { holdThread } from '@/services/chat/owner-thread';
 import { useAppStore } from '@/store/hooks';
 
 export interface OpenThread {
@@ -8,16 +8,21 @@ export interface OpenThread {
   state: ThreadState;
 }
 
-/** Null until the first read has answered or failed. */
+/** Null until there is something to show: the device's copy, or the first read's outcome. */
 export function useThread(chatId: string): OpenThread | null {
   const store = useAppStore();
   const [open, setOpen] = useState<OpenThread | null>(null);
   useEffect(() => {
-    const thread = openOwnerThread(chatId, store);
-    const unsubscribe = thread.subscribe((state) => setOpen({ thread, state }));
+    const { thread, release } = holdThread(chatId, store);
+    const show = (state: ThreadState): void => {
+      const isKnown = state.loaded || state.reconnecting || state.status === 'gone';
+      if (isKnown || state.messages.length > 0) setOpen({ thread, state });
+    };
+    const unsubscribe = thread.subscribe(show);
+    show(thread.state());
     return () => {
       unsubscribe();
-      thread.close();
+      release();
     };
   }, [chatId, store]);
   return open;

@@ -1,12 +1,15 @@
+import type { MessageContent } from '@qr-tag/core/model';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/locales';
+import { WhereaboutsCard } from './WhereaboutsCard';
+import { textOf } from './wording';
 
 interface BubbleProps {
-  body: string;
+  content: Partial<MessageContent>;
   mine: boolean;
   failed?: boolean;
   day?: string;
@@ -16,11 +19,11 @@ interface BubbleProps {
 
 /** The body is plain text: a link in it can be copied, but not followed by a tap. */
 export const Bubble = memo(function Bubble(props: BubbleProps) {
-  const { body, mine, failed, day, caption } = props;
+  const { content, mine, failed, day, caption } = props;
   const styles = useStyles();
-  const speaker = t(mine ? 'chats.fromYou' : 'chats.fromFinder');
+  const body = textOf(content);
   return (
-    <View style={mine ? styles.right : styles.left}>
+    <View style={mine ? styles.atEnd : styles.atStart}>
       {day && (
         <Text variant="badge" color="muted" centered style={styles.day}>
           {day}
@@ -29,19 +32,23 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
       <View
         accessible
         role="article"
-        aria-label={`${speaker}: ${body}`}
+        aria-label={t(mine ? 'chats.fromYou' : 'chats.fromFinder', { body })}
         style={[styles.bubble, mine && styles.mine, failed && styles.failed]}
       >
-        <Text selectable color={mine && !failed ? 'onAccent' : 'text'} style={styles.body}>
-          {body}
-        </Text>
+        {content.whereabouts ? (
+          <WhereaboutsCard whereabouts={content.whereabouts} />
+        ) : (
+          <Text selectable color={mine && !failed ? 'onAccent' : 'text'} style={styles.body}>
+            {body}
+          </Text>
+        )}
       </View>
       {caption && (
         <Text
           role={failed ? 'alert' : undefined}
           variant="label"
           color={failed ? 'error' : 'muted'}
-          style={[styles.caption, mine && styles.myCaption]}
+          style={styles.caption}
         >
           {caption}
         </Text>
@@ -52,8 +59,8 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
 });
 
 const useStyles = paletteStyles((palette) => ({
-  left: { alignItems: 'flex-start', paddingBottom: 3 },
-  right: { alignItems: 'flex-end', paddingBottom: 3 },
+  atStart: { alignItems: 'flex-start', paddingBottom: 3 },
+  atEnd: { alignItems: 'flex-end', paddingBottom: 3 },
   day: { alignSelf: 'stretch', paddingVertical: 10 },
   bubble: {
     maxWidth: '84%',
@@ -70,5 +77,4 @@ const useStyles = paletteStyles((palette) => ({
   failed: { borderColor: palette.error, backgroundColor: palette.errorSurface },
   body: { textAlign: 'auto' },
   caption: { maxWidth: '100%', paddingHorizontal: 6, paddingTop: 3, paddingBottom: 6 },
-  myCaption: { textAlign: 'right' },
 }));

@@ -1,5 +1,4 @@
 import type { ChatStatus } from '@qr-tag/core/model';
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -8,16 +7,20 @@ import { Screen } from '@/components/layout/Screen';
 import { Skeleton } from '@/components/skeletons/Skeleton';
 import { SIZE } from '@/constants/theme';
 import { useToast } from '@/context/ToastProvider';
+import { useScreenRouter } from '@/hooks/useScreenRouter';
 import { useThread } from '@/hooks/useThread';
 import { t } from '@/locales';
+import { keptChat } from '@/services/offline/chats';
 import { useGetChatQuery, useSetChatStatusMutation } from '@/store/chats-api';
 import { ChatOptionsSheet } from './ChatOptionsSheet';
 import { Conversation } from './Conversation';
+import { FinderFacts } from './FinderFacts';
+import { aliasOf } from './wording';
 
 export function ChatView({ chatId }: { chatId: string }) {
-  const router = useRouter();
+  const router = useScreenRouter();
   const toast = useToast();
-  const { data: chat } = useGetChatQuery(chatId);
+  const chat = useGetChatQuery(chatId).data ?? keptChat(chatId);
   const [saveStatus] = useSetChatStatusMutation();
   const open = useThread(chatId);
   const [choosing, setChoosing] = useState(false);
@@ -38,16 +41,19 @@ export function ChatView({ chatId }: { chatId: string }) {
 
   async function setStatus(next: ChatStatus): Promise<void> {
     setChoosing(false);
-    const { error } = await saveStatus({ id: chatId, status: next });
-    if (error?.message) toast({ text: error.message, icon: 'alert-circle' });
-    else open?.thread.catchUp();
+    const { data: saved, error } = await saveStatus({ id: chatId, status: next });
+    if (error?.message) return toast({ text: error.message, icon: 'alert-circle' });
+    open?.thread.catchUp();
+    if (!saved || saved.id === chatId) return;
+    toast({ text: t('chats.movedOn') });
+    router.replace(`/chats/${saved.id}`);
   }
 
   return (
     <Screen
       back="/chats"
       scroll={false}
-      title={chat?.alias ?? t('chats.chat')}
+      title={chat ? aliasOf(chat) : t('chats.chat')}
       subtitle={chat?.tagName ?? ' '}
       actions={
         <RoundButton
@@ -58,8 +64,9 @@ export function ChatView({ chatId }: { chatId: string }) {
         />
       }
     >
+      {chat && <FinderFacts chat={chat} />}
       {open ? (
-        <Conversation chatId={chatId} {...open} onReopen={() => setStatus('open')} />
+        <Conversation chatId={chatId} chat={chat} {...open} onReopen={() => setStatus('open')} />
       ) : (
         <View style={styles.loading}>
           <Skeleton heights={[44, 44, 44]} />

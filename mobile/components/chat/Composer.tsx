@@ -1,24 +1,27 @@
+import { check } from '@qr-tag/core/fields';
 import { MAX_LENGTH } from '@qr-tag/core/limits';
+import type { MessageContent } from '@qr-tag/core/model';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
 import { messageSchema } from '@qr-tag/core/message-schema';
-import { textLength } from '@qr-tag/core/text';
-import { memo, useRef, useState } from 'react';
+import { cleanText, textLength } from '@qr-tag/core/text';
+import { useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import type { TextInputKeyPressEvent } from 'react-native';
-import type { ValidationError } from 'yup';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { Text } from '@/components/text/Text';
 import { SIZE, TYPE } from '@/constants/theme';
 import { paletteStyles, usePalette } from '@/hooks/usePalette';
 import { t } from '@/locales';
 import { readDraft, writeDraft } from '@/services/chat/unsent-store';
+import { fieldErrors } from '@/utils/field-errors';
 import { QuickReplies } from './QuickReplies';
 
 const COUNT_FROM = MAX_LENGTH.body * 0.9;
 
 interface ComposerProps {
   chatId: string;
-  onSend: (body: string, quickReply?: QuickReply) => void;
+  replies: QuickReply[];
+  onSend: (content: Partial<MessageContent>) => void;
 }
 
 /** Enter sends from a real keyboard, unless it is confirming a word in an input method. */
@@ -28,7 +31,7 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return key === 'Enter' && !shiftKey && !isComposing && keyCode !== 229;
 }
 
-export const Composer = memo(function Composer({ chatId, onSend }: ComposerProps) {
+export function Composer({ chatId, replies, onSend }: ComposerProps) {
   const styles = useStyles();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
@@ -45,11 +48,12 @@ export const Composer = memo(function Composer({ chatId, onSend }: ComposerProps
 
   function send(): void {
     if (length === 0) return;
-    try {
-      onSend(messageSchema.validateSyncAt('body', { body: draft }) as string);
+    const { body: fault } = fieldErrors(check(messageSchema, { body: draft }));
+    if (fault) {
+      setError(fault);
+    } else {
+      onSend({ body: cleanText(draft) });
       change('');
-    } catch (refusal) {
-      setError((refusal as ValidationError).message);
     }
     input.current?.focus();
   }
@@ -67,7 +71,7 @@ export const Composer = memo(function Composer({ chatId, onSend }: ComposerProps
           {error ?? counter}
         </Text>
       ) : (
-        <QuickReplies onSend={onSend} />
+        <QuickReplies replies={replies} onSend={onSend} />
       )}
       <View style={styles.row}>
         <View style={[styles.field, focused && styles.focused]}>
@@ -99,7 +103,7 @@ export const Composer = memo(function Composer({ chatId, onSend }: ComposerProps
       </View>
     </View>
   );
-});
+}
 
 const PADDING = { horizontal: 16, vertical: 10 };
 

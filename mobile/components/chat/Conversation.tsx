@@ -1,42 +1,42 @@
+import type { Chat, MessageContent } from '@qr-tag/core/model';
+import { offeredReplies } from '@qr-tag/core/quick-replies';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
-import { useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { KeyboardAvoidingView } from '@/components/layout/phone-views';
 import { SIZE } from '@/constants/theme';
-import { useDismissal } from '@/hooks/useDismissal';
 import type { OpenThread } from '@/hooks/useThread';
 import { t } from '@/locales';
+import { useAppSelector } from '@/store/hooks';
+import { selectTag } from '@/store/tags';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import type { MessageListHandle } from './MessageList';
+import { Note } from './Note';
+import { ReturnPanel } from './ReturnPanel';
+
+const NOT_FOR_PETS: QuickReply[] = ['canYouSendIt', 'pleaseLeaveIt'];
 
 interface ConversationProps extends OpenThread {
   chatId: string;
+  chat: Chat | undefined;
   onReopen: () => void;
 }
 
-export function Conversation({ chatId, thread, state, onReopen }: ConversationProps) {
+export function Conversation({ chatId, chat, thread, state, onReopen }: ConversationProps) {
   const list = useRef<MessageListHandle>(null);
-  const [warned, dismissWarning] = useDismissal('reward-warning');
-  const { status, reconnecting } = state;
-
-  const send = useCallback(
-    (body: string, quickReply?: QuickReply): void => {
-      void thread.send({ body, quickReply });
-      list.current?.showLatest();
-    },
-    [thread],
+  const tag = useAppSelector((root) => chat && selectTag(root, chat.tagId));
+  const { status, reconnecting, messages } = state;
+  const replies = offeredReplies('owner', messages).filter(
+    (reply) => chat?.itemType !== 'pet' || !NOT_FOR_PETS.includes(reply),
   );
 
-  const warning = status === 'open' && !warned && (
-    <Banner
-      tone="warning"
-      icon="shield-alert-outline"
-      text={t('chats.rewardWarning')}
-      actions={[{ label: t('chats.gotIt'), onPress: dismissWarning }]}
-    />
-  );
+  function send(content: Partial<MessageContent>): void {
+    void thread.send(content);
+    list.current?.showLatest();
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
       {reconnecting && (
@@ -44,7 +44,16 @@ export function Conversation({ chatId, thread, state, onReopen }: ConversationPr
           <Banner icon="cloud-off-outline" text={t('chats.reconnecting')} />
         </View>
       )}
-      <MessageList ref={list} thread={thread} state={state} note={warning} />
+      {tag && status === 'open' && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.pinned}
+          contentContainerStyle={styles.inset}
+        >
+          <ReturnPanel tag={tag} chat={chat} />
+        </ScrollView>
+      )}
+      <MessageList ref={list} chat={chat} thread={thread} state={state} />
       {status === 'closed' || status === 'blocked' ? (
         <View style={[styles.inset, styles.ended]}>
           <Banner
@@ -54,7 +63,10 @@ export function Conversation({ chatId, thread, state, onReopen }: ConversationPr
           />
         </View>
       ) : (
-        <Composer chatId={chatId} onSend={send} />
+        <>
+          <Note centered icon="shield-alert-outline" text={t('chats.scamWarning')} />
+          <Composer chatId={chatId} replies={replies} onSend={send} />
+        </>
       )}
     </KeyboardAvoidingView>
   );
@@ -62,6 +74,8 @@ export function Conversation({ chatId, thread, state, onReopen }: ConversationPr
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // On a small screen or above the keyboard it scrolls, so that the messages keep some room.
+  pinned: { flexGrow: 0, flexShrink: 1 },
   inset: { paddingHorizontal: SIZE.margin, paddingBottom: 4 },
   ended: { paddingTop: 4, paddingBottom: 12 },
 });

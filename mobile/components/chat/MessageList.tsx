@@ -1,11 +1,13 @@
+import type { Chat } from '@qr-tag/core/model';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import type { ReactNode, Ref } from 'react';
+import type { Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItemInfo } from 'react-native';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { WINDOWING } from '@/components/lists/windowing';
+import { CityCredit } from '@/components/scans/CityCredit';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
 import { useTask } from '@/hooks/useTask';
@@ -15,11 +17,12 @@ import { SCROLLER } from '@/services/display/scrolling';
 import { isAppInUse, onAppUse } from '@/services/push/presence';
 import { isStored, keyOf, linesOf } from './lines';
 import type { Line } from './lines';
+import { ReplyOutlook } from './ReplyOutlook';
 import { StoredBubble } from './StoredBubble';
 import { UnsentBubble } from './UnsentBubble';
 
-/** How far from the newest message the reader still counts as looking at it. */
-const NEAR_LATEST = 120;
+/** Scrolled no further than the height of a caption, the newest message is still on screen. */
+const NEAR_LATEST = 28;
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATEST };
 
 export interface MessageListHandle {
@@ -27,13 +30,13 @@ export interface MessageListHandle {
 }
 
 interface MessageListProps extends OpenThread {
-  /** Shown under the newest message, where it cannot be missed. */
-  note: ReactNode;
+  chat: Chat | undefined;
   ref: Ref<MessageListHandle>;
 }
 
-export function MessageList({ thread, state, note, ref }: MessageListProps) {
-  const { messages, unsent, seen, status } = state;
+export function MessageList({ chat, thread, state, ref }: MessageListProps) {
+  const { messages, unsent, seen, status, loaded, reconnecting } = state;
+  const byEmail = chat?.replyEmail ?? false;
   const list = useRef<FlatList<Line>>(null);
   const lines = useMemo(() => linesOf({ messages, unsent }), [messages, unsent]);
   const [atLatest, setAtLatest] = useState(true);
@@ -42,19 +45,28 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
   const showLatest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ showLatest }));
 
-  const hasUnseen = messages.some(({ sender, seq }) => sender === 'finder' && seq > seen.owner);
+  const newestFromFinder = messages.findLast(({ sender }) => sender === 'finder')?.seq ?? 0;
+  const hasUnseen = newestFromFinder > seen.owner;
   useFocusEffect(
     useCallback(() => {
-      if (!atLatest || !hasUnseen || messages.length === 0) return;
-      const markSeen = (): void => void (isAppInUse() && thread.markSeen(Infinity));
+      // Offline the server cannot be told, so this runs again when the connection is back.
+      if (!atLatest || !hasUnseen || !loaded || reconnecting) return;
+      const markSeen = (): void => void (isAppInUse() && thread.markSeen(newestFromFinder));
       markSeen();
       return onAppUse(markSeen);
-    }, [thread, messages, atLatest, hasUnseen]),
+    }, [thread, newestFromFinder, atLatest, hasUnseen, loaded, reconnecting]),
   );
 
   function renderLine({ item, index }: ListRenderItemInfo<Line>) {
     if (!isStored(item)) {
-      return <UnsentBubble message={item} thread={thread} canRetry={status === 'open'} />;
+      return (
+        <UnsentBubble
+          message={item}
+          thread={thread}
+          isChatOpen={status === 'open'}
+          isLast={index === 0}
+        />
+      );
     }
     return (
       <StoredBubble
@@ -62,11 +74,19 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
         earlier={lines[index + 1]}
         later={lines[index - 1]}
         seenByFinder={seen.finder}
+        byEmail={byEmail}
       />
     );
   }
 
-  const beginning = state.hasEarlier ? (
+  const beginning = !loaded ? (
+    reconnecting &&
+    (state.hasEarlier || messages.length === 0) && (
+      <Text variant="label" color="muted" centered>
+        {t('chats.notLoaded')}
+      </Text>
+    )
+  ) : state.hasEarlier ? (
     <PillButton
       tone="link"
       label={t('chats.earlier')}
@@ -75,7 +95,7 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
     />
   ) : (
     <Text variant="label" color="muted" centered>
-      {t(state.loaded ? 'chats.anonymous' : 'chats.notLoaded')}
+      {t('chats.anonymous')}
     </Text>
   );
   return (
@@ -97,8 +117,13 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
         onScroll={({ nativeEvent }) => setAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST)}
         scrollEventThrottle={50}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={note ? <View style={styles.note}>{note}</View> : null}
-        ListFooterComponent={beginning}
+        ListHeaderComponent={chat && <ReplyOutlook state={state} byEmail={byEmail} />}
+        ListFooterComponent={
+          <View style={styles.beginning}>
+            {chat?.city ? <CityCredit /> : null}
+            {beginning}
+          </View>
+        }
         style={SCROLLER.frame}
         contentContainerStyle={styles.content}
       />
@@ -117,7 +142,7 @@ export function MessageList({ thread, state, note, ref }: MessageListProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minHeight: 96 },
   // Inverted, so a short chat starts from the top of the screen.
   content: {
     ...SCROLLER.content,
@@ -125,6 +150,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZE.margin,
     paddingVertical: 4,
   },
-  note: { paddingVertical: 6 },
-  jump: { position: 'absolute', right: SIZE.margin, bottom: 8 },
+  beginning: { gap: 6, paddingTop: 6 },
+  jump: { position: 'absolute', end: SIZE.margin, bottom: 8 },
 });

@@ -1,25 +1,29 @@
-import { SECOND } from '@qr-tag/core/limits';
-import { offeredReplies, QUICK_REPLY_TEXT } from '@qr-tag/core/quick-replies';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/buttons/Chip';
 import { SIZE } from '@/constants/theme';
+import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
+import { textOf } from './wording';
 
-export function QuickReplies({ onSend }: { onSend: (body: string, reply: QuickReply) => void }) {
-  const justSent = useRef<QuickReply | null>(null);
+interface QuickRepliesProps {
+  replies: QuickReply[];
+  onSend: (content: { quickReply: QuickReply }) => void;
+}
 
-  function send(reply: QuickReply): void {
-    // A double tap sends one.
-    if (justSent.current === reply) return;
-    justSent.current = reply;
-    setTimeout(() => (justSent.current = null), SECOND);
-    onSend(QUICK_REPLY_TEXT[reply], reply);
-  }
+export function QuickReplies({ replies, onSend }: QuickRepliesProps) {
+  const strip = useRef<ScrollView>(null);
+  const [first] = replies;
+  // A question puts its answers first, which must bring them into view and not under a finger.
+  useTapHold(String(first));
+  useEffect(() => {
+    strip.current?.scrollTo({ x: 0, animated: false });
+  }, [first]);
 
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="group"
       aria-label={t('chats.quickReplies')}
@@ -28,8 +32,12 @@ export function QuickReplies({ onSend }: { onSend: (body: string, reply: QuickRe
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {offeredReplies('owner', []).map((reply) => (
-        <Chip key={reply} label={QUICK_REPLY_TEXT[reply]} onPress={() => send(reply)} />
+      {replies.map((quickReply) => (
+        <Chip
+          key={quickReply}
+          label={textOf({ quickReply })}
+          onPress={() => onSend({ quickReply })}
+        />
       ))}
     </ScrollView>
   );

@@ -1,8 +1,9 @@
-import type { ThreadState, UnsentMessage } from '@qr-tag/core/chat/thread';
+import type { UnsentMessage } from '@qr-tag/core/chat/outbox';
+import type { ThreadState } from '@qr-tag/core/chat/thread';
 import type { Message } from '@qr-tag/core/model';
 import { MINUTE } from '@qr-tag/core/limits';
 import { t } from '@/locales';
-import { clockTime, dayName, isSameDay } from '@/utils/dates';
+import type { Calendar } from '@/utils/calendar';
 
 export type Line = Message | UnsentMessage;
 
@@ -19,7 +20,11 @@ export const linesOf = ({ messages, unsent }: Pick<ThreadState, 'messages' | 'un
   [...messages, ...unsent].reverse();
 
 /** The day's name, above the first message of each day. */
-export function dayAbove(message: Message, earlier: Line | undefined): string | undefined {
+export function dayAbove(
+  message: Message,
+  earlier: Line | undefined,
+  { isSameDay, dayName }: Calendar,
+): string | undefined {
   const continues = earlier && isStored(earlier) && isSameDay(earlier.sentAt, message.sentAt);
   return continues ? undefined : dayName(message.sentAt);
 }
@@ -29,6 +34,8 @@ export function captionUnder(
   message: Message,
   later: Line | undefined,
   seenByFinder: number,
+  byEmail: boolean,
+  { clockTime }: Calendar,
 ): string | undefined {
   const mine = message.sender === 'owner';
   const runsOn =
@@ -40,5 +47,6 @@ export function captionUnder(
   if (runsOn) return undefined;
   const time = clockTime(message.sentAt);
   if (!mine) return time;
-  return `${time} · ${t(message.seq <= seenByFinder ? 'chats.seen' : 'chats.sent')}`;
+  if (message.seq <= seenByFinder) return t('chats.seenAt', { time });
+  return t(byEmail && !later ? 'chats.emailedAt' : 'chats.sentAt', { time });
 }

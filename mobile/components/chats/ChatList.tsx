@@ -1,36 +1,30 @@
-import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { PagedList } from '@/components/lists/PagedList';
+import { useChatList } from '@/hooks/useChatList';
 import { t } from '@/locales';
-import { readDraft, readUnsent } from '@/services/chat/unsent-store';
-import { useListChatsInfiniteQuery } from '@/store/chats-api';
 import type { ChatFilter } from '@/store/chats-api';
 import { ChatRow } from './ChatRow';
+import { FullTagBanner } from './FullTagBanner';
+import { ReconnectingBanner } from './ReconnectingBanner';
 
 export function ChatList({ filter }: { filter: ChatFilter }) {
-  const query = useListChatsInfiniteQuery(filter, { refetchOnMountOrArgChange: true });
-  // Drafts change in the chat on top of this screen, so coming back draws the rows again.
-  useIsFocused();
-  const pages = query.currentData?.pages;
-  // A chat that moves between two reads can be on two pages.
-  const chats = useMemo(
-    () => pages && [...new Map(pages.flatMap((page) => page.chats).map((c) => [c.id, c])).values()],
-    [pages],
-  );
+  const { query, chats, fullTags } = useChatList(filter);
   const kind = filter.archived ? 'archived' : 'active';
   return (
     <PagedList
       label={t('chats.title')}
       items={chats}
       query={query}
-      renderRow={(chat) => (
-        <ChatRow
-          chat={chat}
-          draft={readDraft(chat.id)}
-          hasFailed={readUnsent(chat.id).length > 0}
-        />
-      )}
+      renderRow={(chat) => <ChatRow chat={chat} />}
+      header={
+        <View style={styles.notices}>
+          {!query.error && <ReconnectingBanner />}
+          {fullTags.map((full) => (
+            <FullTagBanner key={full.tagId} {...full} />
+          ))}
+        </View>
+      }
       empty={
         <EmptyState
           icon={filter.archived ? 'archive-outline' : 'message-text-outline'}
@@ -41,3 +35,5 @@ export function ChatList({ filter }: { filter: ChatFilter }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ notices: { gap: 8, paddingBottom: 6 } });

@@ -1,42 +1,48 @@
 import type { Chat } from '@qr-tag/core/model';
 import { useRouter } from 'expo-router';
-import { memo } from 'react';
+import { memo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
+import { aliasOf, textOf } from '@/components/chat/wording';
 import { IconDisc } from '@/components/text/IconDisc';
 import { Text } from '@/components/text/Text';
 import { ITEM_ICONS } from '@/constants/items';
 import { GRADIENTS, ON_CARD, SIZE } from '@/constants/theme';
+import { useCalendar } from '@/hooks/useCalendar';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/locales';
-import { timeOrDay } from '@/utils/dates';
+import { isSending } from '@/services/chat/owner-thread';
+import { onUnsentChange, readDraft, readUnsent } from '@/services/chat/unsent-store';
 
-interface ChatRowProps {
-  chat: Chat;
-  /** What the owner typed here and has not sent. */
-  draft: string;
-  hasFailed: boolean;
-}
-
-function previewOf({ chat: { lastMessage, unread }, draft, hasFailed }: ChatRowProps): string {
-  if (hasFailed) return t('chats.list.notSent');
-  if (draft.trim() && unread === 0) return t('chats.list.draft', { body: draft });
+function previewOf({ id, lastMessage, unread }: Chat): string {
+  // Nothing of the owner's own may hide a message that they have not read.
+  if (unread === 0) {
+    if (isSending(id)) return t('chats.sending');
+    const draft = readDraft(id);
+    if (draft.trim()) return t('chats.list.draft', { body: draft });
+  }
   if (!lastMessage) return t('chats.list.noMessages');
-  const { sender, body } = lastMessage;
-  return sender === 'owner' ? t('chats.list.yours', { body }) : body;
+  const body = textOf(lastMessage);
+  return lastMessage.sender === 'owner' ? t('chats.fromYou', { body }) : body;
 }
 
-export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
-  const { id, alias, tagName, itemType, status, unread, lastMessageAt } = props.chat;
+export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
+  const { id, tagName, itemType, status, unread, lastMessageAt } = chat;
   const styles = useStyles();
   const router = useRouter();
-  const preview = previewOf(props).replace(/\s+/g, ' ');
-  const time = timeOrDay(lastMessageAt);
+  const alias = aliasOf(chat);
+  const preview = useSyncExternalStore(onUnsentChange, () => previewOf(chat)).replace(/\s+/g, ' ');
+  const hasFailed = useSyncExternalStore(
+    onUnsentChange,
+    () => readUnsent(id).length > 0 && !isSending(id),
+  );
+  const failure = hasFailed && t('chats.list.notSent');
+  const time = useCalendar().timeOrDay(lastMessageAt);
   const ended = status !== 'open' && t(`chats.status.${status}`);
   const spoken = [alias, tagName, ended, unread > 0 && t('chats.list.unread', { count: unread })];
   return (
     <Touchable
-      aria-label={[...spoken, preview, time].filter(Boolean).join(', ')}
+      aria-label={[...spoken, preview, failure, time].filter(Boolean).join(', ')}
       onPress={() => router.push(`/chats/${id}`)}
       style={styles.row}
     >
@@ -61,7 +67,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
         <View style={styles.line}>
           <Text
             variant="small"
-            color={props.hasFailed ? 'error' : unread > 0 ? 'text' : 'muted'}
+            color={unread > 0 ? 'text' : 'muted'}
             numberOfLines={1}
             style={styles.preview}
           >
@@ -75,6 +81,11 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
             </View>
           )}
         </View>
+        {failure ? (
+          <Text variant="label" color="error">
+            {failure}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );

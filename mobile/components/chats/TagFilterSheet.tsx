@@ -4,11 +4,11 @@ import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Sheet } from '@/components/sheets/Sheet';
-import { SheetInput } from '@/components/sheets/SheetInput';
 import { ITEM_ICONS } from '@/constants/items';
 import { t } from '@/locales';
 import { useAppSelector } from '@/store/hooks';
 import { selectTags } from '@/store/tags';
+import { matchingTags } from '@/utils/find-tags';
 
 const MOST_ROWS = 12;
 
@@ -18,23 +18,18 @@ interface TagFilterSheetProps {
   onClose: () => void;
 }
 
-const folded = (text: string): string =>
-  text.normalize('NFD').replace(/\p{M}/gu, '').trim().toLowerCase();
-
 export function TagFilterSheet({ tagId, onChoose, onClose }: TagFilterSheetProps) {
   const tags = useAppSelector(selectTags);
   const [search, setSearch] = useState('');
-  const wanted = folded(search);
-  const matches = tags
-    .filter(({ name }) => folded(name).includes(wanted))
-    .sort((a, b) => (b.lastScan?.at ?? '').localeCompare(a.lastScan?.at ?? ''));
+  const matches = [...matchingTags(tags, search)].sort((a, b) =>
+    (b.lastScan?.at ?? '').localeCompare(a.lastScan?.at ?? ''),
+  );
   const more = matches.length - MOST_ROWS;
   return (
     <Sheet title={t('chats.filter.title')} onClose={onClose}>
       {tags.length > MOST_ROWS && (
         <RowGroup>
           <TextField
-            input={SheetInput}
             label={t('chats.filter.search')}
             help={matches.length === 0 ? t('chats.filter.noMatch') : undefined}
             value={search}

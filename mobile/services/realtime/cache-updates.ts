@@ -1,5 +1,4 @@
 import type { ServerFrame } from '@qr-tag/core/wire';
-import { forgetRecentScans } from '@/services/storage/recent-scans';
 import type { AppStore } from '@/store';
 import { api } from '@/store/api';
 import { tagOfChat } from '@/store/chats-api';
@@ -72,7 +71,6 @@ export function cacheUpdates({ dispatch, getState }: AppStore): CacheUpdates {
         return;
       case 'tag:deleted':
         dispatch(tagRemoved(frame.tagId));
-        forgetRecentScans(frame.tagId);
         kinds.add('Chat');
         return;
       case 'scan:new':
@@ -88,6 +86,9 @@ export function cacheUpdates({ dispatch, getState }: AppStore): CacheUpdates {
         return markChat(frame.message.sessionId, frame.tagId);
       case 'message:seen':
         if (frame.by === 'owner') markChat(frame.sessionId);
+        return;
+      case 'session:changed':
+        kinds.add('Chat');
         return;
       case 'session:status':
         return markChat(frame.sessionId);

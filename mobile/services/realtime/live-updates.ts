@@ -1,6 +1,8 @@
-import { MINUTE } from '@qr-tag/core/limits';
+import { DEFAULT_TIMING } from '@qr-tag/core/chat/timing';
+import { AppState } from 'react-native';
 import { watchConnectivity } from '@/services/network/connectivity';
 import type { AppStore } from '@/store';
+import { api } from '@/store/api';
 import { heedRefusal } from '@/store/session';
 import { cacheUpdates } from './cache-updates';
 import { onForeground } from './foreground';
@@ -11,9 +13,16 @@ export function startLiveUpdates(store: AppStore, token: string): () => void {
   const cache = cacheUpdates(store);
   const isDown = (): boolean => ownerSocket.state() === 'down';
   // Some networks let HTTP through and no socket.
-  const poll = setInterval(() => isDown() && cache.rereadAll(), MINUTE);
+  function pollWhileDown(pause: number, read: () => void): () => void {
+    const timer = setInterval(
+      () => isDown() && AppState.currentState !== 'background' && read(),
+      pause,
+    );
+    return () => clearInterval(timer);
+  }
   const stops = [
-    () => clearInterval(poll),
+    pollWhileDown(DEFAULT_TIMING.poll, () => store.dispatch(api.util.invalidateTags(['Chat']))),
+    pollWhileDown(DEFAULT_TIMING.longestRetry, cache.rereadAll),
     cache.stop,
     ownerSocket.close,
     ownerSocket.onFrame(cache.apply),

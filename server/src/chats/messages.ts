@@ -1,6 +1,6 @@
 import { messageText } from '@qr-tag/core/message-text';
 import type { Alert, Message, MessageContent, Side } from '@qr-tag/core/model';
-import { phrases as english } from '@qr-tag/core/phrases/en';
+import { conversation as english } from '@qr-tag/core/locales/en/conversation';
 import type { MessageDraft, MessageList, ServerFrame } from '@qr-tag/core/wire';
 import { sql } from 'kysely';
 import { queueReplyEmails } from '../alerts/finder-replies';

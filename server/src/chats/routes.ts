@@ -8,6 +8,7 @@ import { CHAT_CURSOR, listChats, readChat } from './inbox';
 import { listMessages, markSeen } from './messages';
 import type { MessageRange } from './messages';
 import { authenticateParticipant, findChat } from './participants';
+import { recoverTag, recoverySchema } from './recovery';
 import { sendMessage } from './sending';
 import { setChatStatus } from './status';
 
@@ -28,6 +29,10 @@ export function inboxRoutes(app: FastifyInstance, services: Services): void {
     const { status } = parse(chatStatusSchema, request.body);
     return setChatStatus(services, request.login.ownerId, idOf(request), status);
   });
+
+  app.post('/tags/:id/recovered', (request) =>
+    recoverTag(services, request.login.ownerId, idOf(request), parse(recoverySchema, request.body)),
+  );
 }
 
 function rangeOf(request: FastifyRequest): MessageRange {

@@ -1,7 +1,7 @@
 import type { Language } from '@qr-tag/core/languages';
 import type { FinderChat } from '@qr-tag/core/wire';
 import { sql } from 'kysely';
-import type { Executor, Transaction } from '../db/database';
+import type { Transaction } from '../db/database';
 import type { Row } from '../db/tables';
 import { linkScanToChat } from '../scans/history';
 import { hashToken, newId, newToken } from '../secrets';
@@ -21,18 +21,6 @@ export interface ChatRequest {
   token: string | null;
   scannedAt: number | null;
   language?: Language;
-}
-
-export async function isBlocked(on: Executor, chat: Row<'chats'>): Promise<boolean> {
-  const blocked = await on
-    .selectFrom('chats')
-    .select('id')
-    .where('tagId', '=', chat.tagId)
-    .where('firstChatId', '=', chat.firstChatId)
-    .where('status', '=', 'blocked')
-    .limit(1)
-    .execute();
-  return blocked.length > 0;
 }
 
 /** Resumes the browser's open chat, or starts one if it has none or the owner closed it. */
