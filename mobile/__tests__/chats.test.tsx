@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { newId } from '@/services/ids';
 import { ownerSocket } from '@/services/realtime/owner-socket';
 import { finderOf, launch, newOwner } from './support/app';
 
@@ -70,4 +71,18 @@ test('an open chat says so when its tag is deleted elsewhere', async () => {
   await screen.findByLabelText('Finder: Found it at gate 12');
   await owner.delete(`/tags/${tag.id}`);
   expect(await screen.findByText('This chat is gone')).toBeOnTheScreen();
+});
+
+test('whereabouts lead to the desk card, and "I got it back" ends the chat', async () => {
+  const { finder } = await startedChat();
+  const whereabouts = { state: 'handedIn', place: 'Terminal 3', keptUntil: '2027-01-15' };
+  await finder.post(`/chats/${finder.id}/messages`, { clientId: newId(), whereabouts });
+  launch(`/chats/${finder.id}`);
+  await press('Show at the desk');
+  await screen.findByText('I have come to collect this.');
+  await press('Done');
+  await press('I got it back');
+  await press('Yes, I have it');
+  await screen.findByText(/You closed this chat/);
+  expect((await finder.messages()).at(-1).quickReply).toBe('gotItBack');
 });

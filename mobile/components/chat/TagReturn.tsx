@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/buttons/Chip';
 import { FullTagBanner } from '@/components/chats/FullTagBanner';
 import { useChatList } from '@/hooks/useChatList';
+import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
 import { ReturnPanel } from './ReturnPanel';
 
@@ -14,6 +15,8 @@ export function TagReturn({ tag }: { tag: Tag }) {
   const [latest] = open.sort((a, b) =>
     (b.whereaboutsAt ?? '').localeCompare(a.whereaboutsAt ?? ''),
   );
+  // The panel can arrive from the server and push the rows below it under a finger.
+  useTapHold(`${latest?.id} ${latest?.whereaboutsAt}`);
   const source = latest && (
     <View style={styles.source}>
       <Chip
