@@ -1,5 +1,4 @@
 import type { MessageContent } from '@qr-tag/core/model';
-import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
@@ -18,7 +17,7 @@ interface BubbleProps {
 }
 
 /** The body is plain text: a link in it can be copied, but not followed by a tap. */
-export const Bubble = memo(function Bubble(props: BubbleProps) {
+export function Bubble(props: BubbleProps) {
   const { content, mine, failed, day, caption } = props;
   const styles = useStyles();
   const body = textOf(content);
@@ -56,7 +55,7 @@ export const Bubble = memo(function Bubble(props: BubbleProps) {
       {props.children}
     </View>
   );
-});
+}
 
 const useStyles = paletteStyles((palette) => ({
   atStart: { alignItems: 'flex-start', paddingBottom: 3 },

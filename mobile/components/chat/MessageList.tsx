@@ -1,6 +1,6 @@
 import type { Chat } from '@qr-tag/core/model';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import type { Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItemInfo } from 'react-native';
@@ -10,6 +10,7 @@ import { WINDOWING } from '@/components/lists/windowing';
 import { CityCredit } from '@/components/scans/CityCredit';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
+import { useIsFrontWindow } from '@/context/WindowContext';
 import { useTask } from '@/hooks/useTask';
 import type { OpenThread } from '@/hooks/useThread';
 import { t } from '@/locales';
@@ -38,7 +39,7 @@ export function MessageList({ chat, thread, state, ref }: MessageListProps) {
   const { messages, unsent, seen, status, loaded, reconnecting } = state;
   const byEmail = chat?.replyEmail ?? false;
   const list = useRef<FlatList<Line>>(null);
-  const lines = useMemo(() => linesOf({ messages, unsent }), [messages, unsent]);
+  const lines = linesOf({ messages, unsent });
   const [atLatest, setAtLatest] = useState(true);
   const earlier = useTask<'page'>();
   const loadEarlier = (): void => earlier.run('page', thread.loadEarlier);
@@ -47,14 +48,15 @@ export function MessageList({ chat, thread, state, ref }: MessageListProps) {
 
   const newestFromFinder = messages.findLast(({ sender }) => sender === 'finder')?.seq ?? 0;
   const hasUnseen = newestFromFinder > seen.owner;
+  const isOnScreen = useIsFrontWindow() && atLatest;
   useFocusEffect(
     useCallback(() => {
       // Offline the server cannot be told, so this runs again when the connection is back.
-      if (!atLatest || !hasUnseen || !loaded || reconnecting) return;
+      if (!isOnScreen || !hasUnseen || !loaded || reconnecting) return;
       const markSeen = (): void => void (isAppInUse() && thread.markSeen(newestFromFinder));
       markSeen();
       return onAppUse(markSeen);
-    }, [thread, newestFromFinder, atLatest, hasUnseen, loaded, reconnecting]),
+    }, [thread, newestFromFinder, isOnScreen, hasUnseen, loaded, reconnecting]),
   );
 
   function renderLine({ item, index }: ListRenderItemInfo<Line>) {

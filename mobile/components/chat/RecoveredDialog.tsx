@@ -11,6 +11,7 @@ import { selectContact } from '@/store/account';
 import { useRecoverTagMutation } from '@/store/chats-api';
 import { useAppSelector } from '@/store/hooks';
 import { describeShown } from '@/utils/tag-summary';
+import { Note } from './Note';
 
 export function RecoveredDialog({ tag, onClose }: { tag: Tag; onClose: () => void }) {
   const contact = useAppSelector(selectContact);
@@ -31,7 +32,7 @@ export function RecoveredDialog({ tag, onClose }: { tag: Tag; onClose: () => voi
     <ConfirmDialog
       icon="party-popper"
       title={t('chats.recovered.title')}
-      body={t(tag.locked ? 'chats.recovered.lockedBody' : 'chats.recovered.body')}
+      body={t('chats.recovered.body')}
       confirmLabel={t('chats.recovered.confirm')}
       busy={task.running !== null}
       error={task.error}
@@ -51,6 +52,7 @@ export function RecoveredDialog({ tag, onClose }: { tag: Tag; onClose: () => voi
           }
         />
       </RowGroup>
+      {tag.locked && <Note icon="lock" text={t('chats.recovered.locked')} />}
     </ConfirmDialog>
   );
 }

@@ -21,7 +21,9 @@ function eachSecond(listener: () => void): () => void {
 }
 
 function reasonOf({ code }: NonNullable<UnsentMessage['failure']>, secondsLeft: number): string {
-  if (secondsLeft > 0) return t('chats.tooFast', { count: secondsLeft });
+  if (secondsLeft > 0) {
+    return t('errors.retryIn.seconds', { reason: t('errors.tooManyMessages'), count: secondsLeft });
+  }
   if (code === 'offline') return t('common.offline');
   // The wait is over or the chat was reopened, so those reasons no longer hold.
   if (code === 'rate_limited' || code === 'chat_ended') return t('chats.notSent');

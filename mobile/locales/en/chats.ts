@@ -80,8 +80,7 @@ export const chats = {
     action: 'I got it back',
     title: 'Is it back with you?',
     body: 'This thanks the finder of each open chat in their language, and closes those chats.',
-    lockedBody:
-      'This thanks the finder of each open chat in their language, and closes those chats. The tag is locked, so your details are hidden in every mode.',
+    locked: 'The tag is locked, so your details will be hidden in every mode.',
     mode: {
       normal: 'The tag will be in Normal mode',
       traveling: 'The tag will be in Traveling mode',
@@ -108,10 +107,6 @@ export const chats = {
   emailedAt: '%{time} · Sent · the finder gets an email',
   seenAt: '%{time} · Seen',
   notSent: 'Not sent',
-  tooFast: {
-    one: 'Too many messages. Try again in %{count} second.',
-    other: 'Too many messages. Try again in %{count} seconds.',
-  },
   retry: 'Retry',
   discard: 'Discard',
 };
