@@ -3,6 +3,7 @@ import type { Language } from '@qr-tag/core/languages';
 import { createTranslator } from '@qr-tag/core/locales/translator';
 import type { Paths, PhraseOf, Values } from '@qr-tag/core/locales/translator';
 import { en } from './en';
+import { fillInOrder } from './mixed-directions';
 
 export type StringKey = Paths<typeof en>;
 
@@ -22,7 +23,7 @@ const TABLES: Record<Language, () => Promise<Pick<typeof en, 'conversation'>>> =
   ar: async () => (await import('./ar')).ar,
 };
 
-const translator = createTranslator<StringKey>({ en });
+const translator = createTranslator<StringKey>({ en }, fillInOrder);
 let language: Language = 'en';
 let { conversation } = en;
 

@@ -30,9 +30,10 @@ interface Translator<Key extends string> {
 
 export function createTranslator<Key extends string>(
   tables: Partial<Record<Language, object>>,
+  fillText = fill,
 ): Translator<Key> {
   const i18n = new I18n(tables, { enableFallback: true });
-  i18n.interpolate = (_i18n, text, values) => fill(text, values);
+  i18n.interpolate = (_i18n, text, values) => fillText(text, values);
   for (const language of LANGUAGE_CODES) {
     i18n.pluralization.register(language, (_i18n, count) => [
       PLURAL_RULES[language](count),

@@ -1,1 +1,50 @@
-export const common = {};
+export const common = {
+  appName: 'QR Luggage Tag',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  dismiss: 'Descartar',
+  done: 'Listo',
+  save: 'Guardar',
+  retry: 'Reintentar',
+  loading: 'Cargando',
+  offline: 'Sin conexión, inténtalo de nuevo',
+  loadFailed: 'No se pudo cargar',
+  list: '%{most} y %{last}',
+  listSeparator: ', ',
+  quoted: '«%{text}»',
+  unknownCity: 'Ciudad desconocida',
+  time: {
+    now: 'ahora mismo',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    minutes: {
+      one: 'hace %{count} min',
+      other: 'hace %{count} min',
+    },
+    hours: {
+      one: 'hace %{count} hora',
+      other: 'hace %{count} horas',
+    },
+    days: {
+      one: 'hace %{count} día',
+      other: 'hace %{count} días',
+    },
+  },
+  crash: {
+    title: 'Algo ha salido mal',
+    body: 'Tus etiquetas siguen funcionando y quien las encuentre aún puede escribirte.',
+  },
+  language: {
+    title: 'Idioma',
+    device: 'El de este dispositivo (%{name})',
+    note: 'Tus correos también llegan en este idioma.',
+    notLoaded: 'No se pudo cargar ese idioma. Revisa tu conexión e inténtalo de nuevo.',
+  },
+  notFound: {
+    title: 'Aquí no hay nada',
+    body: 'Esta página no existe.',
+    home: 'Ir a mis etiquetas',
+  },
+  counter: '%{length}/%{max}',
+};

@@ -1,1 +1,50 @@
-export const common = {};
+export const common = {
+  appName: 'QR Luggage Tag',
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  dismiss: 'Ignorer',
+  done: 'Terminé',
+  save: 'Enregistrer',
+  retry: 'Réessayer',
+  loading: 'Chargement',
+  offline: 'Hors ligne, réessayez',
+  loadFailed: 'Chargement impossible',
+  list: '%{most} et %{last}',
+  listSeparator: ', ',
+  quoted: '«\u00a0%{text}\u00a0»',
+  unknownCity: 'Ville inconnue',
+  time: {
+    now: 'à l’instant',
+    today: 'Aujourd’hui',
+    yesterday: 'Hier',
+    minutes: {
+      one: 'il y a %{count} min',
+      other: 'il y a %{count} min',
+    },
+    hours: {
+      one: 'il y a %{count} heure',
+      other: 'il y a %{count} heures',
+    },
+    days: {
+      one: 'il y a %{count} jour',
+      other: 'il y a %{count} jours',
+    },
+  },
+  crash: {
+    title: 'Une erreur est survenue',
+    body: 'Vos étiquettes fonctionnent toujours, et les personnes qui les trouvent peuvent encore vous écrire.',
+  },
+  language: {
+    title: 'Langue',
+    device: 'Celle de cet appareil (%{name})',
+    note: 'Vos e-mails arrivent aussi dans cette langue.',
+    notLoaded: 'Impossible de charger cette langue. Vérifiez votre connexion et réessayez.',
+  },
+  notFound: {
+    title: 'Il n’y a rien ici',
+    body: 'Cette page n’existe pas.',
+    home: 'Voir mes étiquettes',
+  },
+  counter: '%{length}/%{max}',
+};

@@ -1,1 +1,50 @@
-export const common = {};
+export const common = {
+  appName: 'QR Luggage Tag',
+  back: 'Indietro',
+  cancel: 'Annulla',
+  close: 'Chiudi',
+  dismiss: 'Ignora',
+  done: 'Fatto',
+  save: 'Salva',
+  retry: 'Riprova',
+  loading: 'Caricamento',
+  offline: 'Sei offline, riprova',
+  loadFailed: 'Caricamento non riuscito',
+  list: '%{most} e %{last}',
+  listSeparator: ', ',
+  quoted: '«%{text}»',
+  unknownCity: 'Città sconosciuta',
+  time: {
+    now: 'proprio ora',
+    today: 'Oggi',
+    yesterday: 'Ieri',
+    minutes: {
+      one: '%{count} min fa',
+      other: '%{count} min fa',
+    },
+    hours: {
+      one: '%{count} ora fa',
+      other: '%{count} ore fa',
+    },
+    days: {
+      one: '%{count} giorno fa',
+      other: '%{count} giorni fa',
+    },
+  },
+  crash: {
+    title: 'Qualcosa è andato storto',
+    body: 'Le tue etichette funzionano ancora e chi le trova può sempre scriverti.',
+  },
+  language: {
+    title: 'Lingua',
+    device: 'Come questo dispositivo (%{name})',
+    note: 'Anche le email ti arrivano in questa lingua.',
+    notLoaded: 'Impossibile caricare questa lingua. Controlla la connessione e riprova.',
+  },
+  notFound: {
+    title: 'Qui non c’è niente',
+    body: 'Questa pagina non esiste.',
+    home: 'Vai alle mie etichette',
+  },
+  counter: '%{length}/%{max}',
+};

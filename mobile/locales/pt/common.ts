@@ -1,1 +1,50 @@
-export const common = {};
+export const common = {
+  appName: 'QR Luggage Tag',
+  back: 'Voltar',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  dismiss: 'Dispensar',
+  done: 'Concluído',
+  save: 'Guardar',
+  retry: 'Tentar de novo',
+  loading: 'Carregando',
+  offline: 'Sem rede, tente de novo',
+  loadFailed: 'Não foi possível carregar',
+  list: '%{most} e %{last}',
+  listSeparator: ', ',
+  quoted: '“%{text}”',
+  unknownCity: 'Cidade desconhecida',
+  time: {
+    now: 'agora mesmo',
+    today: 'Hoje',
+    yesterday: 'Ontem',
+    minutes: {
+      one: 'há %{count} min',
+      other: 'há %{count} min',
+    },
+    hours: {
+      one: 'há %{count} hora',
+      other: 'há %{count} horas',
+    },
+    days: {
+      one: 'há %{count} dia',
+      other: 'há %{count} dias',
+    },
+  },
+  crash: {
+    title: 'Ocorreu um erro',
+    body: 'As suas etiquetas continuam a funcionar, e quem as encontrar ainda pode enviar mensagens.',
+  },
+  language: {
+    title: 'Idioma',
+    device: 'O deste dispositivo (%{name})',
+    note: 'Os seus e-mails também chegam neste idioma.',
+    notLoaded: 'Não foi possível carregar esse idioma. Verifique a rede e tente de novo.',
+  },
+  notFound: {
+    title: 'Não há nada aqui',
+    body: 'Esta página não existe.',
+    home: 'Ir para as minhas etiquetas',
+  },
+  counter: '%{length}/%{max}',
+};

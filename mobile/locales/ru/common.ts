@@ -1,1 +1,56 @@
-export const common = {};
+export const common = {
+  appName: 'QR Luggage Tag',
+  back: 'Назад',
+  cancel: 'Отмена',
+  close: 'Закрыть',
+  dismiss: 'Скрыть',
+  done: 'Готово',
+  save: 'Сохранить',
+  retry: 'Повторить',
+  loading: 'Загрузка',
+  offline: 'Нет сети, повторите попытку',
+  loadFailed: 'Не удалось загрузить',
+  list: '%{most} и %{last}',
+  listSeparator: ', ',
+  quoted: '«%{text}»',
+  unknownCity: 'Город неизвестен',
+  time: {
+    now: 'только что',
+    today: 'Сегодня',
+    yesterday: 'Вчера',
+    minutes: {
+      one: '%{count} мин назад',
+      few: '%{count} мин назад',
+      many: '%{count} мин назад',
+      other: '%{count} мин назад',
+    },
+    hours: {
+      one: '%{count} час назад',
+      few: '%{count} часа назад',
+      many: '%{count} часов назад',
+      other: '%{count} часа назад',
+    },
+    days: {
+      one: '%{count} день назад',
+      few: '%{count} дня назад',
+      many: '%{count} дней назад',
+      other: '%{count} дня назад',
+    },
+  },
+  crash: {
+    title: 'Что-то пошло не так',
+    body: 'Ваши бирки по-прежнему работают, и нашедшие могут вам написать.',
+  },
+  language: {
+    title: 'Язык',
+    device: 'Как на устройстве (%{name})',
+    note: 'Письма тоже приходят на этом языке.',
+    notLoaded: 'Не удалось загрузить этот язык. Проверьте подключение и повторите попытку.',
+  },
+  notFound: {
+    title: 'Здесь ничего нет',
+    body: 'Такой страницы не существует.',
+    home: 'К моим биркам',
+  },
+  counter: '%{length}/%{max}',
+};

@@ -1,8 +1,10 @@
 import { languageChoice, languageOf } from '@/services/language/choice';
 
+const isInView = (): boolean => document.visibilityState === 'visible';
+
 /** Nothing is being typed on the tag list, unless a sheet is open or a field has the focus. */
 const canReloadUnnoticed = (): boolean =>
-  document.hidden &&
+  !isInView() &&
   /^\/app\/?$/.test(location.pathname) &&
   !document.querySelector('[role=dialog], input:focus');
 
@@ -26,7 +28,7 @@ export async function keepForOffline(): Promise<void> {
   });
   document.addEventListener('visibilitychange', () => {
     // An app on a home screen may stay open for weeks.
-    if (!document.hidden) registration.update().catch(() => null);
+    if (isInView()) registration.update().catch(() => null);
     reloadIfUnnoticed();
   });
 }
