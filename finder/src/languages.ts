@@ -1,6 +1,6 @@
 import { perLanguage } from '@qr-tag/core/languages';
+import { SHARED_TEXTS } from '@qr-tag/core/locales/all';
 import { PAGE_WORDS } from '@qr-tag/core/page-words';
-import { PHRASES } from '@qr-tag/core/phrases';
 import { ar } from './languages/ar';
 import { de } from './languages/de';
 import { en } from './languages/en';
@@ -20,7 +20,7 @@ const OWN_WORDS = { ar, de, en, es, fr, it, ja, ko, pt, ru, vi, zh };
 export const WORDS = perLanguage((language) => ({
   language,
   ...PAGE_WORDS[language],
-  ...PHRASES[language].phrases,
+  ...SHARED_TEXTS[language].conversation,
   ...OWN_WORDS[language],
 }));
 
