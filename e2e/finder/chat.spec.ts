@@ -119,7 +119,7 @@ test('at the limit of new chats the page says when to try again', async ({ page,
   await page.goto(tag.url);
   await button(page, 'Message the owner').click();
   await expect(page.getByRole('alert')).toHaveText(
-    'This tag cannot take new chats right now. Try again in 24 h.',
+    'This tag cannot take new chats right now. Try again in 10 min.',
   );
 });
 

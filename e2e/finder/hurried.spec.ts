@@ -61,7 +61,7 @@ test('failed messages outlast their tab, also while another tab is open', async 
 
   const again = await context.newPage();
   await again.goto(tag.url);
-  await again.getByRole('link', { name: /^2 A message was not sent/ }).click();
+  await again.getByRole('link', { name: /^2 Not sent/ }).click();
   await expect(again.getByText('Offline')).toHaveCount(0);
   await button(again, 'Retry').click();
   await expect(again.locator('.unsent')).toHaveCount(0);

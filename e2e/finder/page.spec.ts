@@ -36,7 +36,7 @@ for (const way of ['socket', 'polling']) {
 
     await openChat(page, tag);
     await owner.editTag(tag.id, { name: 'Green suitcase' });
-    await expect(page.getByRole('heading')).toHaveText('Green suitcase');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Green suitcase');
     await owner.delete(`/tags/${tag.id}`);
     await expect(page.getByLabel('Code on the tag')).toBeVisible();
     await expect(page.getByRole('heading')).toHaveText('This tag is no longer active.');

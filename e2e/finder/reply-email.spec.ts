@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, expectAccessible, test } from '../support/fixtures';
 import { beginChat, button } from './steps';
 
 for (const javaScriptEnabled of [true, false]) {
@@ -32,3 +32,19 @@ for (const javaScriptEnabled of [true, false]) {
     await expect(field).toHaveValue('');
   });
 }
+
+test('an address whose answer was lost is shown as stored, with no error', async ({
+  page,
+  owner,
+}) => {
+  await beginChat(page, owner);
+  await page.route('**/reply-email', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole('textbox', { name: 'Email' }).fill('yuki@example.com');
+  await button(page, 'Email me the reply').click();
+  await expect(page.getByText('an email goes to: yuki@example.com')).toBeVisible();
+  await expect(page.getByText('Offline')).toHaveCount(0);
+  await expectAccessible(page);
+});

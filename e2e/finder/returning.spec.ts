@@ -6,6 +6,7 @@ test('scanning again resumes the chat, and so does going back and forth', async 
   owner,
 }) => {
   const { tag } = await beginChat(page, owner);
+  await page.reload();
   await page.goBack();
   await expect(button(page, 'Message the owner')).toBeVisible();
   await page.goForward();

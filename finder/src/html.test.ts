@@ -31,3 +31,11 @@ test('drops the indentation of the source and keeps that of a value', () => {
   </ul>`;
   expect(markup).toBe('<ul><li>a\n  b</li></ul>');
 });
+
+test('keeps apart attributes that are values on lines of their own', () => {
+  // prettier-ignore
+  const { markup } = html`<input
+    ${'checked'}
+    ${html`name="a"`}>`;
+  expect(markup).toBe('<input checked name="a">');
+});

@@ -17,18 +17,19 @@ function markupOf(part: Part): string {
   return String(part).replace(SPECIAL, escapeCharacter);
 }
 
+const SLOT = '\0';
 const compacted = new WeakMap<TemplateStringsArray, string[]>();
 
 /** Drops the source's indentation, which would cost bytes and show in pre-wrapped text. */
 function compact(source: TemplateStringsArray): string[] {
   let pieces = compacted.get(source);
   if (!pieces) {
-    pieces = source.map((piece) =>
-      piece
-        .replace(/(^|>)\s*\n\s*/g, '$1')
-        .replace(/\s*\n\s*($|<|\/?>)/g, '$1')
-        .replace(/\s*\n\s*/g, ' '),
-    );
+    pieces = source
+      .join(SLOT)
+      // Inside a tag, a line break separates attributes.
+      .replace(/<[^>]*>/g, (tag) => tag.replace(/\s+/g, ' '))
+      .replace(/\s*\n\s*/g, '')
+      .split(SLOT);
     compacted.set(source, pieces);
   }
   return pieces;

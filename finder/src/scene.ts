@@ -54,6 +54,7 @@ export interface Scene extends TagState {
 /** What only the script knows of a chat. */
 export interface LiveChat {
   unsent: UnsentMessage[];
+  isLoading: boolean;
   reconnecting: boolean;
   linkCopied: boolean;
 }

@@ -94,7 +94,9 @@ test('other spellings of an address lead to the one that holds the cookies', asy
   expect(await leadsTo(`${typed}/chat`)).toBe(`${path}/chat`);
   expect(await leadsTo(`${path}/`)).toBe(path);
   expect(await leadsTo(`${path}/messages`)).toBe(`${path}/chat`);
-  expect(await leadsTo(`/?code=${encodeURIComponent(tag.url)}&lang=ko`)).toBe(`${path}?lang=ko`);
+  expect(await leadsTo(`/?code=${encodeURIComponent(tag.url)}&lang=ko`)).toBe(
+    `${path}?lang=ko&typed`,
+  );
 });
 
 test('reading the state or the chat counts no scan, and names nothing of the owner', async () => {

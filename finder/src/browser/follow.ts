@@ -41,6 +41,7 @@ export function follow(
   let nextRead: ReturnType<typeof setTimeout> | undefined;
   /** Counts news, so that a slow read cannot bring back what was hidden or replaced since. */
   let revision = 0;
+  let readsBegun = 0;
 
   const followed: Followed = {
     page,
@@ -84,7 +85,6 @@ export function follow(
 
   function listen(held: HeldChat | null): void {
     revision++;
-    let wasInterrupted = false;
     connection = connect({
       serverUrl: location.origin,
       hello: () =>
@@ -97,9 +97,9 @@ export function follow(
       // The owner may have reopened an earlier chat, which puts the finder back in it.
       if (frame.type === 'session:status') void read();
     });
+    // A socket's greeting brings the page, but not which chat is the finder's now.
     connection.onState((state) => {
-      if (state === 'live' ? held && wasInterrupted : state !== 'connecting') void read();
-      wasInterrupted = state === 'down';
+      if (state === 'live' ? held : state !== 'connecting') void read();
     });
     followed.chat = held;
     followed.thread =
@@ -138,7 +138,7 @@ export function follow(
     clearTimeout(nextRead);
     if (!followed.isActive) return;
     const askedAt = revision;
-    const askedWith = followed.chat;
+    const turn = ++readsBegun;
     const outcome = await ask<TagState>(http, 'GET', route('state'));
     if ('failure' in outcome) {
       if (outcome.failure.code === 'not_found') return show(null);
@@ -146,11 +146,12 @@ export function follow(
     }
     readLater(DEFAULT_TIMING.poll);
     if (askedAt === revision) show(outcome.value.page);
-    if (!followed.isActive || askedWith !== followed.chat) return;
-    followed.cookiesRefused = askedWith !== null && outcome.value.chat === null;
+    if (!followed.isActive || turn !== readsBegun) return;
+    const held = followed.chat;
+    followed.cookiesRefused = held !== null && outcome.value.chat === null;
     // Another tab may have started a chat. Without the cookie, only the token can ask about it.
     if (outcome.value.chat) hold(outcome.value.chat);
-    else if (askedWith) await followed.resume(askedWith.finderToken);
+    else if (held) await followed.resume(held.finderToken);
     changed();
   }
 

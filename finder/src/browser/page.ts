@@ -29,8 +29,9 @@ export function openPage(words: Words, first: Scene): Page {
   const saved = load(code, first.chat?.id);
   const followed = follow(first, words.language, saved.unsent, render);
   const typed = { ...saved.typed, ...first.typed };
-  const tab: Tab = { step, complaints, typed, linkCopied: false };
+  const tab: Tab = { step, complaints, typed, linkCopied: false, startedChat: false };
   const chosenLanguage = /lang=(\w+)/.exec(location.search)?.[1];
+  let shownEmail = first.chat?.replyEmail;
   let nextTick: ReturnType<typeof setTimeout> | undefined;
 
   /** Without cookies, only the private link leads back to the chat after a reload. */
@@ -53,8 +54,13 @@ export function openPage(words: Words, first: Scene): Page {
   }
 
   function render(): void {
-    const { isActive, thread, cookiesRefused } = followed;
+    const { isActive, chat, thread, cookiesRefused } = followed;
     if (!isActive) return showInactive();
+    // A change can also come from another device, or from a call whose answer was lost.
+    if (chat?.replyEmail !== shownEmail) {
+      shownEmail = chat?.replyEmail;
+      tab.typed.email = tab.complaints.email = undefined;
+    }
     keepUnsent();
     const { title, screen } = currentScreen(words, first, followed, tab);
     document.title = title;
@@ -87,6 +93,7 @@ export function openPage(words: Words, first: Scene): Page {
   const start = (): Promise<void> =>
     whileBusy(async () => {
       const failure = await followed.start();
+      tab.startedChat = !failure;
       if (failure) complain({ action: failureComplaint(words, failure, 'tooManyChats') });
       else go('chat', tab.step === 'tag' ? 'pushState' : 'replaceState');
     });
@@ -110,7 +117,7 @@ export function openPage(words: Words, first: Scene): Page {
     if (!chat) return void (secret ? resume() : go('tag'));
     // Another chat's secret stays in the address bar, which makes the screen ask about it.
     if (secret && secret !== chat.finderToken) return render();
-    go((history.state as Step | null) ?? (secret ? 'chat' : step));
+    go((history.state as Step | null) ?? (secret ? 'chat' : 'tag'));
   }
 
   if (linkSecret()) followAddress();

@@ -11,6 +11,8 @@ import { unseenReplies } from './reading';
 /** What only this tab knows. */
 export interface Tab extends Pick<Scene, 'step' | 'typed' | 'complaints'> {
   linkCopied: boolean;
+  /** A chat that was started here is known to be empty before it has loaded. */
+  startedChat: boolean;
 }
 
 const NOTHING_YET: Transcript = { messages: [], seenByOwner: 0 };
@@ -57,6 +59,7 @@ export function currentScreen(
     transcript.messages.some((message) => message.clientId === clientId);
   const live = {
     unsent: unsent.filter(({ clientId }) => !isDrawn(clientId)),
+    isLoading: transcript === NOTHING_YET && !tab.startedChat,
     reconnecting,
     linkCopied: tab.linkCopied,
   };

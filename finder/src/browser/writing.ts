@@ -33,7 +33,6 @@ export function writingActions(
   const changeEmail = (email?: string): Promise<void> =>
     whileBusy(async () => {
       const failure = await followed.setReplyEmail(email);
-      if (!failure) delete tab.typed.email;
       complain(failure ? { email: failureComplaint(words, failure, 'tooManyEmails') } : {});
     });
 

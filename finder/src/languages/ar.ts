@@ -36,7 +36,7 @@ export const ar: OwnWords = {
   minutes: '%{n} د',
   hours: '%{n} س',
   unavailable: 'الخدمة غير متاحة. حاول مجددًا بعد قليل.',
-  notSent: 'هناك رسالة لم تُرسل',
+  notSent: 'لم يتم الإرسال',
   tooManyEmails: 'غُيّر البريد مرات كثيرة.',
   orWrite: 'أو اكتب رسالة',
   where: {

@@ -35,7 +35,7 @@ export const en = {
   minutes: '%{n} min',
   hours: '%{n} h',
   unavailable: 'The service is unavailable. Try again in a moment.',
-  notSent: 'A message was not sent',
+  notSent: 'Not sent',
   tooManyEmails: 'The address was changed too often.',
   orWrite: 'Or write a message',
   where: {

@@ -36,7 +36,7 @@ export const es: OwnWords = {
   minutes: '%{n} min',
   hours: '%{n} h',
   unavailable: 'El servicio no está disponible. Inténtalo de nuevo en un momento.',
-  notSent: 'Un mensaje no se ha enviado',
+  notSent: 'Sin enviar',
   tooManyEmails: 'La dirección se ha cambiado demasiadas veces.',
   orWrite: 'O escribe un mensaje',
   where: {

@@ -37,7 +37,7 @@ export const fr: OwnWords = {
   minutes: '%{n} min',
   hours: '%{n} h',
   unavailable: 'Le service est indisponible. Réessayez dans un instant.',
-  notSent: 'Un message n’a pas été envoyé',
+  notSent: 'Non envoyé',
   tooManyEmails: 'L’adresse a été modifiée trop souvent.',
   orWrite: 'Ou écrivez un message',
   where: {

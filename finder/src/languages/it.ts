@@ -36,7 +36,7 @@ export const it: OwnWords = {
   minutes: '%{n} min',
   hours: '%{n} h',
   unavailable: 'Il servizio non è disponibile. Riprova tra poco.',
-  notSent: 'Un messaggio non è stato inviato',
+  notSent: 'Da inviare',
   tooManyEmails: 'L’indirizzo è stato cambiato troppe volte.',
   orWrite: 'O scrivi un messaggio',
   where: {

@@ -37,7 +37,7 @@ export const ja: OwnWords = {
   minutes: '%{n}分',
   hours: '%{n}時間',
   unavailable: '現在サービスを利用できません。しばらくしてからお試しください。',
-  notSent: '未送信のメッセージがあります',
+  notSent: '未送信',
   tooManyEmails: 'アドレスの変更回数が多すぎます。',
   orWrite: 'またはメッセージを入力',
   where: {

@@ -36,7 +36,7 @@ export const ko: OwnWords = {
   minutes: '%{n}분',
   hours: '%{n}시간',
   unavailable: '서비스를 이용할 수 없습니다. 잠시 후 다시 시도해 주세요.',
-  notSent: '보내지 못한 메시지가 있습니다',
+  notSent: '전송되지 않음',
   tooManyEmails: '주소를 너무 자주 변경했습니다.',
   orWrite: '또는 메시지 입력',
   where: {

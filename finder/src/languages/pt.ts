@@ -36,7 +36,7 @@ export const pt: OwnWords = {
   minutes: '%{n} min',
   hours: '%{n} h',
   unavailable: 'O serviço está indisponível. Tente de novo daqui a pouco.',
-  notSent: 'Uma mensagem não foi enviada',
+  notSent: 'Por enviar',
   tooManyEmails: 'O endereço foi alterado muitas vezes.',
   orWrite: 'Ou escreva algo',
   where: {

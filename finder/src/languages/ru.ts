@@ -36,7 +36,7 @@ export const ru: OwnWords = {
   minutes: '%{n} мин',
   hours: '%{n} ч',
   unavailable: 'Сервис недоступен. Попробуйте чуть позже.',
-  notSent: 'Сообщение не отправлено',
+  notSent: 'Не отправлено',
   tooManyEmails: 'Адрес меняли слишком часто.',
   orWrite: 'Или напишите сами',
   where: {

@@ -36,7 +36,7 @@ export const vi: OwnWords = {
   minutes: '%{n} phút',
   hours: '%{n} giờ',
   unavailable: 'Dịch vụ tạm thời gián đoạn. Hãy thử lại sau giây lát.',
-  notSent: 'Có tin nhắn chưa gửi được',
+  notSent: 'Chưa gửi được',
   tooManyEmails: 'Địa chỉ đã được đổi quá nhiều lần.',
   orWrite: 'Hoặc viết tin nhắn',
   where: {

@@ -36,7 +36,7 @@ export const zh: OwnWords = {
   minutes: '%{n} 分钟',
   hours: '%{n} 小时',
   unavailable: '服务暂不可用，请稍后重试。',
-  notSent: '有消息未发送',
+  notSent: '未发送',
   tooManyEmails: '邮箱更改次数过多。',
   orWrite: '或输入消息',
   where: {

@@ -121,9 +121,11 @@
 #unseen {
   position: absolute;
   bottom: 8px;
-  left: 15%;
-  width: 70%;
+  left: 10%;
+  width: 80%;
   min-height: 44px;
+  background: var(--text);
+  color: var(--ground);
   box-shadow: 0 4px 24px #0003;
   font-size: 0.9375rem;
 }

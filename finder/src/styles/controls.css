@@ -14,7 +14,7 @@ summary {
 .primary {
   width: 100%;
   min-height: 54px;
-  padding: 8px 18px;
+  padding: 8px 12px;
   background: var(--accent);
   color: var(--on-accent);
   font-size: 1.0625rem;

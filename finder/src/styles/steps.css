@@ -61,6 +61,7 @@ header h1 {
 .step ~ footer nav {
   top: 68px;
   bottom: auto;
+  text-align: center;
   pointer-events: auto;
 }
 
@@ -83,8 +84,9 @@ fieldset {
   border: 0;
 }
 
-legend {
-  padding: 0 3px 6px;
+legend,
+fieldset small {
+  padding: 0 3px 3px;
   font-weight: 600;
 }
 

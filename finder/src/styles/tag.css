@@ -12,7 +12,7 @@
 
 .hero {
   margin-top: 14px;
-  padding: 18px;
+  padding: 18px 14px;
   border-radius: 16px;
   background: var(--raised);
   text-align: center;
@@ -105,7 +105,7 @@ h1.long {
 }
 
 .waiting span,
-.rows span {
+ul span {
   flex: 1;
   margin: 0 12px;
 }
@@ -129,7 +129,7 @@ h1.long {
 }
 
 /* A number moves to the next line whole. */
-.rows bdi {
+ul bdi {
   display: inline-block;
   max-width: 100%;
   vertical-align: top;

@@ -22,7 +22,7 @@ function conversation(words: Words, scene: ChatScene): Html {
   const { code, page, chat, transcript, typed, complaints, live } = scene;
   const isOpen = chat.status === 'open';
   const firstSeq = transcript.messages[0]?.seq ?? 0;
-  const isAsking = isOpen && firstSeq === 0 && !live?.unsent.length;
+  const isAsking = isOpen && firstSeq === 0 && !(live && (live.isLoading || live.unsent[0]));
   const earlier = html`<a
     class="chip"
     href="${chatPath(code)}?before=${firstSeq}"

@@ -30,11 +30,14 @@ function stored(words: Words, message: Message, { transcript, timeOf }: ChatScen
   </div>`;
 }
 
-function unsent(words: Words, draft: UnsentMessage, offersRetry: boolean): Html {
+function unsent(words: Words, draft: UnsentMessage, { chat, live }: ChatScene): Html {
   const { clientId, failure } = draft;
+  const isBackOnline = failure?.code === 'offline' && !live?.reconnecting;
+  // Retry sends them all in order, so only the last one has the button.
+  const offersRetry = chat.status === 'open' && draft === live?.unsent.slice(-1)[0];
   const caption = failure
     ? html`<small class="failure">
-          ${complaintText(words, messageComplaint(words, failure)) || words.notSent}
+          ${(!isBackOnline && complaintText(words, messageComplaint(words, failure))) || words.notSent}
         </small>
         <div>
           <button class="chip" data-action="discard ${clientId}">${words.remove}</button>
@@ -50,10 +53,7 @@ function unsent(words: Words, draft: UnsentMessage, offersRetry: boolean): Html 
 export function messageLog(words: Words, scene: ChatScene): Html {
   const isOpen = scene.chat.status === 'open';
   const [first, ...later] = scene.transcript.messages.map((each) => stored(words, each, scene));
-  // Retry sends them all in order, so only the last one has the button.
-  const waiting = scene.live?.unsent.map((each, index, all) =>
-    unsent(words, each, isOpen && index === all.length - 1),
-  );
+  const waiting = scene.live?.unsent.map((each) => unsent(words, each, scene));
   return html`<div id="log" role="log">
     ${first}${first && isOpen && leavingCard(words, scene)}${later}${waiting}
   </div>`;

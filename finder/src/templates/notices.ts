@@ -24,7 +24,7 @@ export function confirmation(label: string): Html {
   return html`<form method="post"><button class="primary">${label}</button></form>`;
 }
 
-export interface Setback {
+interface RefusedRequest {
   complaint: Complaint;
   /** Where trying again leads. */
   retryPath: string;
@@ -45,7 +45,10 @@ ${body}</textarea>`;
 }
 
 /** A limit was reached, or the server cannot answer. */
-export function setbackScreen(words: ServedWords, { complaint, retryPath, posted }: Setback): Html {
+export function setbackScreen(
+  words: ServedWords,
+  { complaint, retryPath, posted }: RefusedRequest,
+): Html {
   const below = posted
     ? repost(words, retryPath, posted)
     : html`<a class="primary" href="${retryPath}">${words.retry}</a>`;
@@ -62,10 +65,10 @@ export interface CodeEntry {
   chosenLanguage: string | null;
 }
 
-export function codeForm(words: ServedWords, entry: CodeEntry): Html {
+function codeForm(words: ServedWords, help: string, entry: CodeEntry): Html {
   const { typed, complaint, chosenLanguage } = entry;
-  const { codeHelp, codeLabel, codeSubmit } = words.served;
-  return html`<p class="muted">${codeHelp}</p>
+  const { codeLabel, codeSubmit } = words.served;
+  return html`<p class="muted">${help}</p>
     <form id="${CODE_FORM_ID}" action="/" autocomplete="off">
       ${chosenLanguage && html`<input type="hidden" name="lang" value="${chosenLanguage}" />`}
       <label for="code">${codeLabel}</label>
@@ -88,5 +91,18 @@ export function codeForm(words: ServedWords, entry: CodeEntry): Html {
 
 export function homeScreen(words: ServedWords, entry: CodeEntry): Html {
   const forOwners = html`<a class="hint link" href="/app">${words.served.forOwners}</a>`;
-  return notice('label', words.title, html`${codeForm(words, entry)}${forOwners}`);
+  return notice(
+    'label',
+    words.title,
+    html`${codeForm(words, words.served.codeHelp, entry)}${forOwners}`,
+  );
+}
+
+export type NoTagReason = 'slip' | 'inactive' | 'wrongAddress';
+
+export function noTagScreen(words: ServedWords, reason: NoTagReason, entry: CodeEntry): Html {
+  const { served } = words;
+  const heading = reason === 'inactive' ? words.inactive : served[reason];
+  const help = reason === 'inactive' ? served.codeInvalid : served.codeHelp;
+  return notice('label', heading, codeForm(words, help, entry));
 }

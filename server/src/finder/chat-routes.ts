@@ -7,6 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import { parse } from '../http/input';
 import { codeOf, isMisspelt, JSON_ROUTE, redirect, rememberLanguage } from './context';
 import type { FinderSite } from './context';
+import { emailFormRoute, mailLinkRoutes } from './email-routes';
 import { correctable, needsCookie } from './forms';
 import { resumeByLink } from './held-chat';
 import { messageFormRoute } from './message-form';
@@ -52,4 +53,6 @@ export function chatRoutes(app: FastifyInstance, site: FinderSite): void {
   });
 
   messageFormRoute(app, site);
+  emailFormRoute(app, site);
+  mailLinkRoutes(app, site);
 }

@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { noteLanguage } from '../chats/language';
 import { currentChat } from '../chats/participants';
 import { refusal } from '../errors';
+import { replyEmailOf } from '../reply-emails/addresses';
 import type { Services } from '../services';
 import { setTagCookie } from './cookies';
 import { languageOf } from './negotiation';
@@ -22,7 +23,8 @@ export async function toHeldChat(
     .where('seq', '>', finderSeen)
     .where('sender', '=', 'owner')
     .executeTakeFirstOrThrow();
-  return { id, finderToken, status, unread: Number(replies) };
+  const replyEmail = chat.replyByEmail ? await replyEmailOf(db, id) : null;
+  return { id, finderToken, status, unread: Number(replies), replyEmail: replyEmail ?? undefined };
 }
 
 /** Gives this browser the chat of a private link. */

@@ -4,8 +4,8 @@ import type { Content } from '@qr-tag/finder/document';
 import type { Html } from '@qr-tag/finder/html';
 import type { ServedWords } from '@qr-tag/finder/languages';
 import type { Complaint } from '@qr-tag/finder/scene';
-import { codeForm, homeScreen, notice, setbackScreen } from '@qr-tag/finder/templates/notices';
-import type { CodeEntry } from '@qr-tag/finder/templates/notices';
+import { homeScreen, noTagScreen, setbackScreen } from '@qr-tag/finder/templates/notices';
+import type { CodeEntry, NoTagReason } from '@qr-tag/finder/templates/notices';
 import type { FastifyRequest } from 'fastify';
 import type { Refusal } from '../errors';
 import { postedFields } from './forms';
@@ -21,10 +21,9 @@ function codeEntry(request: FastifyRequest, complaint?: Complaint): CodeEntry {
   return { typed: String(code), complaint, chosenLanguage: chosenLanguage(request) };
 }
 
-export function noTagPage(reason: 'slip' | 'inactive' | 'wrongAddress'): Draw {
+export function noTagPage(reason: NoTagReason): Draw {
   return (words, request) => {
-    const heading = reason === 'inactive' ? words.inactive : words.served[reason];
-    const screen = notice('label', heading, codeForm(words, codeEntry(request)));
+    const screen = noTagScreen(words, reason, codeEntry(request));
     return { kind: 'codeForm', title: words.title, screen };
   };
 }

@@ -13,10 +13,10 @@ import type { Refusal } from '../errors';
 import { parameter } from '../http/input';
 import { isPersonLooking } from '../scans/robots';
 import type { Services } from '../services';
+import { pageAsRead } from '../tags/as-read';
 import type { FinderSite } from './context';
 import { toHeldChat } from './held-chat';
 import { chosenLanguage, languageOf } from './negotiation';
-import { pageAsRead } from './reading';
 import type { Visit } from './visit';
 
 /** With no language, the page keeps its stored texts. */
