@@ -32,7 +32,7 @@ test('pages, scans and messages that are handled together each keep their own va
   await Promise.all(
     cases.flatMap(({ text, tag, chat, address }, index) => [
       recordScan(services, found[index], { caller: { address, network: address }, browser: '' }),
-      sendMessage(services, { side: 'finder', chatId: chat.id, tagId: tag.id }, chat.id, {
+      sendMessage(services, { side: 'finder', firstChatId: chat.id, tagId: tag.id }, chat.id, {
         clientId: 'same-in-every-chat',
         body: text,
       }),
@@ -64,7 +64,7 @@ test('messages of one chat in one batch are numbered, limited and recognised as 
   const { tag } = await server.ownerWithTag();
   const chat = await server.finder(tag).startChat();
   await inParallel(4, () => chat.say('Earlier'));
-  const from = { side: 'finder', chatId: chat.id, tagId: tag.id };
+  const from = { side: 'finder', firstChatId: chat.id, tagId: tag.id };
   const outcomes = await Promise.all(
     [...'aabcdefga'].map((clientId) =>
       sendMessage(server.services, from, chat.id, { clientId, body: clientId }).then(

@@ -15,6 +15,8 @@ interface Call<Item, Result> {
 const LARGEST_BATCH = 64;
 /** With two, requests are served for one batch while PostgreSQL works on the other. */
 const BATCHES_AT_ONCE = 2;
+/** Fewer items than this are not worth a batch of their own while another is under way. */
+const SMALL_BATCH = 8;
 
 function queueFor<Item, Result>(
   run: (items: Item[], isRetry: boolean) => Promise<Outcomes<Result>>,
@@ -43,7 +45,8 @@ function queueFor<Item, Result>(
   }
 
   async function runNextBatch(): Promise<void> {
-    if (isGathering || running === BATCHES_AT_ONCE || waiting.length === 0) return;
+    const enough = running === 0 ? 1 : SMALL_BATCH;
+    if (isGathering || running === BATCHES_AT_ONCE || waiting.length < enough) return;
     isGathering = true;
     // A batch costs nearly the same for one item as for many, so wait while more keep arriving.
     for (let gathered = 0; gathered < Math.min(waiting.length, LARGEST_BATCH);) {

@@ -1,4 +1,5 @@
 import type { Executor, Transaction } from '../db/database';
+import { tableOf } from '../db/lists';
 import type { Row } from '../db/tables';
 import { waitLeft } from './waits';
 
@@ -22,9 +23,11 @@ export async function readTallies(
   const tallies = new Map(counters.map((counter) => [nameOf(counter), unused(counter)]));
   if (counters.length > 0) {
     const stored = await on
-      .selectFrom('counters')
-      .selectAll()
-      .where((eb) => eb.or(counters.map(({ scope, key }) => eb.and({ scope, key }))))
+      .selectFrom(tableOf(counters, { scope: 'text', key: 'text' }).as('asked'))
+      .innerJoin('counters', (join) =>
+        join.onRef('counters.scope', '=', 'asked.scope').onRef('counters.key', '=', 'asked.key'),
+      )
+      .selectAll('counters')
       .execute();
     for (const tally of stored) tallies.set(nameOf(tally), tally);
   }

@@ -1,5 +1,6 @@
 /** The part of a tag's row that finders change: its scans, and the cap on its alerts. */
 import type { Transaction } from '../db/database';
+import { listOf } from '../db/lists';
 import type { Row } from '../db/tables';
 import { updateEach } from '../db/update-each';
 
@@ -22,7 +23,7 @@ const selectLocked = (tx: Transaction, ids: string[]) =>
     .selectFrom('tags')
     .innerJoin('users', 'users.id', 'tags.ownerId')
     .select(['tags.id', 'ownerId', 'name', 'privateMode', 'emailAlerts', ...COLUMNS])
-    .where('tags.id', 'in', ids)
+    .where('tags.id', 'in', listOf(ids))
     .where('users.deletedAt', 'is', null)
     // Writes that take their locks in one order cannot deadlock.
     .orderBy('tags.id')

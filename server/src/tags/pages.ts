@@ -4,6 +4,7 @@ import { finderPage } from '@qr-tag/core/visibility';
 import type { InferResult } from 'kysely';
 import { batched } from '../db/batches';
 import type { Executor } from '../db/database';
+import { listOf } from '../db/lists';
 import { refusal } from '../errors';
 import { toVisibility } from './grid';
 
@@ -39,7 +40,7 @@ export async function findPublicTags(
   by: 'id' | 'shortCode',
   keys: string[],
 ): Promise<Map<string, PublicTag>> {
-  const found = await withContact(db).where(by, 'in', keys).execute();
+  const found = await withContact(db).where(by, 'in', listOf(keys)).execute();
   return new Map(found.map((row) => [row[by], toPublicTag(row)]));
 }
 
