@@ -24,6 +24,7 @@ import { replyEmailRoutes } from './reply-emails/routes';
 import { scanRoutes } from './scans/routes';
 import type { Services } from './services';
 import { tagRoutes } from './tags/routes';
+import { severalTagsRoutes } from './tags/several-routes';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -43,6 +44,7 @@ const OWNER_ROUTES = [
   accountRoutes,
   billingRoutes,
   tagRoutes,
+  severalTagsRoutes,
   alertRoutes,
   scanRoutes,
   labelRoutes,
