@@ -25,6 +25,7 @@ test('an account gets one trial of 7 days', async () => {
     plan: 'premium',
     planSource: 'monthly',
     trialEndsAt: inDays(7),
+    renewsAt: inDays(7),
     planEndsAt: null,
     trialAvailable: false,
   };
@@ -53,6 +54,21 @@ test('a subscription renews until cancelled, and then lasts to the end of its pe
       await owner.post('/billing/purchase', { product: 'monthly' }),
     ]),
   ).toEqual({ 409: 2 });
+});
+
+test('changing plan never shortens a period already begun, and adds none', async () => {
+  const owner = await server.signIn();
+  await owner.buy('yearly');
+  await server.advance(10 * DAY);
+  const endOfYear = inDays(362);
+  for (const product of ['monthly', 'yearly', 'monthly']) {
+    await owner.buy(product);
+    expect((await owner.post('/billing/cancel')).body).toMatchObject({
+      planSource: product,
+      planEndsAt: endOfYear,
+    });
+  }
+  expect(await owner.buy('monthly')).toMatchObject({ planEndsAt: null, renewsAt: endOfYear });
 });
 
 test('expiry switches Private Mode off without the app, and shows nothing unasked', async () => {

@@ -1,5 +1,6 @@
 /** Simulated purchases: nothing is charged, and a subscription renews until it is cancelled. */
 import { DAY } from '@qr-tag/core/limits';
+import { phrase } from '@qr-tag/core/locales/phrase';
 import type { Plan, Product } from '@qr-tag/core/model';
 import { TRIAL_DAYS } from '@qr-tag/core/plans';
 import { writeAsOwner } from '../account/owner-write';
@@ -7,22 +8,20 @@ import { updateUser } from '../account/users';
 import { refusal } from '../errors';
 import type { Services } from '../services';
 import { lapse } from '../account/lapse';
-import { toPlan } from '../account/plan';
-
-const PERIOD = { monthly: 30 * DAY, yearly: 365 * DAY };
+import { periodEnd, toPlan } from '../account/plan';
 
 export function purchase(services: Services, ownerId: string, product: Product): Promise<Plan> {
   if (!services.settings.simulatedPurchases) {
-    throw refusal('forbidden', 'Purchases are unavailable on this server.');
+    throw refusal('forbidden', phrase('errors.noPurchases'));
   }
   return writeAsOwner(services, ownerId, async (tx, owner, now) => {
     if (owner.planSource === 'lifetime' && product !== 'lifetime') {
-      throw refusal('conflict', 'You already have Premium for life.');
+      throw refusal('conflict', phrase('errors.alreadyLifetime'));
     }
     const trialEndsAt =
       owner.trialEndsAt ?? (product === 'lifetime' ? null : now + TRIAL_DAYS * DAY);
-    const billedFrom =
-      owner.planSource === product ? owner.billedFrom : Math.max(now, trialEndsAt ?? now);
+    // The new plan's periods count from the end of the one already begun.
+    const billedFrom = periodEnd(owner, now) ?? Math.max(now, trialEndsAt ?? now);
     const change = { planSource: product, trialEndsAt, billedFrom, planEndsAt: null };
     return toPlan(await updateUser(tx, ownerId, change), now);
   });
@@ -33,12 +32,9 @@ export function cancel(services: Services, ownerId: string, immediately: boolean
     if (owner.planSource === 'none') return toPlan(owner, now);
     if (immediately) return toPlan(await lapse(tx, owner, now), now);
     if (owner.planSource === 'lifetime') {
-      throw refusal('conflict', 'A lifetime purchase has no renewal to cancel.');
+      throw refusal('conflict', phrase('errors.nothingToCancel'));
     }
-    const period = PERIOD[owner.planSource];
-    const billedFrom = owner.billedFrom ?? now;
-    const periodsBegun = Math.max(0, Math.floor((now - billedFrom) / period) + 1);
-    const planEndsAt = billedFrom + periodsBegun * period;
+    const planEndsAt = periodEnd(owner, now);
     return toPlan(await updateUser(tx, ownerId, { planEndsAt }), now);
   });
 }

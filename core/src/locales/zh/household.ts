@@ -1,1 +1,24 @@
-export const household = {};
+export const household = {
+  call: {
+    found: '捡到了吗？',
+    scan: '扫码给失主留言',
+    short: '捡到请扫码',
+  },
+  sheet: {
+    title: '您的二维码贴纸',
+    cut: '请按 100%（实际大小）打印并沿标记裁剪。每件物品的名称在其标签上方。',
+    fold: '行李标签请沿虚线对折，并将两层一起打孔。',
+    cover: '用透明胶带覆盖或塑封每张标签，然后扫码检查一次。',
+  },
+  lapse: {
+    subject: 'Premium 已结束',
+    ended:
+      '您的 QR Luggage Tag 账户已转为免费版。所有标签仍可扫描和对话，拾得者看到的内容与之前相同。',
+    private:
+      '%{names}的隐私模式已关闭。为了让拾得者仍只看到名称，其联系方式已全部隐藏，“已丢失”已改为“日常”。您填写的文字仍会保留。今后扫描会记录城市。',
+    locked:
+      '免费版只能编辑“%{editable}”。现已锁定：%{names}。您仍可打印或删除锁定的标签，也可隐藏其信息。',
+    name: '“%{name}”',
+    more: '另外 %{count} 个',
+  },
+};
