@@ -3,17 +3,31 @@ import path from 'node:path';
 import { ROOT } from '../run';
 import { bundle } from './bundle';
 
-const ROBOTO = path.join(ROOT, 'node_modules/@expo-google-fonts/roboto');
+const ROBOTO = '@expo-google-fonts/roboto';
+
+/** One weight of the characters in common use, which is a tenth of the whole font. */
+function notoFiles(name: string, family: string, subset = name): Record<string, string> {
+  const source = `@fontsource/noto-sans-${family}`;
+  return {
+    [`${name}.woff2`]: `${source}/files/noto-sans-${family}-${subset}-500-normal.woff2`,
+    [`${name}-LICENSE.txt`]: `${source}/LICENSE`,
+  };
+}
+
 const FONT_FILES = {
-  'regular.ttf': '400Regular/Roboto_400Regular.ttf',
-  'bold.ttf': '700Bold/Roboto_700Bold.ttf',
-  'FONT-LICENSE.txt': 'LICENSE_FONT',
+  'regular.ttf': `${ROBOTO}/400Regular/Roboto_400Regular.ttf`,
+  'bold.ttf': `${ROBOTO}/700Bold/Roboto_700Bold.ttf`,
+  'roboto-LICENSE.txt': `${ROBOTO}/LICENSE_FONT`,
+  ...notoFiles('arabic', 'arabic'),
+  ...notoFiles('chinese', 'sc', 'chinese-simplified'),
+  ...notoFiles('japanese', 'jp'),
+  ...notoFiles('korean', 'kr'),
 };
 
-/** The renderer brings its own font, since a server often has none. */
+/** The renderer brings its own fonts, since a server often has none. */
 export async function buildLabelWorker(directory: string): Promise<void> {
   await bundle('server/src/labels/worker.ts', directory);
   for (const [name, source] of Object.entries(FONT_FILES)) {
-    await copyFile(path.join(ROBOTO, source), path.join(directory, name));
+    await copyFile(path.join(ROOT, 'node_modules', source), path.join(directory, name));
   }
 }

@@ -1,21 +1,18 @@
-import PDFDocument from 'pdfkit';
-import { packagePath } from '../paths';
+import type { FontName } from './fonts';
 
-export const FONT_FILES = {
-  regular: packagePath('dist', 'labels', 'regular.ttf'),
-  bold: packagePath('dist', 'labels', 'bold.ttf'),
-};
-export type Weight = keyof typeof FONT_FILES;
-
-/** A line of text that starts at `x`, with its baseline at `y`. */
-export interface Text {
-  kind: 'text';
+/** A stretch of text in one font and one direction, in the order it is read. */
+export interface Run {
   text: string;
+  font: FontName;
+  direction: 'ltr' | 'rtl';
+}
+
+/** Its left end is at `x`, and its baseline at `y`. */
+export interface Text extends Run {
+  kind: 'text';
   x: number;
   y: number;
   size: number;
-  weight: Weight;
-  color: string;
 }
 
 export type Shape =
@@ -31,19 +28,21 @@ export interface Drawing {
   shapes: Shape[];
 }
 
+export const INK = '#2B1A12';
+
 export function place(drawing: Drawing, x: number, y: number, width = drawing.width): Shape {
   return { kind: 'group', x, y, scale: width / drawing.width, shapes: drawing.shapes };
+}
+
+export function upsideDown({ width, height, shapes }: Drawing): Shape {
+  return { kind: 'group', x: width, y: height, scale: -1, shapes };
 }
 
 export function rectangle(x: number, y: number, width: number, height: number): string {
   return `M${x} ${y}h${width}v${height}h${-width}z`;
 }
 
-const ruler = new PDFDocument({ autoFirstPage: false });
-
-/** Centres a line on `x`, and shrinks it if it is wider than `maxWidth`. */
-export function centred(line: Omit<Text, 'kind'>, maxWidth: number): Text {
-  const emWidth = ruler.font(FONT_FILES[line.weight], 1).widthOfString(line.text, { features: [] });
-  const size = Math.min(line.size, maxWidth / emWidth);
-  return { ...line, kind: 'text', size, x: line.x - (emWidth * size) / 2 };
+export function circle(x: number, y: number, radius: number): string {
+  const half = (across: number): string => `a${radius} ${radius} 0 1 0 ${across} 0`;
+  return `M${x - radius} ${y}${half(2 * radius)}${half(-2 * radius)}z`;
 }

@@ -1,8 +1,20 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { FONT_FILES, type Drawing, type Shape } from './drawing';
+import { INK, type Drawing, type Shape, type Text } from './drawing';
+import { fontFile, isRoboto } from './fonts';
+import { outlineOf } from './runs';
 
 const POINTS_PER_MM = 72 / 25.4;
+
+/** PDFKit cannot be told a run's direction, so only Roboto is set as text that can be copied. */
+function paintText(page: PDFKit.PDFDocument, text: Text): void {
+  if (isRoboto(text.font)) {
+    page.font(fontFile(text.font), text.size).fillColor(INK);
+    page.text(text.text, text.x, text.y, { lineBreak: false, baseline: 'alphabetic' });
+  } else {
+    page.path(outlineOf(text)).fill(INK);
+  }
+}
 
 function paint(page: PDFKit.PDFDocument, shape: Shape): void {
   switch (shape.kind) {
@@ -13,8 +25,7 @@ function paint(page: PDFKit.PDFDocument, shape: Shape): void {
       page.path(shape.path).lineWidth(shape.width).stroke(shape.color);
       break;
     case 'text':
-      page.font(FONT_FILES[shape.weight], shape.size).fillColor(shape.color);
-      page.text(shape.text, shape.x, shape.y, { lineBreak: false, baseline: 'alphabetic' });
+      paintText(page, shape);
       break;
     case 'group':
       page.save().translate(shape.x, shape.y).scale(shape.scale);
@@ -23,17 +34,19 @@ function paint(page: PDFKit.PDFDocument, shape: Shape): void {
   }
 }
 
-/** One page, from a drawing in millimetres. */
-export function toPdf({ width, height, shapes }: Drawing, title: string): Promise<Buffer> {
-  const page = new PDFDocument({
-    size: [width * POINTS_PER_MM, height * POINTS_PER_MM],
-    margin: 0,
-    lang: 'en',
+/** Each page is a drawing in millimetres. */
+export function toPdf(pages: Drawing[], title: string, language: string): Promise<Buffer> {
+  const document = new PDFDocument({
+    autoFirstPage: false,
+    lang: language,
     displayTitle: true,
-    // A fixed date keeps the bytes the same for the same label.
+    // A fixed date keeps the bytes the same for the same labels.
     info: { Title: title, CreationDate: new Date(0) },
   });
-  paint(page, { kind: 'group', x: 0, y: 0, scale: POINTS_PER_MM, shapes });
-  page.end();
-  return buffer(page);
+  for (const { width, height, shapes } of pages) {
+    document.addPage({ size: [width * POINTS_PER_MM, height * POINTS_PER_MM], margin: 0 });
+    paint(document, { kind: 'group', x: 0, y: 0, scale: POINTS_PER_MM, shapes });
+  }
+  document.end();
+  return buffer(document);
 }

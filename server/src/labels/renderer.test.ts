@@ -1,29 +1,19 @@
-import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { LABEL_SIZES } from '@qr-tag/core/labels';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { PIXELS_PER_MM, printedPages } from '../../test/support/printing';
 import { decodeQr, readQrCodes } from '../../../e2e/support/qr';
 import { createLabelRenderer, MAX_PENDING_LABELS } from './renderer';
 
 const shortCode = '7K2M9QXD';
 const label = { url: `https://tags.example.org/t/${shortCode}`, shortCode };
-const PIXELS_PER_MM = 300 / 25.4;
 const renderer = createLabelRenderer();
 afterAll(() => renderer.close());
 
-async function printAt300Dpi(pdf: Buffer) {
-  const library = await PDFiumLibrary.init();
-  const document = await library.loadDocument(pdf);
-  const page = document.getPage(0);
-  const text = page.getText();
-  const { data, width, height } = await page.render({ scale: 300 / 72, render: 'bitmap' });
-  const image = await sharp(data, { raw: { width, height, channels: 4 } })
-    .png()
-    .toBuffer();
-  const pages = document.getPageCount();
-  document.destroy();
-  library.destroy();
-  return { pages, text, image, width, height };
-}
+const inEverySize = (one) => ({
+  labels: LABEL_SIZES.map((size) => ({ ...one, name: 'Blue suitcase', size })),
+  ownerLanguage: 'en',
+});
 
 describe('the PNG', () => {
   test('holds the URL and nothing else, at error correction H', async () => {
@@ -58,6 +48,13 @@ describe('the PNG', () => {
     expect(-info.trimOffsetLeft!).toBe((width * 4) / (modules + 8));
   });
 
+  test('declares the resolution at which it prints 54 by 86 mm', async () => {
+    const { width, height, density } = await sharp(await renderer.png(label)).metadata();
+    expect([width, height].map((pixels) => Math.round((pixels / density) * 25.4))).toEqual([
+      54, 86,
+    ]);
+  });
+
   test('treats markup in the address as text', async () => {
     const url = `https://a.example/x&y<z>/t/${shortCode}`;
     expect(await decodeQr(await renderer.png({ url, shortCode }))).toBe(url);
@@ -70,28 +67,30 @@ describe.each([
   [
     'https://lost-and-found.family-of-travellers.example',
     'lost-and-found.family-of-travellers.example',
+    'de',
   ],
-])('the PDF for %s', (origin, typedAddress) => {
+])('the PDF for %s', (origin, typedAddress, language?) => {
   const url = `${origin}/t/${shortCode}`;
-  let print: Awaited<ReturnType<typeof printAt300Dpi>>;
+  let pages, print;
   beforeAll(async () => {
-    print = await printAt300Dpi(await renderer.pdf({ url, shortCode }));
+    pages = await printedPages(await renderer.pdf(inEverySize({ url, shortCode, language })));
+    [print] = pages;
   });
 
   test('is one page that fits both A4 and Letter', () => {
-    expect(print.pages).toBe(1);
+    expect(pages).toHaveLength(1);
     expect(print.width / PIXELS_PER_MM).toBeCloseTo(210, 0);
     expect(print.height / PIXELS_PER_MM).toBeLessThanOrEqual(279.4);
   });
 
-  test('gives each label the code, the address and a request to scan', () => {
-    expect(print.text.split('7K2M 9QXD')).toHaveLength(4);
-    expect(print.text.split(/\s+/).filter((word) => word === typedAddress)).toHaveLength(3);
-    expect(print.text.match(/Scan (to message the owner|me)/g)).toHaveLength(3);
+  test('gives each of its four faces the code, the address and a request to scan', () => {
+    expect(print.text.match(/7K2M 9QXD(?! ·)/g)).toHaveLength(4);
+    expect(print.text.split(/\s+/).filter((word) => word === typedAddress)).toHaveLength(4);
+    expect(print.text.match(/Scan (to message the owner|me)/g)).toHaveLength(4);
   });
 
   test('has three sizes that each decode when cut out, blurred and turned', async () => {
-    const codes = await readQrCodes(print.image);
+    const codes = (await readQrCodes(print.image)).filter(({ orientation }) => orientation === 0);
     const sides = [];
     for (const { position, extra } of codes) {
       const side = position.topRight.x - position.topLeft.x;
@@ -105,15 +104,17 @@ describe.each([
         expect(await decodeQr(await onDarkBag.blur(1.3).toBuffer())).toBe(url);
       }
     }
-    expect(sides.sort()).toEqual([22, 34, 50]);
+    expect(sides.sort()).toEqual(language ? [22, 30, 42] : [22, 34, 46]);
   });
 });
 
 test('the same label gives the same bytes, also from another thread', async () => {
   const other = createLabelRenderer();
   const all = (from: typeof renderer) =>
-    Promise.all([from.png(label), from.png(label, { bare: true }), from.pdf(label)]);
-  await renderer.pdf({ url: 'https://other.example/t/ZZZZZZZZ', shortCode: 'ZZZZZZZZ' });
+    Promise.all([from.png(label), from.png(label, { bare: true }), from.pdf(inEverySize(label))]);
+  await renderer.pdf(
+    inEverySize({ url: 'https://other.example/t/ZZZZZZZZ', shortCode: 'ZZZZZZZZ' }),
+  );
   const [first, second] = [await all(renderer), await all(other)];
   await other.close();
   expect(first.map((bytes, index) => bytes.equals(second[index]!))).toEqual([true, true, true]);

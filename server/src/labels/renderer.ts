@@ -1,3 +1,5 @@
+import type { LabelSize } from '@qr-tag/core/labels';
+import type { Language } from '@qr-tag/core/languages';
 import { SECOND } from '@qr-tag/core/limits';
 import { Piscina } from 'piscina';
 import { packagePath } from '../paths';
@@ -5,17 +7,27 @@ import { packagePath } from '../paths';
 export interface Label {
   url: string;
   shortCode: string;
+  /** The call to scan is in English and in this language. */
+  language?: Language;
 }
 
-export interface RenderJob {
-  format: 'png' | 'bare' | 'pdf';
-  label: Label;
+export interface NamedLabel extends Label {
+  name: string;
+  size: LabelSize;
 }
+
+export interface Sheet {
+  labels: NamedLabel[];
+  /** The language of the instructions. */
+  ownerLanguage: Language;
+}
+
+export type RenderJob = { format: 'png' | 'bare'; label: Label } | { format: 'pdf'; sheet: Sheet };
 
 export interface LabelRenderer {
   /** `bare` is the square QR alone, without the text around it. */
   png(label: Label, options?: { bare?: boolean }): Promise<Buffer>;
-  pdf(label: Label): Promise<Buffer>;
+  pdf(sheet: Sheet): Promise<Buffer>;
   close(): Promise<void>;
 }
 
@@ -35,22 +47,22 @@ export function createLabelRenderer(): LabelRenderer {
   pool.on('error', () => {});
   let pending = 0;
 
-  async function render(format: RenderJob['format'], { url, shortCode }: Label): Promise<Buffer> {
+  async function render(job: RenderJob): Promise<Buffer> {
     if (pending >= MAX_PENDING_LABELS) {
       const busy = new Error('Too many labels are being made. Try again in a moment.');
       throw Object.assign(busy, { statusCode: 503 });
     }
     pending++;
     try {
-      return Buffer.from(await pool.run({ format, label: { url, shortCode } }));
+      return Buffer.from(await pool.run(job));
     } finally {
       pending--;
     }
   }
 
   return {
-    png: (label, options) => render(options?.bare ? 'bare' : 'png', label),
-    pdf: (label) => render('pdf', label),
+    png: (label, options) => render({ format: options?.bare ? 'bare' : 'png', label }),
+    pdf: (sheet) => render({ format: 'pdf', sheet }),
     close: () => pool.destroy(),
   };
 }

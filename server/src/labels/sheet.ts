@@ -1,57 +1,66 @@
-import { INK, LABEL_SIZES, labelDrawing, type LabelSize } from './design';
-import { place, rectangle, type Drawing, type Shape, type Weight } from './drawing';
-import type { Label } from './renderer';
+import { LABEL_SIZES } from '@qr-tag/core/labels';
+import { say } from '@qr-tag/core/locales/all';
+import { cutoutDrawing } from './cutout';
+import { place, type Drawing } from './drawing';
+import type { Weight } from './fonts';
+import type { Sheet } from './renderer';
+import { paragraph, stacked } from './typesetting';
 
 /** The width of A4 and the height of Letter, in millimetres, so neither paper shrinks it. */
 const PAGE = { width: 210, height: 279 };
-const LEFT = 26;
-const TOP = 70;
-const GAP = 22;
-const MARK = { offset: 1.5, length: 4 };
+const MARGIN = { side: 14, top: 8 };
+const CONTENT_WIDTH = PAGE.width - 2 * MARGIN.side;
+const CONTENT_HEIGHT = PAGE.height - 2 * MARGIN.top;
+const GAP = { width: 10, height: 3 };
+const MOST_AIR = 7;
 
-function text(content: string, x: number, y: number, size: number, weight: Weight): Shape {
-  return { kind: 'text', text: content, x, y, size, weight, color: INK };
+function heading({ labels, ownerLanguage: language }: Sheet): Drawing {
+  const folds = labels.some(({ size }) => size === 'luggage');
+  const steps = folds ? (['cut', 'fold', 'cover'] as const) : (['cut', 'cover'] as const);
+  const line = (key: 'title' | (typeof steps)[number], size: number, weight: Weight): Drawing =>
+    paragraph(say(language, `household.sheet.${key}`), { size, weight, language }, CONTENT_WIDTH);
+  return stacked([line('title', 7, 'bold'), ...steps.map((step) => line(step, 3.6, 'regular'))]);
 }
 
-function cutMarks(left: number, { width, height }: LabelSize): Shape[] {
-  const corner = (x: number, y: number, outX: number, outY: number) =>
-    `M${x + outX * MARK.offset} ${y}h${outX * MARK.length}` +
-    `M${x} ${y + outY * MARK.offset}v${outY * MARK.length}`;
-  const [right, bottom] = [left + width, TOP + height];
-  const marks = [
-    corner(left, TOP, -1, -1),
-    corner(right, TOP, 1, -1),
-    corner(left, bottom, -1, 1),
-    corner(right, bottom, 1, 1),
-  ];
-  return [
-    { kind: 'stroke', path: marks.join(''), color: INK, width: 0.15 },
-    { kind: 'stroke', path: rectangle(left, TOP, width, height), color: '#D8D2CC', width: 0.1 },
-  ];
-}
+type Placed = { drawing: Drawing; offset: number };
 
-/** A page with the label in each size. */
-export function sheetDrawing(label: Label): Drawing {
-  const shapes = [
-    text('Your QR tag', LEFT, 28, 8, 'bold'),
-    text('Print at 100% (actual size) and cut along the marks.', LEFT, 37, 3.7, 'regular'),
-    text(
-      'Cover it with clear tape or laminate it, then scan it once to check.',
-      LEFT,
-      42.5,
-      3.7,
-      'regular',
-    ),
-  ];
-  let left = LEFT;
-  for (const size of Object.values(LABEL_SIZES)) {
-    shapes.push(
-      text(size.name, left, TOP - 13, 3.7, 'bold'),
-      text(`${size.width} × ${size.height} mm`, left, TOP - 8.5, 3, 'regular'),
-      place(labelDrawing(label, size), left, TOP),
-      ...cutMarks(left, size),
-    );
-    left += size.width + GAP;
+/** Lays drawings one after another, and starts a new group whenever one would pass `room`. */
+function flow(drawings: Drawing[], along: 'width' | 'height', room: number): Placed[][] {
+  const groups: Placed[][] = [];
+  let offset = Infinity;
+  for (const drawing of drawings) {
+    if (offset + drawing[along] > room) {
+      groups.push([]);
+      offset = 0;
+    }
+    groups.at(-1)!.push({ drawing, offset });
+    offset += drawing[along] + GAP[along];
   }
+  return groups;
+}
+
+/** Room that is left over goes above each row, to set its names apart from the row before. */
+function pageOf(rows: Placed[]): Drawing {
+  const last = rows.at(-1)!;
+  const air = Math.min(
+    MOST_AIR,
+    (CONTENT_HEIGHT - last.offset - last.drawing.height) / rows.length,
+  );
+  const shapes = rows.map(({ drawing, offset }, index) =>
+    place(drawing, MARGIN.side, MARGIN.top + offset + air * (index + 1)),
+  );
   return { ...PAGE, shapes };
+}
+
+/** The largest labels come first, so that each row holds labels of about one height. */
+export function sheetPages(sheet: Sheet): Drawing[] {
+  const cutouts = LABEL_SIZES.flatMap((size) =>
+    sheet.labels.filter((label) => label.size === size),
+  ).map((label) => cutoutDrawing(label, sheet.ownerLanguage));
+  const rows = flow(cutouts, 'width', CONTENT_WIDTH).map((row) => ({
+    width: CONTENT_WIDTH,
+    height: Math.max(...row.map(({ drawing }) => drawing.height)),
+    shapes: row.map(({ drawing, offset }) => place(drawing, offset, 0)),
+  }));
+  return flow([heading(sheet), ...rows], 'height', CONTENT_HEIGHT).map(pageOf);
 }

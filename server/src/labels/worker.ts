@@ -1,19 +1,20 @@
-import { bareQr, LABEL_SIZES, labelDrawing } from './design';
+import { bareQr, labelDrawing } from './design';
 import { toPdf } from './pdf';
-import { toPng } from './png';
+import { PIXELS_PER_MM, toPng } from './png';
 import type { RenderJob } from './renderer';
-import { sheetDrawing } from './sheet';
+import { sheetPages } from './sheet';
 
 const PIXELS_PER_MODULE = 16;
-const PIXELS_PER_MM = 24;
 
-export default function render({ format, label }: RenderJob): Buffer | Promise<Buffer> {
-  switch (format) {
+export default function render(job: RenderJob): Buffer | Promise<Buffer> {
+  switch (job.format) {
     case 'bare':
-      return toPng(bareQr(label), PIXELS_PER_MODULE);
+      return toPng(bareQr(job.label), PIXELS_PER_MODULE);
     case 'png':
-      return toPng(labelDrawing(label, LABEL_SIZES.luggage), PIXELS_PER_MM);
-    case 'pdf':
-      return toPdf(sheetDrawing(label), `QR tag ${label.shortCode}`);
+      return toPng(labelDrawing(job.label, 'luggage'), PIXELS_PER_MM);
+    case 'pdf': {
+      const names = new Set(job.sheet.labels.map(({ name }) => name));
+      return toPdf(sheetPages(job.sheet), [...names].join(' · '), job.sheet.ownerLanguage);
+    }
   }
 }
