@@ -26,7 +26,7 @@ test('the label downloads as PDF and PNG, under a warning about localhost', asyn
   await expectAccessibleInBothSchemes(page);
 
   const pdf = await download(page, 'PDF');
-  expect(pdf.name).toBe(`tag-${tag.shortCode}.pdf`);
+  expect(pdf.name).toBe(`tag-Blue-suitcase-${tag.shortCode}.pdf`);
   expect(pdf.bytes.toString('latin1')).toMatch(/^%PDF[^]*%%EOF\s*$/);
   expect(await decodeQr((await download(page, 'PNG')).bytes)).toBe(tag.url);
 

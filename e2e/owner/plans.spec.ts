@@ -73,7 +73,7 @@ test('cancelling keeps Premium to its end; the lapse is announced and gives no s
   await expect(page.getByText('One tag, with all three modes')).toBeVisible();
 
   await button(page, 'Back').click();
-  const notice = page.getByText(/Premium ended, so Private Mode is off/);
+  const notice = page.getByText(/When Premium ended, any tag in Private Mode left it/);
   await expect(notice).toBeVisible();
   await button(page, 'See Premium').click();
   await expect(button(page, 'Get Premium')).toBeVisible();

@@ -19,7 +19,7 @@ jest.mock('expo-file-system', () => ({
 test("the server's label goes to the print sheet and the share sheet", async () => {
   const owner = await newOwner();
   const tag = await owner.createTag();
-  const file = `file:///cache/tag-${tag.shortCode}`;
+  const file = `file:///cache/tag-Blue-suitcase-${tag.shortCode}`;
   launch(`/tags/${tag.id}`);
   fireEvent.press(await screen.findByText('Print or share QR'));
   expect(screen.getByText(/A finder cannot open this tag/)).toBeOnTheScreen();

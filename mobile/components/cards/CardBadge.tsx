@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
 import type { IconName } from '@/components/text/Icon';
@@ -17,7 +16,7 @@ interface CardBadgeProps {
   tone?: keyof typeof TONES;
 }
 
-export const CardBadge = memo(function CardBadge({ icon, label, tone = 'plain' }: CardBadgeProps) {
+export function CardBadge({ icon, label, tone = 'plain' }: CardBadgeProps) {
   const { fill, ink } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
@@ -27,7 +26,7 @@ export const CardBadge = memo(function CardBadge({ icon, label, tone = 'plain' }
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   badge: {

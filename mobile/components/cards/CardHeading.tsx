@@ -1,5 +1,4 @@
 import type { TagDetails } from '@qr-tag/core/model';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { MODE_ICONS } from '@/constants/items';
@@ -14,13 +13,9 @@ interface CardHeadingProps extends Pick<TagDetails, 'name' | 'itemType' | 'mode'
   lines?: number;
 }
 
-export const CardHeading = memo(function CardHeading({
-  name,
-  itemType,
-  mode,
-  lines,
-}: CardHeadingProps) {
+export function CardHeading({ name, itemType, mode, lines }: CardHeadingProps) {
   const largeText = useLargeText();
+  const type = t(`tags.type.${itemType}`);
   return (
     <View style={[styles.heading, largeText && styles.wrapped]}>
       <ItemDisc itemType={itemType} />
@@ -33,9 +28,11 @@ export const CardHeading = memo(function CardHeading({
         >
           {name}
         </Text>
-        <Text variant="label" style={styles.white}>
-          {t(`tags.type.${itemType}`)}
-        </Text>
+        {type.toLowerCase() !== name.toLowerCase() && (
+          <Text variant="label" style={styles.white}>
+            {type}
+          </Text>
+        )}
       </View>
       <CardBadge
         icon={MODE_ICONS[mode]}
@@ -44,7 +41,7 @@ export const CardHeading = memo(function CardHeading({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -1,6 +1,5 @@
 import type { ItemType } from '@qr-tag/core/model';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -21,7 +20,7 @@ export function CardSurface({ itemType, style, children }: CardSurfaceProps) {
   );
 }
 
-const Backdrop = memo(function Backdrop({ itemType }: { itemType: ItemType }) {
+function Backdrop({ itemType }: { itemType: ItemType }) {
   return (
     <>
       <LinearGradient
@@ -33,7 +32,7 @@ const Backdrop = memo(function Backdrop({ itemType }: { itemType: ItemType }) {
       <View style={[styles.layer, styles.rim]} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {

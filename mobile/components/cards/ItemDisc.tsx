@@ -1,5 +1,4 @@
 import type { ItemType } from '@qr-tag/core/model';
-import { memo } from 'react';
 import { IconDisc } from '@/components/text/IconDisc';
 import { ITEM_ICONS } from '@/constants/items';
 import { GRADIENTS, ON_CARD } from '@/constants/theme';
@@ -11,7 +10,7 @@ interface ItemDiscProps {
   filled?: boolean;
 }
 
-export const ItemDisc = memo(function ItemDisc({ itemType, size, filled }: ItemDiscProps) {
+export function ItemDisc({ itemType, size, filled }: ItemDiscProps) {
   const [dark, bright] = GRADIENTS[itemType];
   return (
     <IconDisc
@@ -21,4 +20,4 @@ export const ItemDisc = memo(function ItemDisc({ itemType, size, filled }: ItemD
       tint={filled ? ON_CARD.white : dark}
     />
   );
-});
+}

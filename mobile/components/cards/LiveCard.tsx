@@ -1,5 +1,5 @@
 import type { TagDetails } from '@qr-tag/core/model';
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { t } from '@/locales';
 import { CardHeading } from './CardHeading';
 import { CardSurface } from './CardSurface';
@@ -7,7 +7,7 @@ import { CardSurface } from './CardSurface';
 type LiveCardProps = Pick<TagDetails, 'name' | 'itemType' | 'mode'>;
 
 /** The card above the editor's fields, which follows them. */
-export const LiveCard = memo(function LiveCard({ name, itemType, mode }: LiveCardProps) {
+export function LiveCard({ name, itemType, mode }: LiveCardProps) {
   // The key is painted first, and the card right after it.
   const shownName = useDeferredValue(name);
   return (
@@ -20,4 +20,4 @@ export const LiveCard = memo(function LiveCard({ name, itemType, mode }: LiveCar
       />
     </CardSurface>
   );
-});
+}

@@ -9,7 +9,7 @@ export function LabelRow({ tag }: { tag: Tag }) {
   return (
     <>
       <Row icon="printer" label={t('labels.title')} onPress={() => setOpen(true)} />
-      {open && <LabelSheet tag={tag} onClose={() => setOpen(false)} />}
+      {open && <LabelSheet tags={[tag]} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,23 +1,39 @@
-import { useRouter } from 'expo-router';
+import { finderPage, shownDetails } from '@qr-tag/core/visibility';
+import { router } from 'expo-router';
 import { Banner } from '@/components/feedback/Banner';
 import { useEditProfile } from '@/hooks/useEditProfile';
 import { t } from '@/locales';
-import { selectUser } from '@/store/account';
+import { selectContact, selectUser } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
+import { selectTags } from '@/store/tags';
+import { tagNames } from '@/utils/tag-summary';
 
 export function LapseBanner() {
-  const router = useRouter();
   const editProfile = useEditProfile();
-  if (!useAppSelector((state) => selectUser(state)?.lapseNotice)) return null;
+  const user = useAppSelector(selectUser);
+  const contact = useAppSelector(selectContact);
+  const tags = useAppSelector(selectTags);
+  if (!user?.lapseNotice || !contact) return null;
+
+  // What finders see is read from the tags as they are now, so that it stays true after any edit.
+  const showing = tags.filter((tag) => shownDetails(finderPage(tag, contact)).length > 0);
+  const locked = tags.filter((tag) => tag.locked);
+  const lines = [
+    t('plan.lapsed.ended'),
+    locked.length > 0 && t('plan.lapsed.locked', { names: tagNames(locked) }),
+    showing.length > 0 && t('plan.lapsed.showing', { names: tagNames(showing) }),
+  ];
+  const see = { label: t('plan.see'), onPress: () => router.push('/paywall') };
+  const dismiss = {
+    label: t('common.dismiss'),
+    onPress: () => editProfile({ lapseNotice: false }),
+  };
   return (
     <Banner
       tone="warning"
-      icon="incognito-off"
-      text={t('plan.lapsed')}
-      actions={[
-        { label: t('plan.see'), onPress: () => router.push('/paywall') },
-        { label: t('common.dismiss'), onPress: () => editProfile({ lapseNotice: false }) },
-      ]}
+      icon="crown-outline"
+      text={lines.filter(Boolean).join('\n')}
+      actions={user.plan === 'free' ? [see, dismiss] : [dismiss]}
     />
   );
 }

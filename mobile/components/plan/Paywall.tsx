@@ -8,6 +8,7 @@ import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useToast } from '@/context/ToastProvider';
 import { useBilling } from '@/hooks/useBilling';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/locales';
@@ -15,6 +16,7 @@ import type { Offer } from '@/services/billing/types';
 import { selectUser } from '@/store/account';
 import { useGetServerInfoQuery } from '@/store/auth';
 import { useAppSelector } from '@/store/hooks';
+import { periodEndOf, stepTo } from './plan-status';
 import { PremiumCard } from './PremiumCard';
 
 export function Paywall() {
@@ -23,11 +25,18 @@ export function Paywall() {
   const toast = useToast();
   const user = useAppSelector(selectUser);
   const canBuy = useGetServerInfoQuery().data?.purchases !== false;
-  const [chosen, setChosen] = useState<Product>('yearly');
-  const task = useTask<'purchase' | 'restore'>();
+  const calendar = useCalendar();
+  const [picked, setPicked] = useState<Product>();
+  const buying = useTask<'purchase'>();
+  const restoring = useTask<'restore'>();
+  const chosen = picked ?? (user && user.planSource !== 'none' ? user.planSource : 'yearly');
+  const step = stepTo(chosen, user);
+  const changesOn = step === 'change' && chosen !== 'lifetime' && user && periodEndOf(user);
+  // A purchase whose answer was lost has not failed, once the plan shows that it went through.
+  const error = (step !== 'none' && buying.error) || restoring.error;
 
   const trialOf = ({ trialDays }: Offer): number | null =>
-    user?.trialAvailable === false ? null : trialDays;
+    user?.trialAvailable === false || step !== 'buy' ? null : trialDays;
   const startsTrial = billing.offers.some((offer) => offer.product === chosen && trialOf(offer));
 
   function finish({ plan }: Plan): void {
@@ -38,18 +47,20 @@ export function Paywall() {
 
   const footer = (
     <>
-      {task.error && <Banner tone="error" text={task.error} />}
+      {error && <Banner tone="error" text={error} />}
       <PillButton
-        label={t(startsTrial ? 'plan.startTrial' : 'plan.buy')}
-        disabled={!canBuy}
-        busy={task.running === 'purchase'}
-        onPress={() => task.run('purchase', () => billing.purchase(chosen).then(finish))}
+        label={t(startsTrial ? 'plan.startTrial' : `plan.step.${step}`, {
+          product: t(`plan.products.${chosen}.name`),
+        })}
+        disabled={!canBuy || step === 'none'}
+        busy={buying.running !== null}
+        onPress={() => buying.run('purchase', () => billing.purchase(chosen).then(finish))}
       />
       <PillButton
         tone="link"
         label={t('plan.restore')}
-        busy={task.running === 'restore'}
-        onPress={() => task.run('restore', () => billing.restore().then(finish))}
+        busy={restoring.running !== null}
+        onPress={() => restoring.run('restore', () => billing.restore().then(finish))}
       />
     </>
   );
@@ -70,12 +81,13 @@ export function Paywall() {
                 detail={days ? `${t('plan.trial', { days })} · ${terms}` : terms}
                 value={user?.planSource === product ? t('plan.current') : undefined}
                 selected={product === chosen}
-                onPress={() => setChosen(product)}
+                onPress={() => buying.running || setPicked(product)}
               />
             );
           })}
         </RowGroup>
       </Section>
+      {changesOn && <Banner text={t('plan.changesOn', { date: calendar.fullDate(changesOn) })} />}
     </Screen>
   );
 }

@@ -1,19 +1,24 @@
 import { mayAddTag } from '@qr-tag/core/plans';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FLOATING_BUTTON_ROOM, FloatingButton } from '@/components/buttons/FloatingButton';
 import { CardFan } from '@/components/cards/CardFan';
+import { CardMenu } from '@/components/cards/CardMenu';
 import { TagCard } from '@/components/cards/TagCard';
+import { ReconnectingBanner } from '@/components/chats/ReconnectingBanner';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { WINDOWING } from '@/components/lists/windowing';
+import { CityCredit } from '@/components/scans/CityCredit';
 import { Skeleton } from '@/components/skeletons/Skeleton';
 import { SIZE } from '@/constants/theme';
+import { useHeldUnderFinger } from '@/hooks/useHeldUnderFinger';
 import { useNow } from '@/hooks/useNow';
 import { useScrollFade } from '@/hooks/useScrollFade';
+import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
 import { SCROLLER } from '@/services/display/scrolling';
@@ -21,6 +26,9 @@ import { selectUser } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
 import { selectTags, selectTagsComplete } from '@/store/tags';
 import { useSyncTagsQuery } from '@/store/tags-api';
+import { filteredTags, urgentFirst } from '@/utils/find-tags';
+import type { TagFilter } from '@/utils/find-tags';
+import { TagListFilters } from './TagListFilters';
 import { TagListHeader } from './TagListHeader';
 
 // A wider card stays as tall as this one.
@@ -28,7 +36,15 @@ const PHONE_CARD_WIDTH = 380;
 
 /** `children` are banners about the tags. The empty list keeps to its one button. */
 export function TagList({ children }: { children?: ReactNode }) {
-  const tags = useAppSelector(selectTags);
+  const latestTags = useAppSelector(selectTags);
+  const { value: tags, touchProps, dragProps } = useHeldUnderFinger(latestTags);
+  const [filter, setFilter] = useState<TagFilter>({});
+  const [menuTagId, setMenuTagId] = useState<string>();
+  const sorted = urgentFirst(tags);
+  const shown = filteredTags(sorted, filter);
+  // A finger may already be on its way down when the cards change places.
+  useTapHold(useIsFocused() && sorted.map(({ id }) => id).join());
+  const hasSeveral = tags.length > 1;
   const complete = useAppSelector(selectTagsComplete);
   const plan = useAppSelector(selectUser)?.plan;
   const online = useAppSelector((state) => state.api.config.online);
@@ -44,7 +60,7 @@ export function TagList({ children }: { children?: ReactNode }) {
 
   const retry = (): void => void refetch();
   const addTag = (): void =>
-    router.navigate(!plan || mayAddTag(plan, tags.length) ? '/tags/new' : '/paywall');
+    router.navigate(!plan || mayAddTag(plan, latestTags.length) ? '/tags/new' : '/paywall');
   const failure = error && failureOf(error);
   const offline = !online || failure?.code === 'offline';
   const warning = offline ? t('tags.list.offline') : failure?.message;
@@ -62,40 +78,67 @@ export function TagList({ children }: { children?: ReactNode }) {
       action={{ label: t('tags.list.add'), icon: 'plus', onPress: addTag }}
     />
   );
+  const noMatch = (
+    <EmptyState
+      icon="magnify"
+      title={t('tags.list.noMatch')}
+      action={{ label: t('tags.list.showAll'), onPress: () => setFilter({}) }}
+    />
+  );
+  const noTags = complete ? firstTag : whileUnread;
+  const select = (): void => router.navigate({ pathname: '/tags/select', params: { ...filter } });
   return (
-    <View style={styles.fill}>
-      <Animated.FlatList
-        key={listKey}
-        data={tags}
-        renderItem={({ item }) => <TagCard tag={item} now={now} minHeight={cardHeight} />}
-        initialNumToRender={4}
-        maxToRenderPerBatch={3}
-        {...WINDOWING}
-        refreshing={pulled}
-        onRefresh={() => {
-          setPulled(true);
-          void refetch().then(() => setPulled(false));
-        }}
-        onScroll={onScroll}
-        scrollEventThrottle={16}
-        style={SCROLLER.frame}
-        contentContainerStyle={[styles.content, hasTags && styles.aboveButton]}
-        ListEmptyComponent={complete ? firstTag : whileUnread}
-        ListHeaderComponent={
-          <TagListHeader opacity={opacity}>
-            {warning && (complete || hasTags) ? (
-              <Banner
-                icon="cloud-off-outline"
-                text={warning}
-                actions={[{ label: t('common.retry'), onPress: retry }]}
-              />
-            ) : null}
-            {hasTags && children}
-          </TagListHeader>
-        }
-      />
-      {hasTags && <FloatingButton label={t('tags.list.add')} onPress={addTag} />}
-    </View>
+    <>
+      <View style={styles.fill} {...touchProps}>
+        <Animated.FlatList
+          key={listKey}
+          data={shown}
+          keyboardShouldPersistTaps="handled"
+          {...dragProps}
+          renderItem={({ item }) => (
+            <TagCard
+              tag={item}
+              now={now}
+              minHeight={cardHeight}
+              onMenu={hasSeveral ? setMenuTagId : undefined}
+            />
+          )}
+          initialNumToRender={4}
+          maxToRenderPerBatch={3}
+          {...WINDOWING}
+          refreshing={pulled}
+          onRefresh={() => {
+            setPulled(true);
+            void refetch().then(() => setPulled(false));
+          }}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          style={SCROLLER.frame}
+          contentContainerStyle={[styles.content, hasTags && styles.aboveButton]}
+          ListEmptyComponent={hasTags ? noMatch : noTags}
+          ListFooterComponent={shown.some(({ lastScan }) => lastScan?.city) ? <CityCredit /> : null}
+          ListHeaderComponent={
+            <TagListHeader opacity={opacity} onSelect={hasSeveral ? select : undefined}>
+              {warning && (complete || hasTags) ? (
+                <Banner
+                  icon="cloud-off-outline"
+                  text={warning}
+                  actions={[{ label: t('common.retry'), onPress: retry }]}
+                />
+              ) : (
+                <ReconnectingBanner />
+              )}
+              {hasTags && children}
+              {hasTags && <TagListFilters tags={tags} filter={filter} onChange={setFilter} />}
+            </TagListHeader>
+          }
+        />
+        {hasTags && <FloatingButton label={t('tags.list.add')} onPress={addTag} />}
+      </View>
+      {menuTagId && (
+        <CardMenu key={menuTagId} tagId={menuTagId} onClose={() => setMenuTagId(undefined)} />
+      )}
+    </>
   );
 }
 

@@ -10,15 +10,24 @@ import { selectTags } from '@/store/tags';
 
 interface TagListHeaderProps {
   opacity: Animated.AnimatedInterpolation<number>;
+  /** Given when there are several tags to choose from. */
+  onSelect?: () => void;
   children: ReactNode;
 }
 
-export function TagListHeader({ opacity, children }: TagListHeaderProps) {
+export function TagListHeader({ opacity, onSelect, children }: TagListHeaderProps) {
   const count = useAppSelector((state) =>
     selectTags(state).reduce((sum, tag) => sum + tag.unreadChats, 0),
   );
   const actions = (
     <>
+      {onSelect && (
+        <RoundButton
+          icon="checkbox-multiple-marked-outline"
+          label={t('tags.select.title')}
+          onPress={onSelect}
+        />
+      )}
       <RoundButton
         icon="message-text"
         label={count > 0 ? t('tags.list.chatsUnread', { count }) : t('tags.list.chats')}

@@ -1,5 +1,17 @@
 export const labels = {
   title: 'Print or share QR',
+  several: { one: 'Print %{count} label', other: 'Print %{count} labels' },
+  tooMany: 'One PDF holds at most %{max} tags. Select fewer, and print the rest afterwards.',
+  language: 'Languages on the label',
+  size: 'Size',
+  sizes: {
+    suited: 'To suit each item',
+    luggage: 'Luggage tag',
+    sticker: 'Sticker or small tag',
+    keys: 'Keys or collar',
+  },
+  dimensions: '%{width} × %{height} mm',
+  sheet: 'One file, with each item’s name above its label',
   print: 'Print',
   share: 'Share %{format}',
   download: 'Download %{format}',

@@ -6,6 +6,7 @@ export const plan = {
   premiumBy: 'Premium · %{product}',
   endsOn: 'Cancelled. Premium lasts until %{date}.',
   trialUntil: 'Free trial until %{date}',
+  renewsOn: 'Renews on %{date}',
   benefits: {
     tags: { title: 'Unlimited tags', body: 'The free plan has one. Tag everything you carry.' },
     privateMode: {
@@ -22,7 +23,14 @@ export const plan = {
   trial: '%{days}-day free trial',
   current: 'Your plan',
   startTrial: 'Start free trial',
-  buy: 'Get Premium',
+  step: {
+    buy: 'Get Premium',
+    change: 'Change to %{product}',
+    resume: 'Resume subscription',
+    none: 'You have Premium',
+  },
+  changesOn:
+    'You keep the time that you already have. The new plan’s first period begins on %{date}.',
   restore: 'Restore purchases',
   see: 'See Premium',
   change: 'Change plan',
@@ -30,19 +38,26 @@ export const plan = {
   unavailable: 'Purchases are unavailable on this server.',
   active: 'Premium is active',
   nothingToRestore: 'There is no purchase to restore.',
-  lapsed:
-    'Premium ended, so Private Mode is off. The tags that used it show no contact details until you tick them again.',
+  lapsed: {
+    ended:
+      'When Premium ended, any tag in Private Mode left it. Its contact details were switched off, and Lost was set to Normal.',
+    locked: 'Locked, but still scanning and chatting: %{names}.',
+    showing: 'Finders see more than the name on %{names}.',
+  },
   cancel: {
     later: {
       label: 'Cancel subscription',
       title: 'Cancel your subscription?',
-      body: 'Premium lasts until the end of this period. After that your tags keep working, but only the one you saved last can be edited, and Private Mode turns off.',
+      body: 'Premium lasts until %{date}. After that your tags still scan and chat, and finders see the same as before.',
     },
     now: {
       label: 'End Premium now',
       title: 'End Premium now?',
-      body: 'Your tags keep working, but only the one you saved last can be edited, and Private Mode turns off.',
+      body: 'Your tags still scan and chat, and finders see the same as before.',
     },
+    locked: 'Only “%{editable}” stays editable, as the tag you saved last. This locks %{names}.',
+    private:
+      'Private Mode turns off for %{names}. So that only the name shows, all contact details there are switched off and Lost is set to Normal. Scans will record a city.',
     keep: 'Keep Premium',
   },
 };

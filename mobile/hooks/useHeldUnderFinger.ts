@@ -1,0 +1,43 @@
+import { useEffect, useRef, useState } from 'react';
+import type { PointerEvent, ScrollViewProps, ViewProps } from 'react-native';
+
+/** Long enough for a flick to slow down, and for the finger to come back for the next one. */
+const SETTLES_IN = 1000;
+
+interface Held<Value> {
+  value: Value;
+  /** For the view around the list. */
+  touchProps: ViewProps;
+  /** For the list. A phone cancels a touch once it has become a drag. */
+  dragProps: Pick<ScrollViewProps, 'onScrollBeginDrag' | 'onScrollEndDrag'>;
+}
+
+/** Follows `latest`, except while a list is being touched and just after. */
+export function useHeldUnderFinger<Value>(latest: Value): Held<Value> {
+  const [held, setHeld] = useState<{ value: Value } | null>(null);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(settling.current), []);
+
+  function hold(): void {
+    clearTimeout(settling.current);
+    setHeld((already) => already ?? { value: latest });
+  }
+  function release(): void {
+    clearTimeout(settling.current);
+    settling.current = setTimeout(() => setHeld(null), SETTLES_IN);
+  }
+  const isMouse = ({ nativeEvent }: PointerEvent): boolean => nativeEvent.pointerType === 'mouse';
+
+  return {
+    value: held ? held.value : latest,
+    touchProps: {
+      onTouchStart: hold,
+      onTouchEnd: release,
+      onTouchCancel: release,
+      onPointerDown: (event) => isMouse(event) && hold(),
+      onPointerUp: (event) => isMouse(event) && release(),
+      onPointerLeave: (event) => isMouse(event) && release(),
+    },
+    dragProps: { onScrollBeginDrag: hold, onScrollEndDrag: release },
+  };
+}
