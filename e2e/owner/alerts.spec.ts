@@ -11,6 +11,7 @@ import {
   gotoLive,
   inDatabase,
   LISBON,
+  send,
   setVisibility,
 } from './steps';
 
@@ -116,7 +117,7 @@ test('with notifications denied, a banner leads to Settings and scans still fill
   await inLisbon.goto(tag.url);
   await expect(history).toContainText(/Today.*LisbonNo chat.*Unknown cityNo chat/);
   await inLisbon.getByText('Message the owner').click();
-  await button(inLisbon, 'I found your item').click();
+  await send(inLisbon, 'I have it');
   await expect(history).toContainText(/LisbonChat started.*Unknown cityNo chat/);
   await expect(history.getByRole('link', { name: /DB-IP/ })).toHaveAttribute(
     'href',

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useMemo } from 'react';
 import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
@@ -7,7 +6,7 @@ import { Skeleton } from '@/components/skeletons/Skeleton';
 import { useMarkTagSeen } from '@/hooks/useMarkTagSeen';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
-import { readRecentScans, writeRecentScans } from '@/services/storage/recent-scans';
+import { keptScans } from '@/services/offline/scans';
 import { useListScansInfiniteQuery } from '@/store/scans-api';
 import { CityCredit } from './CityCredit';
 import { ScanRow } from './ScanRow';
@@ -19,9 +18,7 @@ export function RecentScans({ tagId }: { tagId: string }) {
   const router = useRouter();
   useMarkTagSeen(tagId);
   const { currentData, error, refetch } = useListScansInfiniteQuery(tagId);
-  const fresh = useMemo(() => currentData?.pages[0]?.scans.slice(0, SHOWN), [currentData]);
-  useEffect(() => fresh && writeRecentScans(tagId, fresh), [tagId, fresh]);
-  const scans = fresh ?? readRecentScans(tagId);
+  const scans = (currentData?.pages[0]?.scans ?? keptScans(tagId))?.slice(0, SHOWN);
 
   if (scans?.length) {
     return (

@@ -1,15 +1,14 @@
-import { useMemo } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { PagedList } from '@/components/lists/PagedList';
 import { t } from '@/locales';
+import { keptScans } from '@/services/offline/scans';
 import { useListScansInfiniteQuery } from '@/store/scans-api';
 import { CityCredit } from './CityCredit';
 import { ScanRow } from './ScanRow';
 
 export function ScanHistory({ tagId }: { tagId: string }) {
   const query = useListScansInfiniteQuery(tagId);
-  const pages = query.currentData?.pages;
-  const scans = useMemo(() => pages?.flatMap((page) => page.scans), [pages]);
+  const scans = query.currentData?.pages.flatMap((page) => page.scans) ?? keptScans(tagId);
   return (
     <PagedList
       label={t('scans.title')}
