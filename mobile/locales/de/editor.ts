@@ -1,1 +1,135 @@
-export const editor = {};
+export const editor = {
+  newTitle: 'Neuer Anhänger',
+  editTitle: 'Anhänger ändern',
+  unnamed: 'Ihr Gegenstand',
+  name: 'Name',
+  namePlaceholder: 'z. B. Blauer Koffer',
+  public: 'sieht jeder, der scannt',
+  itemType: 'Art',
+  description: 'Beschreibung',
+  descriptionPlaceholder: 'Farbe, Marke, Inhalt',
+  ownerOnly: 'Nur für Sie sichtbar',
+  mode: 'Modus',
+  modeHelp: {
+    normal: 'Für jeden Tag. Finder können Ihnen schreiben.',
+    traveling: 'Unterwegs. Telefon und Adresse bleiben verborgen.',
+    lost: 'Zeigt Ihre Nachricht und den Finderlohn.',
+  },
+  privateMode: 'Privatmodus',
+  privateModeHelp:
+    'Finder sehen nur den Namen und die Chat-Schaltfläche, und Scans speichern keine Stadt.',
+  created: 'Anhänger erstellt. Einmal drucken genügt, auch nach Änderungen.',
+  saved: 'Gespeichert. Ihr gedruckter QR-Code gilt weiter.',
+  suggestions: 'Vorschläge',
+  childAdvice:
+    'Lassen Sie Namen und Schule Ihres Kindes weg. Jeder, der den Anhänger scannt, kann das lesen.',
+  lost: {
+    title: 'Bei Verlust',
+    message: 'Nachricht an den Finder',
+    messagePlaceholder: 'Nur im Modus „Verloren“ sichtbar',
+    reward: 'Finderlohn',
+    rewardPlaceholder: 'Optional',
+    useOffer: 'Diese Nachricht verwenden',
+  },
+  grid: {
+    title: 'Wer sieht was',
+    column: {
+      normal: 'Normal',
+      traveling: 'Auf Reisen',
+      lost: 'Verloren',
+    },
+    cell: '%{channel} im Modus „%{mode}“ zeigen',
+    lockedReason:
+      'Auf Reisen sind Telefon und Adresse immer verborgen, weil Ihr Zuhause leer steht.',
+    privateOn: 'Der Privatmodus ist an, daher ist nichts davon sichtbar.',
+    sameNumber:
+      'Ihre WhatsApp-Nummer ist auch Ihre verborgene Telefonnummer. Finder können sie also anrufen (%{modes}).',
+  },
+  contact: {
+    field: {
+      phone: 'Telefonnummer',
+      email: 'E-Mail-Adresse',
+      whatsapp: 'WhatsApp-Nummer',
+      address: 'Postanschrift',
+    },
+    add: {
+      phone: 'Nummer angeben',
+      email: 'E-Mail angeben',
+      whatsapp: 'Nummer angeben',
+      address: 'Adresse angeben',
+    },
+    shared: 'Gilt für alle Ihre Anhänger.',
+    reading: 'Wird als %{value} gespeichert',
+    clearing: 'Speichern entfernt die Angabe und verbirgt sie auf allen Anhängern.',
+    needed: 'Füllen Sie das Feld aus, oder schalten Sie es aus für: %{modes}.',
+    alsoOn: 'Eine Änderung hier gilt auch für %{names}.',
+    more: {
+      one: '%{count} weiteren Anhänger',
+      other: '%{count} weitere Anhänger',
+    },
+  },
+  address: {
+    title: 'Adresse zeigen?',
+    body: 'Jeder, der diesen Anhänger im Modus „%{mode}“ scannt, sieht sie. Über den Chat bekommen Sie Ihren Gegenstand auch ohne sie zurück.',
+    confirm: 'Adresse zeigen',
+    cancel: 'Verborgen lassen',
+  },
+  number: {
+    title: 'Stimmt diese Nummer?',
+    body: '%{number} sieht nicht wie eine vergebene Nummer aus. Vielleicht fehlt eine Ziffer oder ist falsch.',
+    confirm: 'Trotzdem speichern',
+    cancel: 'Prüfen',
+  },
+  copy: {
+    title: 'Von anderem Anhänger kopieren',
+    line: '%{mode}: %{channels}',
+  },
+  shown: {
+    chatOnly: 'Nur Chat',
+    chat: 'Chat',
+    lostMessage: 'Nachricht',
+    reward: 'Finderlohn',
+    phone: 'Telefon',
+    email: 'E-Mail',
+    whatsapp: 'WhatsApp',
+    address: 'Adresse',
+  },
+  switch: {
+    current: '%{mode} · aktuell',
+    willSee: 'Das wird ein Finder sehen',
+    privateOn:
+      'Der Privatmodus ist an, daher zeigt jeder Modus nur den Namen und die Chat-Schaltfläche.',
+    confirm: 'Zu „%{mode}“ wechseln',
+    stay: 'Bei „%{mode}“ bleiben',
+    saveAndStay: 'Speichern, bei „%{mode}“ bleiben',
+    done: 'Jetzt im Modus „%{mode}“. Kein Neudruck nötig.',
+  },
+  preview: {
+    title: 'Das sieht ein Finder',
+    label: 'Vorschau der Finderseite',
+    otherMode: 'Nur eine Vorschau. Der Anhänger steht auf „%{mode}“.',
+  },
+  late: {
+    failed: 'Ihre Änderung an „%{name}“ wurde nicht gespeichert. %{reason}',
+    unsure: 'Ihre Änderung an „%{name}“ wurde vielleicht nicht gespeichert. %{reason}',
+  },
+  stale: {
+    title: 'Das wurde anderswo geändert.',
+    advice: 'Ihre Eingaben bleiben erhalten. Prüfen Sie das Formular und versuchen Sie es erneut.',
+    value: '%{field} ist jetzt „%{value}“',
+    emptied: '%{field} ist jetzt leer',
+    shown: '%{channel} ist im Modus „%{mode}“ jetzt sichtbar',
+    hidden: '%{channel} ist im Modus „%{mode}“ jetzt verborgen',
+    privateOn: 'Der Privatmodus ist jetzt an',
+    privateOff: 'Der Privatmodus ist jetzt aus',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    body: 'Sie wurden nicht gespeichert.',
+    unsureTitle: 'Vielleicht schon gespeichert',
+    unsureBody:
+      'Der Server hat nicht geantwortet, daher sehen Finder Ihre Änderungen vielleicht schon. Verwerfen macht sie nicht rückgängig.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+};

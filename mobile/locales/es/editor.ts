@@ -1,1 +1,135 @@
-export const editor = {};
+export const editor = {
+  newTitle: 'Nueva etiqueta',
+  editTitle: 'Editar etiqueta',
+  unnamed: 'Tu objeto',
+  name: 'Nombre',
+  namePlaceholder: 'p. ej., Maleta azul',
+  public: 'lo ve quien la escanee',
+  itemType: 'Tipo de objeto',
+  description: 'Descripción',
+  descriptionPlaceholder: 'Color, marca, qué contiene',
+  ownerOnly: 'Solo lo ves tú',
+  mode: 'Modo',
+  modeHelp: {
+    normal: 'Para el día a día. Quien lo encuentre puede escribirte.',
+    traveling: 'Fuera de casa. El teléfono y la dirección quedan ocultos.',
+    lost: 'Muestra tu mensaje y tu recompensa.',
+  },
+  privateMode: 'Modo privado',
+  privateModeHelp:
+    'Quien lo encuentre solo ve el nombre y el botón del chat, y los escaneos no guardan la ciudad.',
+  created: 'Etiqueta creada. Imprímela una vez: los cambios no exigen reimprimir.',
+  saved: 'Guardado. Tu QR impreso sigue valiendo, no hace falta reimprimir.',
+  suggestions: 'Objetos sugeridos',
+  childAdvice:
+    'No pongas el nombre ni el colegio de tu hijo o hija. Cualquiera que escanee la etiqueta puede leerlo.',
+  lost: {
+    title: 'Si se pierde',
+    message: 'Mensaje para quien lo encuentre',
+    messagePlaceholder: 'Solo se ve en modo Perdido',
+    reward: 'Recompensa',
+    rewardPlaceholder: 'Opcional',
+    useOffer: 'Usar este mensaje',
+  },
+  grid: {
+    title: 'Quién ve qué',
+    column: {
+      normal: 'Normal',
+      traveling: 'De viaje',
+      lost: 'Perdido',
+    },
+    cell: 'Mostrar %{channel} en modo %{mode}',
+    lockedReason:
+      'De viaje, el teléfono y la dirección siempre están ocultos, porque tu casa está vacía.',
+    privateOn: 'El Modo privado está activado, así que no se muestra nada de esto.',
+    sameNumber:
+      'Tu número de WhatsApp es también tu teléfono oculto, así que podrán llamarte en: %{modes}.',
+  },
+  contact: {
+    field: {
+      phone: 'Número de teléfono',
+      email: 'Correo electrónico',
+      whatsapp: 'Número de WhatsApp',
+      address: 'Dirección postal',
+    },
+    add: {
+      phone: 'Añadir número',
+      email: 'Añadir correo',
+      whatsapp: 'Añadir número',
+      address: 'Añadir dirección',
+    },
+    shared: 'El mismo dato para todas tus etiquetas.',
+    reading: 'Se guardará como %{value}',
+    clearing: 'Al guardar se borra y se oculta en todas las etiquetas.',
+    needed: 'Rellénalo o desactívalo en: %{modes}.',
+    alsoOn: 'Un cambio aquí también se aplica a %{names}.',
+    more: {
+      one: '%{count} etiqueta más',
+      other: '%{count} etiquetas más',
+    },
+  },
+  address: {
+    title: '¿Mostrar tu dirección?',
+    body: 'Cualquiera que escanee esta etiqueta en modo %{mode} la verá. Con el chat puedes recuperar tu objeto sin mostrarla.',
+    confirm: 'Mostrar dirección',
+    cancel: 'Mantenerla oculta',
+  },
+  number: {
+    title: '¿Es correcto este número?',
+    body: '%{number} no parece un número en uso. Puede que falte un dígito o que haya uno mal.',
+    confirm: 'Guardar de todos modos',
+    cancel: 'Revisarlo',
+  },
+  copy: {
+    title: 'Copiar de otra etiqueta',
+    line: '%{mode}: %{channels}',
+  },
+  shown: {
+    chatOnly: 'Solo chat',
+    chat: 'Chat',
+    lostMessage: 'mensaje',
+    reward: 'recompensa',
+    phone: 'teléfono',
+    email: 'correo',
+    whatsapp: 'WhatsApp',
+    address: 'dirección',
+  },
+  switch: {
+    current: '%{mode} · ahora',
+    willSee: 'Quien lo encuentre verá',
+    privateOn:
+      'El Modo privado está activado, así que todos los modos muestran solo el nombre y el botón del chat.',
+    confirm: 'Cambiar a «%{mode}»',
+    stay: 'Seguir en «%{mode}»',
+    saveAndStay: 'Guardar y seguir en «%{mode}»',
+    done: 'Ahora en modo %{mode}. No hace falta reimprimir.',
+  },
+  preview: {
+    title: 'Lo que ve quien lo encuentre',
+    label: 'Vista previa de la página pública',
+    otherMode: 'Solo es una vista previa. La etiqueta está en modo %{mode}.',
+  },
+  late: {
+    failed: 'Tu cambio en «%{name}» no se guardó. %{reason}',
+    unsure: 'Puede que tu cambio en «%{name}» no se haya guardado. %{reason}',
+  },
+  stale: {
+    title: 'Esto se cambió en otro lugar.',
+    advice: 'Lo que escribiste se conserva. Revisa el formulario y vuelve a intentarlo.',
+    value: '%{field}: ahora es «%{value}»',
+    emptied: '%{field}: ahora está en blanco',
+    shown: '%{channel}: ahora se muestra en modo %{mode}',
+    hidden: '%{channel}: ahora se oculta en modo %{mode}',
+    privateOn: 'El Modo privado está ahora activado',
+    privateOff: 'El Modo privado está ahora desactivado',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    body: 'No se han guardado.',
+    unsureTitle: 'Puede que se haya guardado',
+    unsureBody:
+      'El servidor no ha respondido, así que tus cambios quizá ya sean públicos. Descartar no los deshace.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

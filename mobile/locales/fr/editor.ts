@@ -1,1 +1,136 @@
-export const editor = {};
+export const editor = {
+  newTitle: 'Nouvelle étiquette',
+  editTitle: 'Modifier l’étiquette',
+  unnamed: 'Votre objet',
+  name: 'Nom',
+  namePlaceholder: 'ex.\u00a0: Valise bleue',
+  public: 'visible à chaque scan',
+  itemType: 'Type d’objet',
+  description: 'Description',
+  descriptionPlaceholder: 'Couleur, marque, contenu',
+  ownerOnly: 'Visible par vous uniquement',
+  mode: 'Mode',
+  modeHelp: {
+    normal: 'Au quotidien. La personne qui le trouve peut vous écrire.',
+    traveling: 'Loin de chez vous. Le téléphone et l’adresse restent masqués.',
+    lost: 'Affiche votre message et votre récompense.',
+  },
+  privateMode: 'Mode privé',
+  privateModeHelp:
+    'Seuls le nom et le bouton de discussion s’affichent, et les scans n’enregistrent aucune ville.',
+  created: 'Étiquette créée. Une seule impression suffit, même après des modifications.',
+  saved: 'Enregistré. Votre QR imprimé reste valable, inutile de réimprimer.',
+  suggestions: 'Objets suggérés',
+  childAdvice:
+    'N’indiquez ni le nom ni l’école de votre enfant. Toute personne qui scanne l’étiquette peut les lire.',
+  lost: {
+    title: 'En cas de perte',
+    message: 'Message à qui le trouve',
+    messagePlaceholder: 'Affiché seulement en mode Perdu',
+    reward: 'Récompense',
+    rewardPlaceholder: 'Facultatif',
+    useOffer: 'Utiliser ce message',
+  },
+  grid: {
+    title: 'Qui voit quoi',
+    column: {
+      normal: 'Normal',
+      traveling: 'En voyage',
+      lost: 'Perdu',
+    },
+    cell: '%{channel}\u00a0: afficher en mode %{mode}',
+    lockedReason:
+      'En voyage, le téléphone et l’adresse sont toujours masqués, car votre domicile est vide.',
+    privateOn: 'Le Mode privé est activé\u00a0: rien de tout cela ne s’affiche.',
+    sameNumber:
+      'Votre numéro WhatsApp est aussi votre téléphone masqué. On peut donc vous y appeler (%{modes}).',
+  },
+  contact: {
+    field: {
+      phone: 'Numéro de téléphone',
+      email: 'Adresse e-mail',
+      whatsapp: 'Numéro WhatsApp',
+      address: 'Adresse postale',
+    },
+    add: {
+      phone: 'Ajouter un numéro',
+      email: 'Ajouter un e-mail',
+      whatsapp: 'Ajouter un numéro',
+      address: 'Ajouter une adresse',
+    },
+    shared: 'Vaut pour toutes vos étiquettes.',
+    reading: 'Sera enregistré ainsi\u00a0: %{value}',
+    clearing: 'Enregistrer supprime cette donnée et la masque sur toutes les étiquettes.',
+    needed: 'Remplissez ce champ, ou désactivez-le pour\u00a0: %{modes}.',
+    alsoOn: 'Une modification ici vaut aussi pour %{names}.',
+    more: {
+      one: '%{count} autre étiquette',
+      other: '%{count} autres étiquettes',
+    },
+  },
+  address: {
+    title: 'Afficher votre adresse\u00a0?',
+    body: 'Toute personne qui scanne cette étiquette en mode %{mode} la verra. La discussion permet de récupérer votre objet sans l’afficher.',
+    confirm: 'Afficher l’adresse',
+    cancel: 'La garder masquée',
+  },
+  number: {
+    title: 'Ce numéro est-il correct\u00a0?',
+    body: '%{number} ne ressemble pas à un numéro en service. Un chiffre est peut-être absent ou faux.',
+    confirm: 'Enregistrer quand même',
+    cancel: 'Vérifier',
+  },
+  copy: {
+    title: 'Copier d’une autre étiquette',
+    line: '%{mode}\u00a0: %{channels}',
+  },
+  shown: {
+    chatOnly: 'Discussion seulement',
+    chat: 'Discussion',
+    lostMessage: 'message',
+    reward: 'récompense',
+    phone: 'téléphone',
+    email: 'e-mail',
+    whatsapp: 'WhatsApp',
+    address: 'adresse',
+  },
+  switch: {
+    current: '%{mode} · actuel',
+    willSee: 'Qui le trouve verra',
+    privateOn:
+      'Le Mode privé est activé\u00a0: chaque mode n’affiche que le nom et le bouton de discussion.',
+    confirm: 'Passer à «\u00a0%{mode}\u00a0»',
+    stay: 'Rester sur «\u00a0%{mode}\u00a0»',
+    saveAndStay: 'Enregistrer et rester sur «\u00a0%{mode}\u00a0»',
+    done: 'Mode %{mode} activé. Inutile de réimprimer.',
+  },
+  preview: {
+    title: 'Ce que voit la personne qui le trouve',
+    label: 'Aperçu de la page publique',
+    otherMode: 'Simple aperçu. L’étiquette est en mode %{mode}.',
+  },
+  late: {
+    failed: 'Votre modification de «\u00a0%{name}\u00a0» n’a pas été enregistrée. %{reason}',
+    unsure:
+      'Votre modification de «\u00a0%{name}\u00a0» n’a peut-être pas été enregistrée. %{reason}',
+  },
+  stale: {
+    title: 'Ceci a été modifié ailleurs.',
+    advice: 'Votre saisie est conservée. Vérifiez le formulaire, puis réessayez.',
+    value: '%{field}\u00a0: désormais «\u00a0%{value}\u00a0»',
+    emptied: '%{field}\u00a0: désormais vide',
+    shown: '%{channel}\u00a0: s’affiche désormais en mode %{mode}',
+    hidden: '%{channel}\u00a0: ne s’affiche pas en mode %{mode}',
+    privateOn: 'Le Mode privé est désormais activé',
+    privateOff: 'Le Mode privé est désormais désactivé',
+  },
+  discard: {
+    title: 'Abandonner vos modifications\u00a0?',
+    body: 'Elles n’ont pas été enregistrées.',
+    unsureTitle: 'C’est peut-être enregistré',
+    unsureBody:
+      'Le serveur n’a pas répondu\u00a0: vos modifications sont peut-être déjà publiques. Abandonner ne les annule pas.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer à modifier',
+  },
+};

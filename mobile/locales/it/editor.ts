@@ -1,1 +1,135 @@
-export const editor = {};
+export const editor = {
+  newTitle: 'Nuova etichetta',
+  editTitle: 'Modifica etichetta',
+  unnamed: 'Il tuo oggetto',
+  name: 'Nome',
+  namePlaceholder: 'es. Valigia blu',
+  public: 'lo vede chi scansiona',
+  itemType: 'Tipo di oggetto',
+  description: 'Descrizione',
+  descriptionPlaceholder: 'Colore, marca, contenuto',
+  ownerOnly: 'Li vedi solo tu',
+  mode: 'Modalità',
+  modeHelp: {
+    normal: 'Per tutti i giorni. Chi lo trova può scriverti.',
+    traveling: 'Lontano da casa. Telefono e indirizzo restano nascosti.',
+    lost: 'Mostra il tuo messaggio e la ricompensa.',
+  },
+  privateMode: 'Modalità privata',
+  privateModeHelp:
+    'Chi lo trova vede solo il nome e il pulsante della chat, e le scansioni non registrano la città.',
+  created: 'Etichetta creata. Stampala una volta: le modifiche non richiedono ristampe.',
+  saved: 'Salvato. Il QR stampato funziona ancora, non serve ristampare.',
+  suggestions: 'Oggetti suggeriti',
+  childAdvice:
+    'Non indicare il nome e la scuola di tuo figlio o tua figlia. Chiunque scansioni l’etichetta può leggerli.',
+  lost: {
+    title: 'Se smarrito',
+    message: 'Messaggio per chi lo trova',
+    messagePlaceholder: 'Visibile solo in modalità Smarrito',
+    reward: 'Ricompensa',
+    rewardPlaceholder: 'Facoltativa',
+    useOffer: 'Usa questo messaggio',
+  },
+  grid: {
+    title: 'Chi vede cosa',
+    column: {
+      normal: 'Normale',
+      traveling: 'In viaggio',
+      lost: 'Smarrito',
+    },
+    cell: 'Mostra %{channel} in modalità %{mode}',
+    lockedReason:
+      'In viaggio telefono e indirizzo sono sempre nascosti, perché la tua casa è vuota.',
+    privateOn: 'La Modalità privata è attiva, quindi nulla di questo è visibile.',
+    sameNumber:
+      'Il tuo numero WhatsApp è anche il tuo telefono nascosto, quindi potranno chiamarti in: %{modes}.',
+  },
+  contact: {
+    field: {
+      phone: 'Numero di telefono',
+      email: 'Indirizzo email',
+      whatsapp: 'Numero WhatsApp',
+      address: 'Indirizzo postale',
+    },
+    add: {
+      phone: 'Aggiungi numero',
+      email: 'Aggiungi email',
+      whatsapp: 'Aggiungi numero',
+      address: 'Aggiungi indirizzo',
+    },
+    shared: 'Vale per tutte le tue etichette.',
+    reading: 'Sarà salvato come %{value}',
+    clearing: 'Salvando viene rimosso e nascosto su tutte le etichette.',
+    needed: 'Compila il campo o disattivalo per: %{modes}.',
+    alsoOn: 'Una modifica qui vale anche per %{names}.',
+    more: {
+      one: '%{count} altra etichetta',
+      other: 'altre %{count} etichette',
+    },
+  },
+  address: {
+    title: 'Mostrare il tuo indirizzo?',
+    body: 'Chiunque scansioni questa etichetta in modalità %{mode} lo vedrà. Con la chat puoi riavere l’oggetto senza mostrarlo.',
+    confirm: 'Mostra l’indirizzo',
+    cancel: 'Tienilo nascosto',
+  },
+  number: {
+    title: 'Il numero è giusto?',
+    body: '%{number} non sembra un numero in uso. Forse una cifra manca o è sbagliata.',
+    confirm: 'Salva comunque',
+    cancel: 'Controlla',
+  },
+  copy: {
+    title: 'Copia da un’altra etichetta',
+    line: '%{mode}: %{channels}',
+  },
+  shown: {
+    chatOnly: 'Solo chat',
+    chat: 'Chat',
+    lostMessage: 'messaggio',
+    reward: 'ricompensa',
+    phone: 'telefono',
+    email: 'email',
+    whatsapp: 'WhatsApp',
+    address: 'indirizzo',
+  },
+  switch: {
+    current: '%{mode} · ora',
+    willSee: 'Chi lo trova vedrà',
+    privateOn:
+      'La Modalità privata è attiva, quindi ogni modalità mostra solo il nome e il pulsante della chat.',
+    confirm: 'Passa a «%{mode}»',
+    stay: 'Resta su «%{mode}»',
+    saveAndStay: 'Salva e resta su «%{mode}»',
+    done: 'Ora in modalità %{mode}. Non serve ristampare.',
+  },
+  preview: {
+    title: 'Cosa vede chi lo trova',
+    label: 'Anteprima della pagina pubblica',
+    otherMode: 'È solo un’anteprima. L’etichetta è in modalità %{mode}.',
+  },
+  late: {
+    failed: 'La modifica a «%{name}» non è stata salvata. %{reason}',
+    unsure: 'La modifica a «%{name}» potrebbe non essere stata salvata. %{reason}',
+  },
+  stale: {
+    title: 'Ci sono modifiche fatte altrove.',
+    advice: 'Ciò che hai scritto è conservato. Controlla il modulo e riprova.',
+    value: '%{field}: ora è «%{value}»',
+    emptied: '%{field}: ora il campo è vuoto',
+    shown: '%{channel}: ora si vede in modalità %{mode}',
+    hidden: '%{channel}: ora non si vede in modalità %{mode}',
+    privateOn: 'La Modalità privata ora è attiva',
+    privateOff: 'La Modalità privata ora è disattivata',
+  },
+  discard: {
+    title: 'Scartare le modifiche?',
+    body: 'Non sono state salvate.',
+    unsureTitle: 'Forse è già stato salvato',
+    unsureBody:
+      'Il server non ha risposto, quindi le modifiche potrebbero essere già pubbliche. Scartarle non le annulla.',
+    confirm: 'Scarta',
+    cancel: 'Continua a modificare',
+  },
+};

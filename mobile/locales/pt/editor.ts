@@ -1,1 +1,135 @@
-export const editor = {};
+export const editor = {
+  newTitle: 'Nova etiqueta',
+  editTitle: 'Editar etiqueta',
+  unnamed: 'O seu objeto',
+  name: 'Nome',
+  namePlaceholder: 'ex.: Mala azul',
+  public: 'visível para quem ler o QR',
+  itemType: 'Tipo de objeto',
+  description: 'Descrição',
+  descriptionPlaceholder: 'Cor, marca, o que tem dentro',
+  ownerOnly: 'Só você vê isto',
+  mode: 'Modo',
+  modeHelp: {
+    normal: 'Para o dia a dia. Quem encontrar pode enviar mensagem.',
+    traveling: 'Fora de casa. O telefone e o endereço ficam ocultos.',
+    lost: 'Mostra a sua mensagem e a recompensa.',
+  },
+  privateMode: 'Modo privado',
+  privateModeHelp:
+    'Quem encontrar vê só o nome e o botão da conversa, e as leituras não guardam a cidade.',
+  created: 'Etiqueta criada. Imprima uma vez: as alterações não exigem nova impressão.',
+  saved: 'Guardado. O QR impresso continua válido, não é preciso reimprimir.',
+  suggestions: 'Objetos sugeridos',
+  childAdvice:
+    'Não inclua o nome nem a escola da criança. Qualquer pessoa que leia a etiqueta pode vê-los.',
+  lost: {
+    title: 'Em caso de perda',
+    message: 'Mensagem para quem encontrar',
+    messagePlaceholder: 'Só aparece no modo Perdido',
+    reward: 'Recompensa',
+    rewardPlaceholder: 'Opcional',
+    useOffer: 'Usar esta mensagem',
+  },
+  grid: {
+    title: 'Quem vê o quê',
+    column: {
+      normal: 'Normal',
+      traveling: 'Em viagem',
+      lost: 'Perdido',
+    },
+    cell: 'Mostrar %{channel} no modo %{mode}',
+    lockedReason:
+      'Em viagem, o telefone e o endereço ficam sempre ocultos, porque a sua casa está vazia.',
+    privateOn: 'O Modo privado está ativo, por isso nada disto aparece.',
+    sameNumber:
+      'O seu número de WhatsApp é também o seu telefone oculto, por isso podem ligar para ele em: %{modes}.',
+  },
+  contact: {
+    field: {
+      phone: 'Número de telefone',
+      email: 'Endereço de e-mail',
+      whatsapp: 'Número de WhatsApp',
+      address: 'Endereço postal',
+    },
+    add: {
+      phone: 'Adicionar número',
+      email: 'Adicionar e-mail',
+      whatsapp: 'Adicionar número',
+      address: 'Adicionar endereço',
+    },
+    shared: 'Vale para todas as suas etiquetas.',
+    reading: 'Será guardado como %{value}',
+    clearing: 'Ao guardar, é removido e fica oculto em todas as etiquetas.',
+    needed: 'Preencha ou desative em: %{modes}.',
+    alsoOn: 'Uma alteração aqui também vale para %{names}.',
+    more: {
+      one: 'mais %{count} etiqueta',
+      other: 'mais %{count} etiquetas',
+    },
+  },
+  address: {
+    title: 'Mostrar o seu endereço?',
+    body: 'Qualquer pessoa que leia esta etiqueta no modo %{mode} vai vê-lo. Pela conversa, pode recuperar o objeto sem o mostrar.',
+    confirm: 'Mostrar endereço',
+    cancel: 'Manter oculto',
+  },
+  number: {
+    title: 'Este número está certo?',
+    body: '%{number} não parece um número em uso. Pode faltar um dígito ou haver um errado.',
+    confirm: 'Guardar mesmo assim',
+    cancel: 'Verificar',
+  },
+  copy: {
+    title: 'Copiar de outra etiqueta',
+    line: '%{mode}: %{channels}',
+  },
+  shown: {
+    chatOnly: 'Só conversa',
+    chat: 'Conversa',
+    lostMessage: 'mensagem',
+    reward: 'recompensa',
+    phone: 'telefone',
+    email: 'e-mail',
+    whatsapp: 'WhatsApp',
+    address: 'endereço',
+  },
+  switch: {
+    current: '%{mode} · agora',
+    willSee: 'Quem encontrar vai ver',
+    privateOn:
+      'O Modo privado está ativo, por isso todos os modos mostram só o nome e o botão da conversa.',
+    confirm: 'Mudar para “%{mode}”',
+    stay: 'Manter “%{mode}”',
+    saveAndStay: 'Guardar e manter “%{mode}”',
+    done: 'Agora no modo %{mode}. Não é preciso reimprimir.',
+  },
+  preview: {
+    title: 'O que vê quem encontrar',
+    label: 'Pré-visualização da página pública',
+    otherMode: 'É só uma pré-visualização. A etiqueta está no modo %{mode}.',
+  },
+  late: {
+    failed: 'A alteração em “%{name}” não foi guardada. %{reason}',
+    unsure: 'A alteração em “%{name}” pode não ter sido guardada. %{reason}',
+  },
+  stale: {
+    title: 'Isto foi alterado em outro lugar.',
+    advice: 'O que escreveu foi mantido. Verifique o formulário e tente de novo.',
+    value: '%{field}: agora é “%{value}”',
+    emptied: '%{field}: agora está em branco',
+    shown: '%{channel}: agora visível no modo %{mode}',
+    hidden: '%{channel}: agora oculto no modo %{mode}',
+    privateOn: 'O Modo privado agora está ativo',
+    privateOff: 'O Modo privado agora está desativado',
+  },
+  discard: {
+    title: 'Descartar as alterações?',
+    body: 'Não foram guardadas.',
+    unsureTitle: 'Isto pode ter sido guardado',
+    unsureBody:
+      'O servidor não respondeu, por isso as alterações podem já estar públicas. Descartar não as desfaz.',
+    confirm: 'Descartar',
+    cancel: 'Continuar a editar',
+  },
+};

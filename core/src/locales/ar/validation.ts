@@ -1,1 +1,13 @@
-export const validation = {};
+export const validation = {
+  required: 'هذا الحقل مطلوب.',
+  tooLong: 'الحد الأقصى للأحرف %{max}، والعدد الحالي %{length}.',
+  control: 'احذف أحرف التحكم من هذا النص.',
+  invisible: 'لا يحتوي هذا إلا على أحرف غير مرئية.',
+  notAnEmail: 'أدخل بريدًا إلكترونيًا مثل name@example.com.',
+  emailMissing: 'أدخل بريدك الإلكتروني.',
+  needsCountryCode: 'ابدأ بعلامة + ورمز الدولة، مثل \u2066+971 50 123 4567\u2069.',
+  notANumber: 'هذا ليس رقم هاتف كاملًا. راجع الأرقام ورمز الدولة.',
+  nameMissing: 'اكتب اسمًا للغرض.',
+  staleTag: 'تغيّرت هذه البطاقة من مكان آخر منذ فتحتها.',
+  lockedTag: 'هذه البطاقة مقفلة. لتعديلها، اشترك في Premium أو احذف بطاقاتك الأخرى.',
+};
