@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { QrCard } from '@/components/cards/QrCard';
+import { TagReturn } from '@/components/chat/TagReturn';
 import { LabelRow } from '@/components/labels/LabelRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -33,6 +34,7 @@ export function TagDetail({ tag, contact }: { tag: Tag; contact: Contact }) {
   );
   return (
     <Screen actions={!tag.locked && edit}>
+      <TagReturn tag={tag} />
       <QrCard tag={tag} />
       {tag.locked && <LockedNotice tag={tag} />}
       <RowGroup>
