@@ -10,10 +10,10 @@ interface Task<Name> {
   run(name: Name, work: () => Promise<unknown>): void;
 }
 
+const messageOf = (error: unknown): string => failureOf(error).message;
+
 /** The state of a screen's buttons that each start something slow. */
-export function useTask<Name extends string>(
-  describe = (error: unknown): string => failureOf(error).message,
-): Task<Name> {
+export function useTask<Name extends string>(describe = messageOf): Task<Name> {
   const [running, setRunning] = useState<Name | null>(null);
   const [error, setError] = useState<string>();
   const busy = useRef(false);

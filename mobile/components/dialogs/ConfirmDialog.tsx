@@ -8,6 +8,7 @@ import { IconDisc } from '@/components/text/IconDisc';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
 import { paletteStyles, usePalette } from '@/hooks/usePalette';
+import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
 
 interface ConfirmDialogProps {
@@ -30,6 +31,8 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { icon, title, body, danger, error, onCancel } = props;
   const styles = useStyles();
   const palette = usePalette();
+  // An error moves the buttons, so that Confirm can come to stand where Cancel was.
+  useTapHold(Boolean(error));
   const alarm = danger && { fill: palette.errorSurface, tint: palette.error };
   return (
     <Overlay label={title} onClose={onCancel}>

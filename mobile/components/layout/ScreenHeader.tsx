@@ -1,5 +1,4 @@
 import type { Href } from 'expo-router';
-import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -14,16 +13,11 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Where Back leads when there is no history. `false` leaves the button out. */
   back?: Href | false;
-  /** Round buttons on the right. */
+  /** Round buttons at the end. */
   actions?: ReactNode;
 }
 
-export const ScreenHeader = memo(function ScreenHeader({
-  title,
-  subtitle,
-  back = '/',
-  actions,
-}: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, back = '/', actions }: ScreenHeaderProps) {
   const goBack = useGoBack(back || '/');
   return (
     <View style={styles.header}>
@@ -43,7 +37,7 @@ export const ScreenHeader = memo(function ScreenHeader({
       {actions}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {
