@@ -1,5 +1,6 @@
 import { Redirect, usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { AlertFrame } from '@/components/alerts/AlertFrame';
 import { LiveUpdates } from '@/components/alerts/LiveUpdates';
 import { ScreenStack } from '@/components/layout/ScreenStack';
 import { useDestination } from '@/hooks/useDestination';
@@ -27,9 +28,9 @@ function OwnerScreens() {
   useOfflineCopies();
   useDestination();
   return (
-    <>
+    <AlertFrame>
       <ScreenStack />
       <LiveUpdates />
-    </>
+    </AlertFrame>
   );
 }

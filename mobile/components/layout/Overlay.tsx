@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertFrame } from '@/components/alerts/AlertFrame';
 import { WindowProvider } from '@/context/WindowContext';
 import { usePalette } from '@/hooks/usePalette';
 import { TapShield } from './TapShield';
@@ -38,7 +39,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
             keyboardVerticalOffset={-bottom}
             style={[styles.fill, { backgroundColor: scrim }]}
           >
-            <View style={styles.stage}>
+            <AlertFrame>
               {children}
               <Pressable
                 aria-hidden
@@ -46,7 +47,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
                 onPress={onClose}
                 style={[StyleSheet.absoluteFill, styles.behind]}
               />
-            </View>
+            </AlertFrame>
           </KeyboardAvoidingView>
           <TapShield />
         </GestureHandlerRootView>
@@ -57,7 +58,6 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stage: { flex: 1, justifyContent: 'center' },
   // It is last in order, so that focus starts in the content, but it lies under it.
   behind: { zIndex: -1 },
 });
