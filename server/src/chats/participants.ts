@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { authenticateOwner } from '../auth/logins';
 import type { Executor, Transaction } from '../db/database';
+import { listOf } from '../db/lists';
 import type { Row } from '../db/tables';
 import { notFound, refusal } from '../errors';
 import { hashToken } from '../secrets';
@@ -89,7 +90,7 @@ export async function lockChats(
   const chats = await tx
     .selectFrom('chats')
     .selectAll()
-    .where('id', 'in', ids)
+    .where('id', 'in', listOf(ids))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -2,10 +2,12 @@ import { MINUTE } from '@qr-tag/core/limits';
 import { phrase } from '@qr-tag/core/locales/phrase';
 import type { Message } from '@qr-tag/core/model';
 import type { MessageDraft, ServerFrame } from '@qr-tag/core/wire';
+import { sql } from 'kysely';
 import { RaisedAlerts } from '../alerts/alerts';
 import { batchedWrite } from '../db/batches';
 import type { Outcomes } from '../db/batches';
 import type { Transaction } from '../db/database';
+import { tableOf } from '../db/lists';
 import type { Row } from '../db/tables';
 import { badFields, notFound, rateLimited } from '../errors';
 import { waitLeft } from '../limits/waits';
@@ -42,17 +44,23 @@ function readEarlier(
   sendings: Sending[],
   chats: Map<string, Row<'chats'>>,
 ): Promise<Row<'messages'>[]> {
-  const firstTries = sendings.map(({ chatId, draft }) => ({ chatId, clientId: draft.clientId }));
+  const firstTries = sendings.map(({ from, chatId, draft }) => ({
+    chatId,
+    clientId: draft.clientId,
+    sender: from.side,
+  }));
   const paceSetters = [...chats.values()].flatMap(({ id, lastSeq }) =>
     sendings
       .filter(({ chatId }) => chatId === id)
       .map((_, ahead) => ({ chatId: id, seq: lastSeq + 1 + ahead - MESSAGES_PER_MINUTE }))
       .filter(({ seq }) => seq > 0),
   );
-  return tx
-    .selectFrom('messages')
-    .selectAll()
-    .where((eb) => eb.or([...firstTries, ...paceSetters].map((key) => eb.and(key))))
+  const messages = tx.selectFrom('messages').selectAll();
+  const retried = tableOf(firstTries, { chatId: 'text', clientId: 'text', sender: 'text' });
+  const pacing = tableOf(paceSetters, { chatId: 'text', seq: 'bigint' });
+  return messages
+    .where(sql`("chatId", "clientId", sender)`, 'in', retried)
+    .unionAll(messages.where(sql`("chatId", seq)`, 'in', pacing))
     .execute();
 }
 
