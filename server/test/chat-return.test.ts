@@ -54,7 +54,7 @@ test('typed whereabouts are cleaned, and blank fields count as absent', async ()
 });
 
 test.each([
-  ['state', { state: 'lost' }],
+  ['state', { state: 'lost', reference: '', keptUntil: '' }],
   ['placeKind', { placeKind: 'moon' }],
   ['place', { place: ' ' }],
   ['place', { place: '🧳'.repeat(201) }],
