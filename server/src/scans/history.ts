@@ -7,8 +7,9 @@ import { PAGE_SIZE, pageOf } from '../http/paging';
 
 export const SCAN_CURSOR = /^\d{1,15}\.\d{1,9}$/;
 
-export function toScan({ tagId, seq, at, city, country, chatId }: Row<'scans'>): Scan {
-  return { id: `${tagId}-${seq}`, tagId, at: toIso(at), city, country, sessionId: chatId };
+export function toScan({ tagId, seq, at, city, country, chatId, again }: Row<'scans'>): Scan {
+  const id = `${tagId}-${seq}`;
+  return { id, tagId, at: toIso(at), city, country, again: again === 1, sessionId: chatId };
 }
 
 export async function listScans(
