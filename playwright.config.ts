@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
 import { hasWebKit } from './e2e/webkit/installed';
 
+// Playwright forces colour on its workers, and Node warns in each one that also has this set.
+delete process.env.NO_COLOR;
+
 export default defineConfig({
   testDir: 'e2e',
   testIgnore: hasWebKit ? [] : ['**/e2e/webkit/**'],
