@@ -95,6 +95,8 @@ export interface Scan {
   at: string;
   city: string | null;
   country: string | null;
+  /** This browser has scanned the tag before, so it may only be a restored tab. */
+  again: boolean;
   sessionId: string | null;
 }
 
