@@ -1,4 +1,5 @@
 /** The address at which a finder hears of the owner's replies. */
+import { codeRequestSchema } from '@qr-tag/core/account';
 import { DAY } from '@qr-tag/core/limits';
 import type { FinderChat } from '@qr-tag/core/wire';
 import { eraseReplyEmails, flagReplyByEmail } from '../alerts/finder-replies';
@@ -10,7 +11,7 @@ import { Allowance } from '../limits/counters';
 import { hashToken, newId } from '../secrets';
 import type { Services } from '../services';
 
-export { emailLinkSchema as replyEmailSchema } from '@qr-tag/core/schemas';
+export const replyEmailSchema = codeRequestSchema.pick(['email']);
 
 /** Enough to correct a slip, and too few to mail strangers with. */
 const ADDRESSES_PER_CHAT = new Allowance({ max: 5, window: DAY });
