@@ -1,7 +1,7 @@
 import type { Chat, MessageContent } from '@qr-tag/core/model';
 import { offeredReplies } from '@qr-tag/core/quick-replies';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { KeyboardAvoidingView } from '@/components/layout/phone-views';
@@ -17,6 +17,8 @@ import { Note } from './Note';
 import { ReturnPanel } from './ReturnPanel';
 
 const NOT_FOR_PETS: QuickReply[] = ['canYouSendIt', 'pleaseLeaveIt'];
+/** A small phone, or any with its keyboard open, has less height than this. */
+const ROOM_FOR_FULL_PANEL = 560;
 
 interface ConversationProps extends OpenThread {
   chatId: string;
@@ -26,6 +28,7 @@ interface ConversationProps extends OpenThread {
 
 export function Conversation({ chatId, chat, thread, state, onReopen }: ConversationProps) {
   const list = useRef<MessageListHandle>(null);
+  const [isCramped, setCramped] = useState(false);
   const tag = useAppSelector((root) => chat && selectTag(root, chat.tagId));
   const { status, reconnecting, messages } = state;
   const replies = offeredReplies('owner', messages).filter(
@@ -39,42 +42,47 @@ export function Conversation({ chatId, chat, thread, state, onReopen }: Conversa
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-      {reconnecting && (
-        <View style={styles.inset}>
-          <Banner icon="cloud-off-outline" text={t('chats.reconnecting')} />
-        </View>
-      )}
-      {tag && status === 'open' && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.pinned}
-          contentContainerStyle={styles.inset}
-        >
-          <ReturnPanel tag={tag} chat={chat} />
-        </ScrollView>
-      )}
-      <MessageList ref={list} chat={chat} thread={thread} state={state} />
-      {status === 'closed' || status === 'blocked' ? (
-        <View style={[styles.inset, styles.ended]}>
-          <Banner
-            icon={status === 'blocked' ? 'cancel' : 'check-circle-outline'}
-            text={t(`chats.ended.${status}`)}
-            actions={[{ label: t('chats.options.open.label'), onPress: onReopen }]}
-          />
-        </View>
-      ) : (
-        <>
-          <Note centered icon="shield-alert-outline" text={t('chats.scamWarning')} />
-          <Composer chatId={chatId} replies={replies} onSend={send} />
-        </>
-      )}
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < ROOM_FOR_FULL_PANEL)}
+      >
+        {reconnecting && (
+          <View style={styles.inset}>
+            <Banner icon="cloud-off-outline" text={t('chats.reconnecting')} />
+          </View>
+        )}
+        {tag && status === 'open' && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.pinned}
+            contentContainerStyle={styles.inset}
+          >
+            <ReturnPanel tag={tag} chat={chat} compact={isCramped || !chat?.whereabouts} />
+          </ScrollView>
+        )}
+        <MessageList ref={list} chat={chat} thread={thread} state={state} />
+        {status === 'closed' || status === 'blocked' ? (
+          <View style={[styles.inset, styles.ended]}>
+            <Banner
+              icon={status === 'blocked' ? 'cancel' : 'check-circle-outline'}
+              text={t(`chats.ended.${status}`)}
+              actions={[{ label: t('chats.options.open.label'), onPress: onReopen }]}
+            />
+          </View>
+        ) : (
+          <>
+            <Note centered icon="shield-alert-outline" text={t('chats.scamWarning')} />
+            <Composer chatId={chatId} replies={replies} onSend={send} />
+          </>
+        )}
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // On a small screen or above the keyboard it scrolls, so that the messages keep some room.
+  // With large text it scrolls, so that the messages keep some room.
   pinned: { flexGrow: 0, flexShrink: 1 },
   inset: { paddingHorizontal: SIZE.margin, paddingBottom: 4 },
   ended: { paddingTop: 4, paddingBottom: 12 },

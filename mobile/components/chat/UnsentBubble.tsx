@@ -1,5 +1,4 @@
-import type { UnsentMessage } from '@qr-tag/core/chat/outbox';
-import type { Thread } from '@qr-tag/core/chat/thread';
+import type { Thread, UnsentMessage } from '@qr-tag/core/chat/thread';
 import { SECOND } from '@qr-tag/core/limits';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';

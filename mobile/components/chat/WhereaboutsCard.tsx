@@ -2,6 +2,7 @@ import { whereaboutsHeading } from '@qr-tag/core/message-text';
 import type { Whereabouts } from '@qr-tag/core/whereabouts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { conversationTexts, currentLanguage } from '@/locales';
 import { CopyableFact } from './CopyableFact';
@@ -58,7 +59,35 @@ export function WhereaboutsCard({ whereabouts, pinned }: WhereaboutsCardProps) {
   );
 }
 
+/** The pinned card in one line, for when the messages need the room. */
+export function WhereaboutsLine({ whereabouts }: { whereabouts: Whereabouts }) {
+  const { place, reference } = whereabouts;
+  if (!place) return <WhereaboutsCard whereabouts={whereabouts} />;
+  return (
+    <View style={styles.line}>
+      <Icon name="map-marker" size={16} color="muted" />
+      <View style={styles.place}>
+        <CopyableFact text={place}>
+          <Text variant="strong" numberOfLines={1}>
+            {place}
+          </Text>
+        </CopyableFact>
+      </View>
+      {reference ? (
+        <View style={styles.reference}>
+          <CopyableFact text={reference}>
+            <Text numberOfLines={1}>{reference}</Text>
+          </CopyableFact>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fact: { maxWidth: '100%', paddingVertical: 3 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  place: { flex: 1 },
+  reference: { maxWidth: '40%', marginStart: 10 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 28 },
 });

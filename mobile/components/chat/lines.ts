@@ -1,5 +1,4 @@
-import type { UnsentMessage } from '@qr-tag/core/chat/outbox';
-import type { ThreadState } from '@qr-tag/core/chat/thread';
+import type { ThreadState, UnsentMessage } from '@qr-tag/core/chat/thread';
 import type { Message } from '@qr-tag/core/model';
 import { MINUTE } from '@qr-tag/core/limits';
 import { t } from '@/locales';
