@@ -1,4 +1,5 @@
 import { AddEmailBanner } from '@/components/account/AddEmailBanner';
+import { MailFailingBanner } from '@/components/alerts/MailFailingBanner';
 import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { Screen } from '@/components/layout/Screen';
 import { LapseBanner } from '@/components/plan/LapseBanner';
@@ -9,6 +10,7 @@ export default function TagListScreen() {
     <Screen back={false} scroll={false}>
       <TagList>
         <AddEmailBanner />
+        <MailFailingBanner />
         <LapseBanner />
         <PermissionBanner />
       </TagList>

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { underSystemSheet } from '@/services/push/presence';
 import type { LabelAction, LabelFile } from './types';
 
 function saved({ name, bytes }: LabelFile): string {
@@ -11,14 +12,14 @@ function saved({ name, bytes }: LabelFile): string {
 }
 
 async function print(file: LabelFile): Promise<void> {
-  await printAsync({ uri: saved(file) }).catch((error: { code?: string }) => {
+  await underSystemSheet(printAsync({ uri: saved(file) })).catch((error: { code?: string }) => {
     // iOS rejects when the owner closes the print sheet.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   });
 }
 
 const share = (file: LabelFile): Promise<void> =>
-  shareAsync(saved(file), { mimeType: file.mimeType });
+  underSystemSheet(shareAsync(saved(file), { mimeType: file.mimeType }));
 
 export const LABEL_ACTIONS: LabelAction[] = [
   { kind: 'print', format: 'pdf', run: print },
