@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import Provider from 'oidc-provider';
 import { freePort } from './ports';
+import { Provider } from './quiet-provider';
 
 /** It has the characters that HTTP Basic needs encoded. */
 export const CLIENT_SECRET = 'se+cr:et %/~';

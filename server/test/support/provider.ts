@@ -1,9 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
-import Provider from 'oidc-provider';
 import { afterAll } from 'vitest';
 import { freePort } from './ports';
+import { Provider } from './quiet-provider';
 
 const codeVerifier = 'v'.repeat(43);
 const challenge = {
