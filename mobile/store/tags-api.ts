@@ -3,7 +3,7 @@ import type { NewTag, TagEdit } from '@qr-tag/core/schemas';
 import type { TagList } from '@qr-tag/core/wire';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { failureOf } from '@/services/api/failure';
-import { readCache, writeCache } from '@/services/storage/cache';
+import { serverCopies } from '@/services/storage/shelves';
 import { api } from './api';
 import { listCompleted, selectTag, tagRemoved, tagsReceived } from './tags';
 import type { TagsState } from './tags';
@@ -79,7 +79,7 @@ export const tagsApi = api.injectEndpoints({
     /** The server's QR as a data URI. It never changes for a URL, so it is fetched once. */
     getQrImage: build.query<string, Pick<Tag, 'id' | 'url'>>({
       async queryFn({ id, url }, _store, _options, request) {
-        const kept = readCache<string>(`qr:${url}`);
+        const kept = serverCopies.read<string>(`qr:${url}`);
         if (kept) return { data: kept };
         const { data, error } = await request({
           url: `${tagPath(id)}/qr.png`,
@@ -89,7 +89,7 @@ export const tagsApi = api.injectEndpoints({
         if (error) return { error };
         const bytes = String.fromCharCode(...new Uint8Array(data as ArrayBuffer));
         const uri = `data:image/png;base64,${btoa(bytes)}`;
-        writeCache(`qr:${url}`, uri);
+        serverCopies.write(`qr:${url}`, uri);
         return { data: uri };
       },
     }),
