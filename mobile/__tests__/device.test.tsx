@@ -1,4 +1,11 @@
-import { fireEvent, render, screen, waitFor, within } from 'expo-router/testing-library';
+import {
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+  within,
+} from 'expo-router/testing-library';
 import { Modal, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -46,18 +53,18 @@ test('a keychain that throws leads to Sign in', async () => {
   await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
 });
 
-test('a fault while drawing shows a way on, not a blank screen', async () => {
+test('a fault while drawing shows a way on, even when a damaged copy caused it', async () => {
   await (await newOwner()).createTag();
-  const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(serverCopies, 'read').mockImplementation(() => {
-    throw new Error('Storage failed');
-  });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  serverCopies.write('tags', { byId: { first: null, second: null } });
+  const tryAgain = async () => {
+    await screen.findByText('Something went wrong');
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Try again' }));
+  };
   launch('/');
-  await screen.findByText('Something went wrong');
-  expect(reported).toHaveBeenCalled();
-
-  broken.mockRestore();
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await tryAgain();
+  expect(serverCopies.read('tags')).toBeDefined();
+  await tryAgain();
   expect(await screen.findByText('Blue suitcase')).toBeOnTheScreen();
 });
 

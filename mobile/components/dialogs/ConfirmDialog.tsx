@@ -52,7 +52,8 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         <View style={styles.buttons}>
           <PillButton
             tone="quiet"
-            label={props.cancelLabel ?? t('common.cancel')}
+            // What has been sent cannot be called back.
+            label={props.busy ? t('common.close') : (props.cancelLabel ?? t('common.cancel'))}
             onPress={onCancel}
           />
           <PillButton

@@ -1,6 +1,6 @@
 import { textLength } from '@qr-tag/core/text';
 import { useId, useState } from 'react';
-import type { ComponentType, Ref } from 'react';
+import type { Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { Text } from '@/components/text/Text';
@@ -19,14 +19,12 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLengt
   error?: string;
   /** Shows a counter. Longer text is never cut: the form's error says how long it is. */
   limit?: number;
-  /** `SheetInput` for a field inside a sheet. */
-  input?: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   ref?: Ref<TextInput>;
 }
 
 /** A row of a `RowGroup`. */
 export function TextField(props: TextFieldProps) {
-  const { label, aside, help, error, limit, input: Input = TextInput, ...inputProps } = props;
+  const { label, aside, help, error, limit, ...inputProps } = props;
   const styles = useStyles();
   const palette = usePalette();
   const noteId = useId();
@@ -51,7 +49,7 @@ export function TextField(props: TextFieldProps) {
         <Text aria-hidden numberOfLines={props.multiline ? undefined : 1} style={styles.sizer}>
           {props.multiline ? `${props.value || (props.placeholder ?? '')}\u200B` : '\u200B'}
         </Text>
-        <Input
+        <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={note ? noteId : undefined}

@@ -8,6 +8,7 @@ import { Overlay } from '@/components/layout/Overlay';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
+import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
 import { SheetScroller } from './SheetScroller';
 import { BottomSheet } from './bottom-sheet';
@@ -31,6 +32,8 @@ export function Sheet({ title, onClose, holdOpen, footer, error, children }: She
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const hasFooter = Boolean(footer || error);
+  // An error pushes the content up.
+  useTapHold(Boolean(error));
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={styles.room}>

@@ -1,10 +1,11 @@
 import type { Tag } from '@qr-tag/core/model';
-import { router } from 'expo-router';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { Banner } from '@/components/feedback/Banner';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useToast } from '@/context/ToastProvider';
+import { useScreenRouter } from '@/hooks/useScreenRouter';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
 import { useAppDispatch } from '@/store/hooks';
@@ -17,11 +18,13 @@ interface DeleteTagRowProps {
   onDeleted?: () => void;
 }
 
-export const DeleteTagRow = memo(function DeleteTagRow({ tag, onDeleted }: DeleteTagRowProps) {
+export function DeleteTagRow({ tag, onDeleted }: DeleteTagRowProps) {
   const dispatch = useAppDispatch();
+  const router = useScreenRouter();
   const showToast = useToast();
   const [deleteTag, { error, isLoading, reset }] = useDeleteTagMutation();
   const [asking, setAsking] = useState(false);
+  const problem = error && failureOf(error).message;
 
   const confirm = async (): Promise<void> => {
     const answer = await deleteTag(tag.id);
@@ -39,6 +42,7 @@ export const DeleteTagRow = memo(function DeleteTagRow({ tag, onDeleted }: Delet
 
   return (
     <>
+      {problem && !asking ? <Banner tone="error" text={problem} /> : null}
       <RowGroup>
         <Row danger icon="trash-can" label={t('tags.remove.action')} onPress={ask} />
       </RowGroup>
@@ -50,11 +54,11 @@ export const DeleteTagRow = memo(function DeleteTagRow({ tag, onDeleted }: Delet
           body={t('tags.remove.body')}
           confirmLabel={t('tags.remove.confirm')}
           busy={isLoading}
-          error={error && failureOf(error).message}
+          error={problem}
           onConfirm={() => void confirm()}
           onCancel={() => setAsking(false)}
         />
       )}
     </>
   );
-});
+}

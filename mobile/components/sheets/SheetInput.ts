@@ -1,1 +1,0 @@
-export { TextInput as SheetInput } from 'react-native';
