@@ -183,7 +183,9 @@ test('nothing stored links one finder across tags', async () => {
   const { counters, chats } = await server.dump();
   const traces = tags.flatMap(({ id }) => [
     ...counters.filter(({ scope }) => scope === id).map(({ key }) => key),
-    ...chats.filter(({ tagId }) => tagId === id).map(({ tokenHash }) => tokenHash),
+    ...chats
+      .filter(({ tagId }) => tagId === id)
+      .flatMap((chat) => [chat.tokenHash, chat.networkKey]),
   ]);
   expect(traces).toHaveLength(8);
   expect(new Set(traces).size).toBe(8);

@@ -1,6 +1,7 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { useOpenForm } from '@/context/TagFormContext';
+import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
 import { selectUser } from '@/store/account';
@@ -12,6 +13,8 @@ export function SaveProblem() {
   const { outcome, editing } = useOpenForm();
   const premium = useAppSelector(selectUser)?.plan === 'premium';
   const { height } = useWindowDimensions();
+  // An impatient second tap on the button must not confirm a conflict that was never read.
+  useTapHold(outcome !== undefined && 'conflicts' in outcome);
   if (!outcome || 'saved' in outcome) return null;
   if ('error' in outcome) {
     const { code, message, fields = {} } = failureOf(outcome.error);
