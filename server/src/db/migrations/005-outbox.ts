@@ -54,6 +54,7 @@ export async function outbox(db: Kysely<unknown>, engine: Engine): Promise<void>
     db.schema.createIndex('mailedTokens_chatId').on('mailedTokens').column('chatId'),
 
     db.schema.alterTable('users').addColumn('mailFailing', 'integer', zero),
+    db.schema.alterTable('tags').addColumn('heldScan', 'integer', zero),
     db.schema.alterTable('tags').addColumn('unseenMails', 'integer', zero),
     db.schema.alterTable('tags').addColumn('lastMailAt', 'bigint', zero),
     db.schema.alterTable('tags').addColumn('readAtLastMail', 'integer', zero),
