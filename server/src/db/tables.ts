@@ -102,6 +102,8 @@ export interface Tables extends MailTables {
     heldUntil: number | null;
     heldChatId: string | null;
     heldCity: string | null;
+    /** A scan is held, if only behind a message. */
+    heldScan: Generated<Flag>;
     heldAgain: Generated<Flag>;
   };
   scans: {

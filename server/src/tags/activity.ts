@@ -13,6 +13,7 @@ const ACTIVITY = {
   heldChatId: 'text',
   heldCity: 'text',
   heldAgain: 'bigint',
+  heldScan: 'bigint',
 } as const;
 const COLUMNS = Object.keys(ACTIVITY) as (keyof typeof ACTIVITY)[];
 
