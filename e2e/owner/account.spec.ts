@@ -24,7 +24,7 @@ test('changing the email asks for a sign-in in place, and survives a lost answer
 }) => {
   const email = `${randomUUID()}@example.com`;
   ageSignIns(server, owner.user.id);
-  await openFromSettings(page, /Change email/);
+  await openFromSettings(page, 'Change email');
   await button(page, 'Email me a code').click();
   await typeMailedCode(page, mailbox, owner.email);
 
@@ -35,7 +35,7 @@ test('changing the email asks for a sign-in in place, and survives a lost answer
   await typeMailedCode(page, mailbox, email);
   await expect(heading(page, 'Email confirmed')).toBeVisible();
   await button(page, 'Done').click();
-  await expect(button(page, /Change email/)).toContainText(email);
+  await expect(page.getByText(email, { exact: true })).toBeVisible();
   expect((await mailbox.take(owner.email, /changed/)).text).toContain(email);
 });
 

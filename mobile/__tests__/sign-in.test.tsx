@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { SERVER_URL } from '@/services/api/address';
 import { readToken } from '@/services/storage/token';
@@ -39,6 +39,18 @@ test("another account's link, opened over the tag list, replaces that list", asy
   await press(/House keys/);
   await screen.findByLabelText('QR code for House keys');
   expect(screen.queryByText('Blue suitcase', { includeHiddenElements: true })).toBeNull();
+});
+
+test('the same account’s link leads back to the screen that was open, and revokes the old token', async () => {
+  const owner = await newOwner();
+  const app = launch('/change-email');
+  await screen.findByLabelText('New email');
+  await owner.post('/auth/email-link', { email: owner.user.email });
+  const token = await mailedToken(owner.user.email);
+  act(() => router.navigate(`/verify?token=${token}`));
+  await press('Sign in');
+  await waitFor(async () => expect((await owner.get('/me')).status).toBe(401));
+  expect(app.getPathname()).toBe('/change-email');
 });
 
 test('a used link says so and leads back to Sign in', async () => {

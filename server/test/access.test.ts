@@ -6,14 +6,8 @@ import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { packagePath } from '../src/paths';
 import { openSocket } from './support/clients';
-import {
-  FIRST_MESSAGE,
-  PRIVATE,
-  ROUTES,
-  someMessage,
-  targetOf,
-  useScenes,
-} from './support/route-table';
+import { ANSWERS, ROUTES, someMessage, targetOf } from './support/route-table';
+import { FINDERS_EMAIL, FIRST_MESSAGE, PRIVATE, useScenes } from './support/scenes';
 
 const registered = new Set<string>();
 subscribe('fastify.initialization', ({ fastify }) =>
@@ -31,6 +25,7 @@ async function strangersTo({ owner, tag }) {
     finderAt(tag),
   ]);
   await revoked.post('/auth/sign-out');
+  await otherFinder.say('Hello');
   const claims = decodeJwt(owner.token);
   const signed = (payload, key) =>
     new SignJWT(payload).setProtectedHeader({ alg: 'HS256' }).sign(key);
@@ -63,34 +58,36 @@ async function stateOf({ owner, tag, chat }) {
 }
 
 const secretsOf = ({ owner, tag, chat }) => [
-  ...[owner.token, owner.user.id, owner.user.email, tag.id, chat.id, chat.finderToken],
+  ...[
+    owner.token,
+    owner.user.id,
+    owner.user.email,
+    tag.id,
+    chat.id,
+    chat.finderToken,
+    FINDERS_EMAIL,
+  ],
   ...[PRIVATE.description, PRIVATE.lostMessage, ...Object.values(PRIVATE.contact), FIRST_MESSAGE],
 ];
 
-/** `finder` is the scene's own. The other strangers fare as `nobody` does. */
-const ANSWERS = {
-  open: { nobody: 'ok', otherOwner: 'ok', otherFinder: 'ok', finder: 'ok' },
-  account: { nobody: 401, otherOwner: 'ok', otherFinder: 401, finder: 401 },
-  record: { nobody: 401, otherOwner: 404, otherFinder: 401, finder: 401 },
-  chat: { nobody: 401, otherOwner: 404, otherFinder: 404, finder: 'ok' },
-  cookie: { nobody: 403, otherOwner: 403, otherFinder: 'ok', finder: 'ok' },
-  link: { nobody: 400, otherOwner: 400, otherFinder: 400, finder: 'ok' },
-  idToken: { nobody: 401, otherOwner: 401, otherFinder: 401, finder: 'ok' },
-  code: { nobody: 401, otherOwner: 400, otherFinder: 401, finder: 401 },
-  chatLink: { nobody: 401, otherOwner: 401, otherFinder: 'ok', finder: 'ok' },
-};
 // These tests do not build the owner app. Without its files, its routes let everyone in to a 404.
 const outcomeOf = ({ status, headers }) =>
   status < 400 || (status === 404 && headers['x-frame-options']) ? 'ok' : status;
 
 test('the table lists every route', () => {
-  expect(Object.keys(ROUTES).sort()).toEqual([...registered].sort());
+  expect(
+    Object.keys(ROUTES)
+      .map((name) => name.split('?')[0])
+      .sort(),
+  ).toEqual([...registered].sort());
 });
 
 test.each(Object.keys(ROUTES))('%s lets in only those it is for', async (name) => {
   const { access, body } = ROUTES[name];
   const scene = await newScene();
-  const { method, path } = targetOf(name, scene);
+  const { method, path: rightPath } = targetOf(name, scene);
+  const path = access === 'mailKey' ? `${rightPath.slice(0, -5)}wrong` : rightPath;
+  const answerTo = (who) => ANSWERS[access][who] ?? ANSWERS[access].nobody;
   const before = await stateOf(scene);
   const needsSecret = ['link', 'idToken', 'chatLink'].includes(access);
 
@@ -100,25 +97,28 @@ test.each(Object.keys(ROUTES))('%s lets in only those it is for', async (name) =
     const stranger = server.stranger(credentials || {});
     const answers = [await stranger.call(method, path, sent)];
     if (method === 'GET') answers.push(await stranger.call('HEAD', path));
-    const expected = ANSWERS[access][who] ?? ANSWERS[access].nobody;
-    expect(new Set(answers.map(outcomeOf)), who).toEqual(new Set([expected]));
+    expect(new Set(answers.map(outcomeOf)), who).toEqual(new Set([answerTo(who)]));
 
     if (path.startsWith('/t/')) {
       answers.push(await stranger.call(method, path, sent, { accept: 'text/html' }));
     }
     const received = JSON.stringify(answers.map(({ headers, text }) => [headers, text]));
     expect(
-      secretsOf(scene).filter((secret) => received.includes(secret)),
+      secretsOf(scene).filter((secret) => received.includes(secret) && !path.includes(secret)),
       who,
     ).toEqual([]);
   }
   expect(await stateOf(scene)).toBe(before);
 
   // The same request works for those it is for, so the refusals were no slip of the test's.
-  const asFinder = await server.stranger(scene.chat.credentials).call(method, path, body?.(scene));
-  expect(outcomeOf(asFinder)).toBe(ANSWERS[access].finder);
-  if (['account', 'record', 'chat', 'code'].includes(access)) {
-    expect(outcomeOf(await scene.owner.call(method, path, body?.(scene)))).toBe('ok');
+  const asFinder = await server
+    .stranger(scene.chat.credentials)
+    .call(method, rightPath, body?.(scene));
+  expect(outcomeOf(asFinder)).toBe(answerTo('finder'));
+  if ('owner' in ANSWERS[access]) {
+    expect(outcomeOf(await scene.owner.call(method, rightPath, body?.(scene)))).toBe(
+      answerTo('owner'),
+    );
   }
 });
 
@@ -138,6 +138,7 @@ const AUDIENCES = {
   'session:status': ['owner', 'finder'],
   'page:changed': ['finder', 'otherFinder', 'watcher'],
   'session:new': ['owner'],
+  'session:changed': ['owner'],
   'scan:new': ['owner'],
   'alert:new': ['owner'],
   'tag:changed': ['owner'],
@@ -210,6 +211,7 @@ test('each event reaches only its audience', async () => {
 
   await finderAt(tag);
   await chat.say('Hello');
+  await chat.delete(`/chats/${chat.id}/reply-email`);
   await owner.post(`/chats/${chat.id}/seen`, { seq: 2 });
   await owner.patch(`/chats/${chat.id}`, { status: 'closed' });
   await owner.editTag(tag.id, { name: 'Red suitcase' });

@@ -8,7 +8,8 @@ import { afterEach, expect, test } from 'vitest';
 import * as bad from './support/bad-input';
 import { openSocket, someAddress } from './support/clients';
 import { inParallel } from './support/counting';
-import { ROUTES, someMessage, targetOf, useScenes } from './support/route-table';
+import { ROUTES, someMessage, targetOf } from './support/route-table';
+import { useScenes } from './support/scenes';
 
 const { server, newScene } = await useScenes();
 const sample = (arbitrary, numRuns: number) => fc.sample(arbitrary, { seed: 2027, numRuns });
@@ -48,12 +49,12 @@ const badRequest = fc.oneof(
     body: Buffer.from(value),
   })),
   flaw(
-    routesWhere((_, name) => !name.startsWith('GET')),
+    routesWhere(({ isMailLink }, name) => !name.startsWith('GET') && !isMailLink),
     [bad.unreadable, fc.constantFrom('application/json', 'application/json', 'text/plain', ';')],
     (_, body, type) => ({ body, headers: { 'content-type': type } }),
   ),
   flaw(
-    routesWhere((_, name) => name.includes(':')),
+    routesWhere(({ isMailLink }, name) => name.includes(':') && !isMailLink),
     [bad.badSegment],
     (_, segment) => ({ segment }),
   ),
@@ -73,7 +74,7 @@ const HEADERS = [
   ...['cookie', 'accept', 'accept-language', 'accept-encoding', 'x-forwarded-for', 'user-agent'],
   ...['origin', 'host', 'range', 'if-match', 'content-type', 'sec-purpose'],
 ];
-const quick = (_, name) => !name.includes('/qr.');
+const quick = (_, name) => !/\.(?:png|pdf)/.test(name);
 const asPage = { accept: 'text/html' };
 const oddRequest = fc.oneof(
   flaw(withBody, [draw, bad.oddText], ({ body }, drawn, value) => ({
@@ -95,6 +96,11 @@ const oddRequest = fc.oneof(
       headers: asPage,
     }),
   ),
+  flaw(
+    routesWhere(({ isMailLink }) => isMailLink),
+    [bad.badSegment],
+    (_, key) => ({ keys: { reply: key, stop: key, unsubscribe: key } }),
+  ),
   flaw(fc.constant('GET /app/*'), [bad.badSegment], (_, name) => ({ segment: `${name}.js` })),
   flaw(
     routesWhere(({ isForm }) => isForm),
@@ -114,11 +120,18 @@ async function failuresAmong(cases, isFine) {
     for (let next; (next = cases.pop());) {
       const route = ROUTES[next.name];
       const valid = { body: route.body?.(scene), query: route.query };
-      const { body = valid.body, segment, search = '', headers } = next.change(valid);
-      const { method, path } = targetOf(next.name, scene, segment);
+      const {
+        body = valid.body,
+        keys = scene.keys,
+        segment,
+        search = '',
+        headers,
+      } = next.change(valid);
+      const { method, path } = targetOf(next.name, { ...scene, keys }, segment);
       const { cookie } = scene.chat.credentials;
       const sent = { cookie, 'x-forwarded-for': someAddress(), ...headers };
-      const answer = await scene.owner.call(method, path + search, body, sent);
+      const caller = route.access === 'findersSide' ? scene.chat : scene.owner;
+      const answer = await caller.call(method, path + search, body, sent);
       if (!isFine(answer)) {
         const drawn = JSON.stringify(next.drawn).slice(0, 200);
         failures.push(`${next.name} ${drawn}: ${answer.status} ${answer.text.slice(0, 100)}`);

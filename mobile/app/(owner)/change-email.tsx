@@ -1,9 +1,15 @@
-import { Redirect } from 'expo-router';
 import { ChangeEmail } from '@/components/account/ChangeEmail';
+import { Screen } from '@/components/layout/Screen';
+import { Skeleton } from '@/components/skeletons/Skeleton';
 import { selectUser } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
 
 export default function ChangeEmailScreen() {
   const user = useAppSelector(selectUser);
-  return user ? <ChangeEmail user={user} /> : <Redirect href="/settings" />;
+  if (user) return <ChangeEmail user={user} />;
+  return (
+    <Screen back="/settings">
+      <Skeleton heights={[64, 120]} />
+    </Screen>
+  );
 }

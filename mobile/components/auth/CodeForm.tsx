@@ -68,6 +68,7 @@ function CodeEntry({ requestId, submitLabel, onCode }: CodeEntryProps & { reques
             if ('value' in read(code)) submit(code);
           }}
           onSubmitEditing={() => submit(typed)}
+          autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
           enterKeyHint="go"

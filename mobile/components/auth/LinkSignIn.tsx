@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Banner } from '@/components/feedback/Banner';
+import { useScreenRouter } from '@/hooks/useScreenRouter';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
 import { selectUser } from '@/store/account';
@@ -12,6 +12,7 @@ import { Welcome } from './Welcome';
 
 /** Spends the link only after a tap, because mail scanners open links. */
 export function LinkSignIn({ token }: { token: string | null }) {
+  const router = useScreenRouter();
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const email = user?.email;
@@ -35,7 +36,7 @@ export function LinkSignIn({ token }: { token: string | null }) {
     if (!data) return;
     dispatch(startSession(data));
     // An owner who only confirmed who they are goes on with what asked for that.
-    if (data.user.id === user?.id && router.canGoBack()) router.back();
+    if (data.user.id === user?.id) router.back('/');
     else router.dismissTo('/');
   };
   const inBrowser = Platform.OS === 'web';

@@ -43,12 +43,6 @@ export function AccountSection({ user }: { user: User }) {
   return (
     <Section title={t('settings.account')}>
       <RowGroup>
-        <Row
-          caption={user.email ? t('settings.signedInAs') : undefined}
-          label={user.email ?? t('settings.email.add')}
-          value={user.email ? t('settings.email.change') : undefined}
-          onPress={() => router.push('/change-email')}
-        />
         <TextField
           label={t('settings.alias')}
           aside={t('settings.aliasAside')}
@@ -59,6 +53,12 @@ export function AccountSection({ user }: { user: User }) {
           returnKeyType="done"
           onChangeText={setTyped}
           onSubmitEditing={save}
+        />
+        {user.email && <Row caption={t('settings.signedInAs')} label={user.email} />}
+        <Row
+          icon="at"
+          label={t(user.email ? 'settings.email.change' : 'settings.email.add')}
+          onPress={() => router.push('/change-email')}
         />
       </RowGroup>
       {isUnsaved && (

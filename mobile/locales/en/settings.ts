@@ -17,7 +17,7 @@ export const settings = {
   },
   devices: {
     title: 'Signed-in devices',
-    note: 'Lost your phone? Sign in on any other device, and sign the phone out here.',
+    note: 'If you lose your phone, sign in on any other device and sign the phone out here.',
     app: '%{system} app',
     browser: '%{browser} on %{system}',
     unknown: 'Unknown device',
@@ -47,7 +47,7 @@ export const settings = {
     add: 'Add email',
     missing:
       'Your account has no email address, so no alert can reach you while the app is closed.',
-    purpose: 'Sign-in links and alerts go to this address. Finders never see it.',
+    purpose: 'Sign-in links and alerts go to your account’s email address. Finders never see it.',
     new: 'New email',
     send: 'Send a code to this address',
     confirm: 'Confirm this address',

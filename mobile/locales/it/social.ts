@@ -1,1 +1,4 @@
-export const social = {};
+export const social = {
+  button: 'Continua con %{provider}',
+  failed: 'Accesso con %{provider} non riuscito. Riprova, oppure usa un link via email.',
+};

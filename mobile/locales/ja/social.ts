@@ -1,1 +1,5 @@
-export const social = {};
+export const social = {
+  button: '%{provider} で続ける',
+  failed:
+    '%{provider} でログインできませんでした。もう一度試すか、メールのリンクを使ってください。',
+};

@@ -1,1 +1,83 @@
-export const settings = {};
+export const settings = {
+  title: '설정',
+  account: '계정',
+  alias: '별명',
+  aliasAside: '습득자에게 보이지 않음',
+  aliasPlaceholder: '불리고 싶은 이름',
+  saveAlias: '별명 저장',
+  aliasSaved: '별명을 저장했습니다',
+  signedInAs: '로그인한 계정',
+  credits: '도시 데이터',
+  geoNames: '도시 이름 출처: GeoNames',
+  licence: '둘 다 CC BY 4.0에 따라 사용합니다.',
+  signOut: {
+    label: '로그아웃',
+    title: '로그아웃할까요?',
+    body: '태그는 계속 작동합니다. 이 기기에서는 태그와 보내지 않은 메시지가 지워집니다.',
+  },
+  devices: {
+    title: '로그인된 기기',
+    note: '휴대폰을 잃어버리면 다른 기기에서 로그인한 뒤 여기서 그 휴대폰을 로그아웃하세요.',
+    app: '%{system} 앱',
+    browser: '%{system}의 %{browser}',
+    unknown: '알 수 없는 기기',
+    current: '이 기기',
+    lastUsed: '마지막 사용: %{time}',
+    signOutOthers: '다른 모든 기기 로그아웃',
+    single: {
+      title: '“%{device}” 기기를 로그아웃할까요?',
+      body: '그 기기는 다시 로그인할 때까지 계정에 접근할 수 없습니다.',
+      done: '기기를 로그아웃했습니다',
+    },
+    others: {
+      title: '다른 모든 기기를 로그아웃할까요?',
+      body: '이 기기만 로그인 상태로 남습니다. 태그는 계속 작동합니다.',
+      done: '다른 기기를 로그아웃했습니다',
+    },
+  },
+  fresh: {
+    title: '본인 확인',
+    why: '기기를 주운 사람이 이 작업을 할 수 없도록 먼저 다시 로그인하세요.',
+    send: '이메일로 코드 받기',
+    confirm: '확인',
+    otherAccount: '다른 계정으로 로그인했습니다. 이 계정으로 다시 시도하세요.',
+  },
+  email: {
+    change: '이메일 변경',
+    add: '이메일 추가',
+    missing: '계정에 이메일 주소가 없어 앱이 닫혀 있는 동안에는 알림을 받을 수 없습니다.',
+    purpose: '로그인 링크와 알림은 계정의 이메일 주소로 갑니다. 습득자에게는 절대 보이지 않습니다.',
+    new: '새 이메일',
+    send: '이 주소로 코드 보내기',
+    confirm: '이 주소 확인',
+    done: '이메일을 확인했습니다',
+    doneBody: '이제 계정의 이메일은 %{email}입니다.',
+  },
+  deletion: {
+    label: '계정 삭제',
+    effect:
+      '태그, 스캔, 채팅, 연락처가 영구히 삭제됩니다. 인쇄한 라벨은 모두 작동하지 않게 됩니다.',
+    question: '계정을 삭제할까요?',
+    final: '중간에 멈추거나 되돌릴 수 없습니다.',
+    running: {
+      title: '계정을 삭제하는 중…',
+      body: '결과는 이 화면에 표시됩니다.',
+    },
+    deleted: {
+      title: '계정이 삭제되었습니다',
+      body: '인쇄한 라벨은 더 이상 작동하지 않으며 모든 기기에서 로그아웃되었습니다.',
+    },
+    signedOut: {
+      title: '계정이 삭제되지 않았습니다',
+      body: '이 기기는 로그아웃된 상태였습니다. 로그인한 뒤 다시 시도하세요.',
+    },
+    notFresh: {
+      title: '계정이 삭제되지 않았습니다',
+      body: '로그인한 지 10분이 넘었습니다.',
+    },
+    unknown: {
+      title: '삭제가 확인되지 않았습니다',
+      body: '계정이 삭제되었는지 서버가 알려 주지 않았습니다. 삭제를 마치려면 다시 시도하세요.',
+    },
+  },
+};

@@ -1,1 +1,35 @@
-export const auth = {};
+export const auth = {
+  tagline: '给行李、钥匙或宠物挂上二维码标签。拾得者能联系到您，对方能看到什么由您决定。',
+  email: '邮箱',
+  emailPlaceholder: 'name@example.com',
+  send: '发送登录链接',
+  note: '无需密码。首次登录即创建账号。',
+  terminal: '此服务器不发送邮件，而是将邮件显示在终端中。',
+  signIn: '登录',
+  otherEmail: '换一个邮箱',
+  openInApp: '在应用中打开',
+  sent: {
+    smtp: '请查收邮件',
+    terminal: '请查看终端',
+    body: '请打开发往 %{email} 的邮件中的链接，或在此输入验证码。10 分钟内有效，仅限一次。',
+  },
+  code: {
+    label: '8 位验证码',
+    sentTo: '请输入发往 %{email} 的邮件中的验证码。10 分钟内有效。',
+    again: '重新发送邮件',
+    sentAgain: '已重新发送邮件。',
+    delayed: '邮件服务器响应缓慢，邮件可能延迟或无法送达。',
+  },
+  verify: {
+    title: '完成登录',
+    choose: '链接只能使用一次，请选择在哪里使用。',
+    confirm: '用您打开的链接在这部手机上登录。',
+    browser: '在此浏览器中继续',
+    switching: '您已登录 %{email}。使用其他账号的链接会在此退出当前账号。',
+    expired: '此链接已失效',
+    expiredBody: '登录链接 10 分钟内有效，仅限一次。',
+    incomplete: '此链接不完整',
+    incompleteBody: '请打开邮件中的完整链接，或获取新链接。',
+    newLink: '获取新链接',
+  },
+};

@@ -1,1 +1,82 @@
-export const settings = {};
+export const settings = {
+  title: '设置',
+  account: '账号',
+  alias: '昵称',
+  aliasAside: '拾得者不会看到',
+  aliasPlaceholder: '如何称呼您',
+  saveAlias: '保存昵称',
+  aliasSaved: '昵称已保存',
+  signedInAs: '当前登录',
+  credits: '城市数据',
+  geoNames: '城市名称来自 GeoNames',
+  licence: '两者均依据 CC BY 4.0 使用。',
+  signOut: {
+    label: '退出登录',
+    title: '要退出登录吗？',
+    body: '您的标签仍然有效。此设备会清除这些标签和所有未发送的消息。',
+  },
+  devices: {
+    title: '已登录的设备',
+    note: '如果手机丢了，请在其他设备上登录，并在这里让该手机退出登录。',
+    app: '%{system} 应用',
+    browser: '%{system} 上的 %{browser}',
+    unknown: '未知设备',
+    current: '此设备',
+    lastUsed: '上次使用：%{time}',
+    signOutOthers: '退出其他所有设备',
+    single: {
+      title: '要让“%{device}”退出登录吗？',
+      body: '在重新登录之前，该设备将无法访问您的账号。',
+      done: '该设备已退出登录',
+    },
+    others: {
+      title: '要退出其他所有设备吗？',
+      body: '只有此设备保持登录。您的标签仍然有效。',
+      done: '其他设备已退出登录',
+    },
+  },
+  fresh: {
+    title: '确认是您本人',
+    why: '请先重新登录，以免只是捡到您设备的人执行此操作。',
+    send: '通过邮件获取验证码',
+    confirm: '确认',
+    otherAccount: '刚才登录的是另一个账号。请用当前账号重试。',
+  },
+  email: {
+    change: '更改邮箱',
+    add: '添加邮箱',
+    missing: '您的账号没有邮箱，应用关闭时您将收不到任何提醒。',
+    purpose: '登录链接和提醒会发到您账号的邮箱。拾得者永远不会看到它。',
+    new: '新邮箱',
+    send: '向此邮箱发送验证码',
+    confirm: '确认此邮箱',
+    done: '邮箱已确认',
+    doneBody: '您的账号现在使用 %{email}。',
+  },
+  deletion: {
+    label: '删除账号',
+    effect: '您的标签、扫描记录、对话和联系方式将被永久删除。所有已打印的贴纸都将失效。',
+    question: '要删除您的账号吗？',
+    final: '此操作无法中止或撤销。',
+    running: {
+      title: '正在删除您的账号…',
+      body: '结果将显示在此页面。',
+    },
+    deleted: {
+      title: '您的账号已删除',
+      body: '已打印的贴纸已失效，您的所有设备都已退出登录。',
+    },
+    signedOut: {
+      title: '您的账号未被删除',
+      body: '此设备之前已退出登录。请登录后重试。',
+    },
+    notFresh: {
+      title: '您的账号未被删除',
+      body: '距离您上次登录已超过 10 分钟。',
+    },
+    unknown: {
+      title: '删除结果尚未确认',
+      body: '服务器未告知您的账号是否已删除。请重试以完成删除。',
+    },
+  },
+};

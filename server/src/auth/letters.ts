@@ -2,6 +2,7 @@ import type { Language } from '@qr-tag/core/languages';
 import { say } from '@qr-tag/core/locales/all';
 import type { Letter } from '../mail/layout';
 
+/** The warning comes before the code, to keep that out of the preview on a lost phone's lock screen. */
 export function signInLetter(
   language: Language,
   publicUrl: string,
@@ -11,13 +12,12 @@ export function signInLetter(
   return {
     language,
     subject: say(language, 'account.mail.subject'),
-    paragraphs: [say(language, 'account.mail.body')],
+    paragraphs: [say(language, 'account.mail.body'), say(language, 'account.codeNote')],
     code,
     button: {
       label: say(language, 'account.mail.button'),
       url: `${publicUrl}/app/verify${query}#token=${token}`,
     },
-    notes: [say(language, 'account.codeNote')],
   };
 }
 
@@ -25,9 +25,8 @@ export function newAddressLetter(language: Language, code: string): Letter {
   return {
     language,
     subject: say(language, 'account.newAddress.subject'),
-    paragraphs: [say(language, 'account.newAddress.body')],
+    paragraphs: [say(language, 'account.newAddress.body'), say(language, 'account.codeNote')],
     code,
-    notes: [say(language, 'account.codeNote')],
   };
 }
 

@@ -6,8 +6,9 @@ import {
 } from '@qr-tag/core/account';
 import type { LoginList } from '@qr-tag/core/account';
 import type { FastifyInstance } from 'fastify';
+import { badFields } from '../errors';
 import { idOf, parse } from '../http/input';
-import { hashToken } from '../secrets';
+import { hashToken, isId } from '../secrets';
 import type { Services } from '../services';
 import { deviceOf } from './device';
 import { askToChangeEmail, changeEmail } from './email-change';
@@ -39,7 +40,9 @@ export function signInRoutes(app: FastifyInstance, services: Services): void {
   });
 
   app.post('/auth/revoke', async ({ body }, reply) => {
-    await signOut(services, parse(revocationSchema, body).sid);
+    const { sid } = parse(revocationSchema, body);
+    if (!isId(sid)) throw badFields({ sid: 'Give the sid claim of a session token.' });
+    await signOut(services, sid);
     return reply.code(204).send();
   });
 

@@ -1,7 +1,7 @@
 import type { SignedInDevice } from '@qr-tag/core/account';
 import { toIso } from '../db/tables';
 import { notFound } from '../errors';
-import { hashToken, isId } from '../secrets';
+import { hashToken } from '../secrets';
 import type { Services } from '../services';
 import { isFresh } from './logins';
 import type { Login } from './logins';
@@ -37,9 +37,11 @@ export async function listDevices(services: Services, asking: Login): Promise<Si
 
 /** Anyone may ask for this, so an id that names no login costs no write. */
 export async function signOut({ db }: Services, loginId: string): Promise<void> {
-  const login =
-    isId(loginId) &&
-    (await db.selectFrom('logins').select('userId').where('id', '=', loginId).executeTakeFirst());
+  const login = await db
+    .selectFrom('logins')
+    .select('userId')
+    .where('id', '=', loginId)
+    .executeTakeFirst();
   if (!login) return;
   await db.write(async (tx) => {
     await tx.deleteFrom('logins').where('id', '=', loginId).execute();

@@ -1,33 +1,37 @@
 /** Every route, with who may call it and a request that works. */
 import { randomUUID } from 'node:crypto';
-import { mailCode } from '../../src/auth/mailed-codes';
-import { issueOneTimeToken } from '../../src/auth/one-time-tokens';
-import { readManifest } from '../../src/finder/assets';
-import { ownerClient } from './clients';
-import { useProvider } from './provider';
-import { useTestServer } from './test-server';
 
-/** No caller but their owner may ever receive these. */
-export const PRIVATE = {
-  description: 'Hidden description',
-  lostMessage: 'Hidden lost message',
-  contact: { phone: '+351912345678', email: 'hidden@example.com', address: 'Hidden street 1' },
+/**
+ * What each kind of route answers to each caller. `owner` and `finder` are the scene's own, and
+ * they alone bring the right secret. Strangers who are not named fare as `nobody` does.
+ */
+export const ANSWERS = {
+  open: { nobody: 'ok' },
+  /** For any owner, about their own account. */
+  account: { nobody: 401, otherOwner: 'ok', owner: 'ok' },
+  record: { nobody: 401, otherOwner: 404, owner: 'ok' },
+  chat: { nobody: 401, otherOwner: 404, otherFinder: 404, finder: 'ok', owner: 'ok' },
+  findersSide: { nobody: 401, otherFinder: 404, finder: 'ok', owner: 401 },
+  /** For a finder's browser, about its own chat. */
+  cookie: { nobody: 403, otherFinder: 'ok', finder: 'ok' },
+  /** For the owner who asked for the code in the body. */
+  code: { nobody: 401, otherOwner: 400, owner: 'ok' },
+  /** These three are for whoever has the secret that is the body's first field. */
+  link: { nobody: 400, finder: 'ok' },
+  idToken: { nobody: 401, finder: 'ok' },
+  chatLink: { nobody: 401, otherFinder: 'ok', finder: 'ok' },
+  /** For whoever has the key in the path. */
+  mailKey: { nobody: 404, finder: 'ok' },
 };
-export const FIRST_MESSAGE = 'Hidden first message';
 
 export interface Route {
-  /**
-   * `open`: anyone. `account`: any owner, for their own account. `record`: its owner alone.
-   * `chat`: its two sides. `cookie`: a finder's browser, for its own chat.
-   * `link`, `idToken`, `chatLink`: whoever has the secret that is the body's first field.
-   * `code`: the owner who asked for the code in the body.
-   */
-  access:
-    'open' | 'account' | 'record' | 'chat' | 'cookie' | 'link' | 'idToken' | 'chatLink' | 'code';
+  access: keyof typeof ANSWERS;
   body?: (scene) => object;
   query?: string[];
   /** Its body is a form, whose unknown fields are ignored. */
   isForm?: true;
+  /** A link in a mail leads here, so it answers with a page and asks nothing of the body. */
+  isMailLink?: true;
 }
 
 const contact = {
@@ -58,6 +62,7 @@ export const ROUTES: Record<string, Route> = {
   'GET /health': { access: 'open' },
   'GET /info': { access: 'open' },
   'GET /app': { access: 'open' },
+  'GET /app/service-worker.js': { access: 'open' },
   'GET /app/*': { access: 'open' },
 
   'POST /auth/email-link': { access: 'open', body: codeRequest },
@@ -92,6 +97,7 @@ export const ROUTES: Record<string, Route> = {
   'GET /me/contact': { access: 'account' },
   'PATCH /me/contact': { access: 'account', body: () => contact },
   'GET /billing/plan': { access: 'account' },
+  'GET /billing/lapse': { access: 'account' },
   'POST /billing/restore': { access: 'account' },
   'POST /billing/purchase': { access: 'account', body: () => ({ product: 'yearly' }) },
   'POST /billing/cancel': { access: 'account', body: () => ({ immediately: true }) },
@@ -104,9 +110,22 @@ export const ROUTES: Record<string, Route> = {
     body: ({ tag }) => ({ ...tagFields, version: tag.version }),
   },
   'DELETE /tags/:id': { access: 'record' },
+  'POST /tags/mode': {
+    access: 'record',
+    body: ({ tag: { id, version } }) => ({ tags: [{ id, version }], mode: 'lost' }),
+  },
+  'POST /tags/:id/recovered': {
+    access: 'record',
+    body: ({ tag }) => ({ version: tag.version, mode: 'normal' }),
+  },
+  'POST /tags/:id/seen': { access: 'record' },
   'GET /tags/:id/scans': { access: 'record', query: ['cursor'] },
-  'GET /tags/:id/qr.png': { access: 'record', query: ['bare'] },
-  'GET /tags/:id/qr.pdf': { access: 'record' },
+  'GET /tags/:id/qr.png': { access: 'record', query: ['bare', 'language'] },
+  'GET /tags/:id/qr.pdf': { access: 'record', query: ['language'] },
+  'GET /labels.pdf?tags=:tagId': { access: 'record' },
+
+  'GET /alerts/unsubscribe/:key': { access: 'open', isMailLink: true },
+  'POST /alerts/unsubscribe/:key': { access: 'mailKey', isMailLink: true },
 
   'GET /chats': { access: 'account', query: ['tagId', 'archived', 'cursor'] },
   'GET /chats/:id': { access: 'record' },
@@ -114,11 +133,12 @@ export const ROUTES: Record<string, Route> = {
   'GET /chats/:id/messages': { access: 'chat', query: ['after', 'before', 'cursor'] },
   'POST /chats/:id/messages': { access: 'chat', body: someMessage },
   'POST /chats/:id/seen': { access: 'chat', body: () => ({ seq: 1 }) },
+  'PUT /chats/:id/reply-email': { access: 'findersSide', body: () => ({ email: contact.email }) },
+  'DELETE /chats/:id/reply-email': { access: 'findersSide' },
 
   'GET /': { access: 'open', query: ['code', 'lang'] },
   'GET /finder/:name': { access: 'open' },
   'GET /t/:shortCode': { access: 'open', query: ['lang'] },
-  'GET /t/:shortCode/*': { access: 'open', query: ['lang'] },
   'GET /t/:shortCode/state': { access: 'open' },
   'GET /t/:shortCode/chat': { access: 'open', query: ['before', 'lang'] },
   'POST /t/:shortCode/chat': { access: 'open' },
@@ -131,68 +151,27 @@ export const ROUTES: Record<string, Route> = {
     body: () => ({ body: 'Hello' }),
     isForm: true,
   },
+  'POST /t/:shortCode/reply-email': {
+    access: 'cookie',
+    body: () => ({ email: contact.email }),
+    isForm: true,
+  },
+  'GET /t/:shortCode/reply/:key': { access: 'open', isMailLink: true },
+  'POST /t/:shortCode/reply/:key': { access: 'mailKey', isMailLink: true },
+  'GET /t/:shortCode/stop/:key': { access: 'open', isMailLink: true },
+  'POST /t/:shortCode/stop/:key': { access: 'mailKey', isMailLink: true },
 };
 
 /** The method, and the path to the scene's records or with `other` in place of its parameter. */
-export function targetOf(name: string, { tag, chat, device, script }, other?: string) {
+export function targetOf(name: string, { tag, chat, device, script, keys }, other?: string) {
   const [method, pattern] = name.split(' ');
   const values = {
     ':id': { tags: tag, chats: chat, me: device }[pattern.split('/')[1]]?.id,
+    ':tagId': tag.id,
+    ':key': keys[pattern.split('/').at(-2)],
     ':shortCode': tag.shortCode,
     ':name': script,
     '*': 'messages',
   };
   return { method, path: pattern.replace(/:\w+|\*/g, (slot) => other ?? values[slot]) };
-}
-
-/** A server, and a way to set up on it all that the requests of `ROUTES` refer to. */
-export async function useScenes() {
-  const provider = await useProvider();
-  const server = useTestServer({ ...provider.settings, OIDC_CLIENT_SECRET: 'secret' });
-  const [script] = Object.values(readManifest().scripts);
-  const linkFor = (email: string) => issueOneTimeToken(server.services, randomUUID(), email);
-
-  /** Skips the mail, which would take most of the time. */
-  async function signIn(email = `${randomUUID()}@example.com`) {
-    const { body } = await server.stranger().post('/auth/verify', { token: await linkFor(email) });
-    return { ...ownerClient(server.url, body.token), user: body.user };
-  }
-
-  async function finderAt(tag) {
-    const browser = server.finder(tag);
-    await browser.scan();
-    const chat = await browser.startChat();
-    const cookie = [...browser.cookies].map((pair) => pair.join('=')).join('; ');
-    return { ...chat, credentials: { authorization: chat.headers.authorization, cookie } };
-  }
-
-  /** The code that would give the owner a new address, again without the mail. */
-  async function codeFor(owner) {
-    const request = codeRequest();
-    const typed = { requestId: request.requestId, code: '' };
-    const asker = { network: randomUUID(), userId: owner.user.id };
-    await mailCode(server.services, request, asker, async ({ code }) => {
-      typed.code = code;
-      return 'sent';
-    });
-    return typed;
-  }
-
-  async function newScene() {
-    const owner = await signIn();
-    await owner.buy('monthly');
-    const tag = await owner.createTag(PRIVATE);
-    const chat = await finderAt(tag);
-    await chat.say(FIRST_MESSAGE);
-    const [device] = (await owner.get('/me/logins')).body.logins;
-    const [link, typedCode, idToken, grant] = await Promise.all([
-      linkFor(`${randomUUID()}@example.com`),
-      codeFor(owner),
-      provider.claimsFor(server).then(provider.sign),
-      provider.grantFor(server),
-    ]);
-    return { owner, tag, chat, device, script, link, typedCode, idToken, grant };
-  }
-
-  return { server, signIn, finderAt, newScene };
 }
