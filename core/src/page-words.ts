@@ -137,7 +137,7 @@ export const PAGE_WORDS = {
     byEmail: 'Bạn có thể nhận báo trả lời qua email',
   },
   ja: {
-    thanks: '見つけてくださりありがとうございます',
+    thanks: 'ご協力ありがとうございます',
     lost: '探しています',
     reward: 'お礼：',
     messageOwner: '持ち主にメッセージを送る',

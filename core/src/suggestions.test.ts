@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
 import { check } from './fields';
+import { LANGUAGE_CODES } from './languages';
 import { newTagSchema } from './schemas';
 import { SUGGESTED_TYPES, suggestedMessage, suggestedName, translatedPage } from './suggestions';
-import { NAMES } from './suggestions/names';
 
-const LANGUAGE_CODES = Object.keys(NAMES);
 const pageOf = (name, message) => ({ name, lost: { message, reward: 'Keys' }, contact: {} });
 const suggested = (suggestion, language) =>
   pageOf(suggestedName(suggestion, language), suggestedMessage(suggestion, language));

@@ -1,9 +1,8 @@
 /** The items that the editor suggests. Their texts are ours, so finders read them translated. */
+import type { Language } from './languages';
 import type { FinderPage, ItemType } from './model';
 import { MESSAGES } from './suggestions/messages';
 import { NAMES } from './suggestions/names';
-
-type Language = keyof typeof NAMES;
 
 export const SUGGESTED_TYPES = {
   luggage: 'luggage',

@@ -184,3 +184,14 @@ test('switching language in the chat keeps the draft, and the owner learns it', 
   await expect(draft(page)).toHaveValue('Desk 4');
   expect(await chatsOf(owner)).toMatchObject([{ language: 'de' }]);
 });
+
+test('on a stalled network, a chat with messages does not pose as a new one', async ({
+  page,
+  owner,
+}) => {
+  const { tag } = await beginChat(page, owner);
+  await page.route('**/messages?*', () => {});
+  await openChat(page, tag);
+  await expect(draft(page)).toBeEditable();
+  await expect(page.getByText('Where is it now?')).toHaveCount(0);
+});

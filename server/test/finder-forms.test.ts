@@ -83,6 +83,7 @@ test.each([
     expect(status).toBe(400);
     expect(text).toContain(`id="${name}-problem" class="failure">${cause}`);
     expect(text).toContain(`value="${name === 'placeKind' ? 'Rossio' : value}"`);
+    expect(text.includes('value="police" checked name="placeKind"')).toBe(name !== 'placeKind');
     expect(await bodies()).toEqual([]);
   },
 );

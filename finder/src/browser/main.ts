@@ -22,12 +22,16 @@ const page = openPage(WORDS, first);
 
 let lastTap: MouseEvent | null = null;
 
-/** An action changes the screen at once, so a second tap would land on some other control. */
-function isSecondTap({ timeStamp, x, y }: MouseEvent): boolean {
+/**
+ * An action changes the screen at once, so a second tap would land on some other control.
+ * A main button that is still there can be tapped again, since repeating its action is harmless.
+ */
+function isSecondTap({ timeStamp, x, y, target }: MouseEvent): boolean {
   return (
     lastTap !== null &&
     timeStamp - lastTap.timeStamp < DOUBLE_TAP.milliseconds &&
-    Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP.pixels
+    Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP.pixels &&
+    !(target === lastTap.target && (target as Element).closest('.primary'))
   );
 }
 

@@ -14,6 +14,7 @@ type Place = 'sessionStorage' | 'localStorage';
 
 /** The messages that this tab has held. Any others in storage are another tab's. */
 const held = new Set<string>();
+let savedIds = '';
 
 // A browser that refuses cookies throws at any use of storage, and the page must go on.
 function read<Value>(place: Place, key: string): Value | null {
@@ -45,8 +46,12 @@ export function load(code: string, chatId = ''): Saved {
 }
 
 export function save(code: string, { typed, unsent }: Saved): void {
-  for (const { clientId } of unsent) held.add(clientId);
+  write('sessionStorage', code, typed);
+  const ids = unsent.map(({ clientId }) => clientId);
+  // Tabs see each other's writes late, so one with no news could undo another's.
+  if (ids.join() === savedIds) return;
+  savedIds = ids.join();
+  for (const id of ids) held.add(id);
   const ofOtherTabs = unsentFor(code).filter(({ clientId }) => !held.has(clientId));
   write('localStorage', code, [...ofOtherTabs, ...unsent]);
-  write('sessionStorage', code, typed);
 }
