@@ -1,9 +1,10 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { SignJWT } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFile } from '../src/db/sqlite/open';
-import { finderChatClient } from './support/clients';
+import { finderChatClient, ownerClient } from './support/clients';
 import { runSql } from './support/postgres';
 import { engineSettings, onPostgres, startTestServer } from './support/test-server';
 
@@ -17,6 +18,18 @@ async function settingsForCopyOf(fixture: string) {
   onTestFinished(() => rmSync(folder, { recursive: true }));
   copyFileSync(fixture, sqliteFile(folder));
   return { DATA_DIR: folder };
+}
+
+/** The token has the claims that the first release gave it. */
+async function expectOldTokenToWork(server) {
+  const [{ id, userId, expiresAt }] = (await server.dump()).logins;
+  const token = await new SignJWT({ sid: id, sub: userId, exp: Math.floor(expiresAt / 1000) })
+    .setProtectedHeader({ alg: 'HS256' })
+    .sign(server.services.keys.signing);
+  const device = ownerClient(server.url, token);
+  await device.post('/auth/refresh', undefined, { 'user-agent': 'okhttp/4.12.0' });
+  const [listed] = (await device.get('/me/logins')).body.logins;
+  expect(listed).toMatchObject({ current: true, system: 'Android' });
 }
 
 // Each fixture is a database that a release wrote, beside the answers it gave. Never rewrite one.
@@ -34,6 +47,7 @@ test.each(['format-1'])('a database in %s opens whole and takes new writes', asy
   onTestFinished(server.stop);
   await server.advance(then.writtenAt - server.services.now());
 
+  await expectOldTokenToWork(server);
   const owner = await server.signIn(then.email);
   for (const [path, answer] of Object.entries(then.answers)) {
     expect((await owner.get(path)).body, path).toMatchObject(answer);
