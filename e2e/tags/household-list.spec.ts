@@ -44,6 +44,23 @@ for (const pointer of ['finger', 'mouse']) {
   });
 }
 
+test('a banner that appears does not push a card from under the pointer', async ({
+  owner,
+  openApp,
+}) => {
+  await owner.createTag();
+  const page = await openApp();
+  await cards(page).hover();
+  await page.mouse.down();
+  const top = async () => (await cards(page).boundingBox()).y;
+  const before = await top();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline. These are your tags/)).toBeAttached();
+  expect(await top()).toBe(before);
+  await page.mouse.move(2, 300);
+  await expect.poll(top).toBeGreaterThan(before);
+});
+
 test('chips filter by mode, a tenth tag brings the search, and selecting keeps to what is shown', async ({
   owner,
   openApp,

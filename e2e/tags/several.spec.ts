@@ -40,7 +40,7 @@ test('nine tags go to Traveling in five taps, after naming the one that will sho
   const taps = await countTaps(page);
   await selectAll(page);
   await chooseMode(page, 'Traveling');
-  await expect(sheet(page).getByRole('status')).toHaveText(
+  await expect(sheet(page).getByText('Finders will also see')).toHaveText(
     'Finders will also see email on “Cabin bag”.',
   );
   await expectAccessibleInBothSchemes(page);

@@ -6,7 +6,8 @@ const SETTLES_IN = 1000;
 
 interface Held<Value> {
   value: Value;
-  /** For the view around the list. */
+  isHeld: boolean;
+  /** For the view around each row. */
   touchProps: ViewProps;
   /** For the list. A phone cancels a touch once it has become a drag. */
   dragProps: Pick<ScrollViewProps, 'onScrollBeginDrag' | 'onScrollEndDrag'>;
@@ -30,6 +31,7 @@ export function useHeldUnderFinger<Value>(latest: Value): Held<Value> {
 
   return {
     value: held ? held.value : latest,
+    isHeld: held !== null,
     touchProps: {
       onTouchStart: hold,
       onTouchEnd: release,

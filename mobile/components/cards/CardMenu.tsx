@@ -31,7 +31,7 @@ export function CardMenu({ tagId, onClose }: { tagId: string; onClose: () => voi
         {!tag.locked && (
           <Row
             icon="swap-horizontal"
-            label={t('tags.menu.mode')}
+            label={t('tags.detail.mode')}
             value={t(`tags.mode.${tag.mode}`)}
             // The sheet cannot say what a mode shows without the contact details. Tag detail waits for them.
             onPress={() => (knowsContact ? setOpened('mode') : leaveFor(`/tags/${tagId}`))}
@@ -41,7 +41,7 @@ export function CardMenu({ tagId, onClose }: { tagId: string; onClose: () => voi
         {!tag.locked && (
           <Row
             icon="pencil"
-            label={t('tags.menu.edit')}
+            label={t('tags.detail.edit')}
             onPress={() => leaveFor(`/tags/${tagId}/edit`)}
           />
         )}

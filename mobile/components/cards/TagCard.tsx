@@ -65,7 +65,7 @@ export const TagCard = memo(function TagCard({ tag, now, minHeight, onMenu }: Ta
       {/* It lies over the card, because a screen reader cannot reach a button inside another. */}
       {onMenu && (
         <Touchable
-          aria-label={t('tags.menu.open', { name })}
+          aria-label={t('tags.card.menu', { name })}
           onPress={() => onMenu(tag.id)}
           style={styles.menu}
         >

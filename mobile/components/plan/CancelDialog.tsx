@@ -12,6 +12,9 @@ import { useGetLapseEffectsQuery } from '@/store/lapse-api';
 import { tagNames } from '@/utils/tag-summary';
 import { periodEndOf } from './plan-status';
 
+/** Enough to name all the tags of a household. */
+const MOST_NAMED = 20;
+
 export type Ending = 'later' | 'now';
 
 interface CancelDialogProps {
@@ -61,7 +64,7 @@ function EffectsOnTags({ effects }: { effects: LapseEffects }) {
       <Banner
         key={kind}
         icon={kind === 'locked' ? 'lock' : 'incognito-off'}
-        text={t(`plan.cancel.${kind}`, { names: tagNames(effects[kind]), editable })}
+        text={t(`plan.cancel.${kind}`, { names: tagNames(effects[kind], MOST_NAMED), editable })}
       />
     ));
 }

@@ -17,10 +17,9 @@ export function LapseBanner() {
 
   // What finders see is read from the tags as they are now, so that it stays true after any edit.
   const showing = tags.filter((tag) => shownDetails(finderPage(tag, contact)).length > 0);
-  const locked = tags.filter((tag) => tag.locked);
   const lines = [
     t('plan.lapsed.ended'),
-    locked.length > 0 && t('plan.lapsed.locked', { names: tagNames(locked) }),
+    tags.some((tag) => tag.locked) && t('plan.lapsed.locked'),
     showing.length > 0 && t('plan.lapsed.showing', { names: tagNames(showing) }),
   ];
   const see = { label: t('plan.see'), onPress: () => router.push('/paywall') };

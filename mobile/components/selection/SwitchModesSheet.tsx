@@ -66,19 +66,24 @@ export function SwitchModesSheet({ tags, contact, onClose, onDone }: SwitchModes
     );
 
   // What will show stays beside the button, so that it cannot be confirmed unseen.
-  const footer = canSwitch && mode && (
+  const footer = canSwitch && (
     <>
       <ScrollView
         tabIndex={0}
         style={{ maxHeight: height / 4 }}
         contentContainerStyle={styles.effects}
       >
-        <SwitchEffects tags={changing} mode={mode} contact={contact} />
+        {mode && <SwitchEffects tags={changing} mode={mode} contact={contact} />}
       </ScrollView>
       <PillButton
-        label={t('tags.several.confirm', { count, mode: t(`tags.mode.${mode}`) })}
+        label={
+          mode
+            ? t('tags.several.confirm', { count, mode: t(`tags.mode.${mode}`) })
+            : t('tags.several.choose')
+        }
+        disabled={!mode}
         busy={task.running !== null}
-        onPress={() => confirm(mode)}
+        onPress={() => mode && confirm(mode)}
       />
     </>
   );
@@ -88,7 +93,7 @@ export function SwitchModesSheet({ tags, contact, onClose, onDone }: SwitchModes
         <Banner tone="warning" text={t('tags.several.tooMany', { max: MAX_TAGS_PER_SWITCH })} />
       )}
       {canSwitch && (
-        <RowGroup role="radiogroup" aria-label={t('tags.menu.mode')}>
+        <RowGroup role="radiogroup" aria-label={t('tags.detail.mode')}>
           {MODES.map((option) => (
             <Row
               key={option}

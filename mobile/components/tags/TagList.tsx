@@ -33,17 +33,20 @@ import { TagListHeader } from './TagListHeader';
 
 // A wider card stays as tall as this one.
 const PHONE_CARD_WIDTH = 380;
+// Cards move to and from the top. The pages that join a long list at its end move nothing.
+const WATCHED_CARDS = 50;
 
 /** `children` are banners about the tags. The empty list keeps to its one button. */
 export function TagList({ children }: { children?: ReactNode }) {
   const latestTags = useAppSelector(selectTags);
-  const { value: tags, touchProps, dragProps } = useHeldUnderFinger(latestTags);
+  const { value: tags, isHeld, touchProps, dragProps } = useHeldUnderFinger(latestTags);
   const [filter, setFilter] = useState<TagFilter>({});
   const [menuTagId, setMenuTagId] = useState<string>();
   const sorted = urgentFirst(tags);
   const shown = filteredTags(sorted, filter);
   // A finger may already be on its way down when the cards change places.
-  useTapHold(useIsFocused() && sorted.map(({ id }) => id).join());
+  const leaders = sorted.slice(0, WATCHED_CARDS).map(({ id }) => id);
+  useTapHold(useIsFocused() && leaders.join());
   const hasSeveral = tags.length > 1;
   const complete = useAppSelector(selectTagsComplete);
   const plan = useAppSelector(selectUser)?.plan;
@@ -88,57 +91,61 @@ export function TagList({ children }: { children?: ReactNode }) {
   const noTags = complete ? firstTag : whileUnread;
   const select = (): void => router.navigate({ pathname: '/tags/select', params: { ...filter } });
   return (
-    <>
-      <View style={styles.fill} {...touchProps}>
-        <Animated.FlatList
-          key={listKey}
-          data={shown}
-          keyboardShouldPersistTaps="handled"
-          {...dragProps}
-          renderItem={({ item }) => (
+    <View style={styles.fill}>
+      <Animated.FlatList
+        key={listKey}
+        data={shown}
+        keyboardShouldPersistTaps="handled"
+        {...dragProps}
+        renderItem={({ item }) => (
+          <View {...touchProps}>
             <TagCard
               tag={item}
               now={now}
               minHeight={cardHeight}
               onMenu={hasSeveral ? setMenuTagId : undefined}
             />
-          )}
-          initialNumToRender={4}
-          maxToRenderPerBatch={3}
-          {...WINDOWING}
-          refreshing={pulled}
-          onRefresh={() => {
-            setPulled(true);
-            void refetch().then(() => setPulled(false));
-          }}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          style={SCROLLER.frame}
-          contentContainerStyle={[styles.content, hasTags && styles.aboveButton]}
-          ListEmptyComponent={hasTags ? noMatch : noTags}
-          ListFooterComponent={shown.some(({ lastScan }) => lastScan?.city) ? <CityCredit /> : null}
-          ListHeaderComponent={
-            <TagListHeader opacity={opacity} onSelect={hasSeveral ? select : undefined}>
-              {warning && (complete || hasTags) ? (
-                <Banner
-                  icon="cloud-off-outline"
-                  text={warning}
-                  actions={[{ label: t('common.retry'), onPress: retry }]}
-                />
-              ) : (
-                <ReconnectingBanner />
-              )}
-              {hasTags && children}
-              {hasTags && <TagListFilters tags={tags} filter={filter} onChange={setFilter} />}
-            </TagListHeader>
-          }
-        />
-        {hasTags && <FloatingButton label={t('tags.list.add')} onPress={addTag} />}
-      </View>
+          </View>
+        )}
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
+        {...WINDOWING}
+        refreshing={pulled}
+        onRefresh={() => {
+          setPulled(true);
+          void refetch().then(() => setPulled(false));
+        }}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        style={SCROLLER.frame}
+        contentContainerStyle={[styles.content, hasTags && styles.aboveButton]}
+        ListEmptyComponent={hasTags ? noMatch : noTags}
+        ListFooterComponent={shown.some(({ lastScan }) => lastScan?.city) ? <CityCredit /> : null}
+        ListHeaderComponent={
+          <TagListHeader
+            opacity={opacity}
+            keepsHeight={isHeld}
+            onSelect={hasSeveral ? select : undefined}
+          >
+            {warning && (complete || hasTags) ? (
+              <Banner
+                icon="cloud-off-outline"
+                text={warning}
+                actions={[{ label: t('common.retry'), onPress: retry }]}
+              />
+            ) : (
+              <ReconnectingBanner />
+            )}
+            {hasTags && children}
+            {hasTags && <TagListFilters tags={tags} filter={filter} onChange={setFilter} />}
+          </TagListHeader>
+        }
+      />
+      {hasTags && <FloatingButton label={t('tags.list.add')} onPress={addTag} />}
       {menuTagId && (
         <CardMenu key={menuTagId} tagId={menuTagId} onClose={() => setMenuTagId(undefined)} />
       )}
-    </>
+    </View>
   );
 }
 

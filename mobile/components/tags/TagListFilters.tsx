@@ -1,10 +1,9 @@
 import type { Mode, Tag } from '@qr-tag/core/model';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/buttons/Chip';
-import { TextField } from '@/components/inputs/TextField';
-import { RowGroup } from '@/components/rows/RowGroup';
 import { t } from '@/locales';
 import type { TagFilter } from '@/utils/find-tags';
+import { TagListSearch } from './TagListSearch';
 
 const MOST_URGENT_FIRST: Mode[] = ['lost', 'traveling', 'normal'];
 const SEARCH_FROM = 10;
@@ -23,16 +22,10 @@ export function TagListFilters({ tags, filter, onChange }: TagListFiltersProps) 
   return (
     <>
       {(tags.length >= SEARCH_FROM || Boolean(filter.search)) && (
-        <RowGroup>
-          <TextField
-            label={t('tags.list.search')}
-            value={filter.search ?? ''}
-            autoCorrect={false}
-            autoCapitalize="none"
-            enterKeyHint="search"
-            onChangeText={(search) => onChange({ ...filter, search })}
-          />
-        </RowGroup>
+        <TagListSearch
+          value={filter.search ?? ''}
+          onChange={(search) => onChange({ ...filter, search })}
+        />
       )}
       {(tags.length > 1 || filter.mode) && (
         <View role="radiogroup" aria-label={t('tags.list.filter')} style={styles.chips}>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -12,10 +13,13 @@ interface TagListHeaderProps {
   opacity: Animated.AnimatedInterpolation<number>;
   /** Given when there are several tags to choose from. */
   onSelect?: () => void;
+  /** Keeps a banner that comes or goes from moving the cards. */
+  keepsHeight: boolean;
   children: ReactNode;
 }
 
-export function TagListHeader({ opacity, onSelect, children }: TagListHeaderProps) {
+export function TagListHeader({ opacity, onSelect, keepsHeight, children }: TagListHeaderProps) {
+  const [height, setHeight] = useState<number>();
   const count = useAppSelector((state) =>
     selectTags(state).reduce((sum, tag) => sum + tag.unreadChats, 0),
   );
@@ -42,7 +46,11 @@ export function TagListHeader({ opacity, onSelect, children }: TagListHeaderProp
     </>
   );
   return (
-    <View style={styles.header}>
+    <View
+      // A screen under another has no size.
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || undefined)}
+      style={[styles.header, keepsHeight && { height, overflow: 'hidden' }]}
+    >
       <Animated.View style={[styles.title, { opacity }]}>
         <ScreenHeader title={t('tags.list.title')} back={false} actions={actions} />
       </Animated.View>

@@ -41,7 +41,7 @@ export const plan = {
   lapsed: {
     ended:
       'When Premium ended, any tag in Private Mode left it. Its contact details were switched off, and Lost was set to Normal.',
-    locked: 'Locked, but still scanning and chatting: %{names}.',
+    locked: 'All tags but one are locked. They still scan and chat.',
     showing: 'Finders see more than the name on %{names}.',
   },
   cancel: {

@@ -16,6 +16,7 @@ export const tags = {
     scannedNear: 'Scanned %{when} near %{city}',
     neverScanned: 'Not scanned yet',
     unread: '%{count} unread',
+    menu: 'Options for %{name}',
     private: 'Private',
     locked: 'Locked',
   },
@@ -50,7 +51,6 @@ export const tags = {
     goneTitle: 'This tag no longer exists',
     goneBody: 'It was deleted, or it belongs to another account.',
   },
-  menu: { open: 'Options for %{name}', mode: 'Mode', edit: 'Edit' },
   select: {
     title: 'Select tags',
     count: '%{count} selected',
@@ -64,6 +64,7 @@ export const tags = {
     printLost: 'Print Lost tags too',
   },
   several: {
+    choose: 'Choose a mode',
     confirm: { one: 'Switch %{count} tag to %{mode}', other: 'Switch %{count} tags to %{mode}' },
     done: {
       one: '%{count} tag is now in %{mode} mode.',
