@@ -10,7 +10,6 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { Sheet } from '@/components/sheets/Sheet';
 import { MODE_ICONS } from '@/constants/items';
 import { useToast } from '@/context/ToastProvider';
-import { useTapHold } from '@/hooks/useTapHold';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
@@ -35,7 +34,6 @@ export function SwitchModesSheet({ tags, contact, onClose, onDone }: SwitchModes
   // The owner confirms the tags as they read about them, so a later change elsewhere is a conflict.
   const [reviewed, setReviewed] = useState<Tag[] | null>(tags);
   if (reviewed === null) setReviewed(tags);
-  useTapHold(task.error ?? '');
   const isOpen = useRef(false);
   useEffect(() => {
     isOpen.current = true;
