@@ -46,7 +46,7 @@ test('the latest whereabouts are pinned and easy to copy, beside the city and la
   const tag = await owner.createTag();
   const chat = await handIn(server, tag);
   await gotoLive(page, `/app/chats/${chat.id}`);
-  await expect(page.getByText('Near Lisbon')).toBeVisible();
+  await expect(page.getByText('Near Lisbon', { exact: true })).toBeVisible();
   await expect(page.getByText('Reads Japanese')).toBeVisible();
   await expect(pinned(page)).toContainText(/Handed in · Airport lost and found.*Fri, Jan 15/);
   await button(page, 'Copy H-2291').click();

@@ -154,7 +154,7 @@ test('the eleventh message in a minute counts the wait down, and signing out wip
   await messageBox(page).fill('One too many');
   for (let count = 0; count < 10; count++) await finder.say(`Hello ${count}`);
   await button(page, 'Send').click();
-  const wait = page.getByText(/Too many messages. Try again in \d+ seconds?/);
+  const wait = page.getByText(/Too many messages at once. Try again in \d+ seconds?/);
   await expect(wait).not.toHaveText(await wait.innerText());
   await messageBox(page).fill('A private draft');
 
