@@ -140,7 +140,7 @@ test('a long scan history reads on as it is scrolled', async ({ server, owner, o
   await page.getByText('City 120').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    expect(await page.getByText('City 1', { exact: true }).count()).toBe(1);
+    expect(await page.getByText('Near City 1', { exact: true }).count()).toBe(1);
   }).toPass({ intervals: [100] });
 });
 

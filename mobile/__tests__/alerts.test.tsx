@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { Linking, Modal } from 'react-native';
+import { http } from '@/services/api/http';
+import { underSystemSheet } from '@/services/push/presence';
 import { ownerSocket } from '@/services/realtime/owner-socket';
 import { finderOf, launch, moveApp, newOwner } from './support/app';
 
@@ -27,6 +29,28 @@ test('in use, a scan shows a notice that opens the tag, and is acknowledged', as
   expect(await screen.findByText('Unknown city')).toBeOnTheScreen();
 });
 
+test('an alert is drawn in an open sheet’s window, and waits out a system sheet unacknowledged', async () => {
+  const { tag, send } = await connectedApp();
+  fireEvent.press(screen.getByText('Blue suitcase'));
+  fireEvent.press(await screen.findByText('Print or share QR'));
+  let close;
+  const closed = underSystemSheet(new Promise((resolve) => (close = resolve)));
+  await finderOf(tag).scan();
+  await within(screen.UNSAFE_getByType(Modal)).findByText(SCANNED);
+  expect(send).not.toHaveBeenCalledWith(ACK);
+  close();
+  await closed;
+  expect(send).toHaveBeenCalledWith(ACK);
+});
+
+test('opening a tag tells the server that the owner has looked at it', async () => {
+  const { tag } = await connectedApp();
+  const request = jest.spyOn(http, 'request');
+  fireEvent.press(screen.getByText('Blue suitcase'));
+  const seen = expect.objectContaining({ method: 'POST', url: `/tags/${tag.id}/seen` });
+  await waitFor(() => expect(request).toHaveBeenCalledWith(seen));
+});
+
 test('in the background, a message notifies, and only the tap acknowledges it', async () => {
   const { tag, app, send } = await connectedApp();
   moveApp('background');
@@ -35,6 +59,10 @@ test('in the background, a message notifies, and only the tap acknowledges it', 
   await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalled());
   const [[request]] = Notifications.scheduleNotificationAsync.mock.calls;
   expect(request.content.body).toBe("New message about 'Blue suitcase'");
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+    request.trigger.channelId,
+    expect.objectContaining({ enableVibrate: true }),
+  );
   expect(send).not.toHaveBeenCalled();
 
   // Resuming replaces the socket, so the answer has to wait for the new one.

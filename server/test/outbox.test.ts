@@ -100,3 +100,9 @@ test('a mail that is put off for three days is given up, and the owner’s app i
   expect(await isFailing(owner)).toBe(true);
   expect((await server.dump()).outbox).toEqual([]);
 });
+
+test('an alert that was waiting when the clock was stepped back still leaves', async () => {
+  const owner = await ownerWithScannedTags(1);
+  await server.advance(-DAY);
+  expect(server.mailbox.sentTo(owner.email)).toHaveLength(1);
+});

@@ -19,6 +19,6 @@ export function CityCredit() {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: 44, paddingHorizontal: 6 },
+  link: { minHeight: 44, paddingHorizontal: 6, paddingBottom: 8 },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -1,10 +1,15 @@
 import type { Scan } from '@qr-tag/core/model';
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { Row } from '@/components/rows/Row';
 import { useCalendar } from '@/hooks/useCalendar';
 import { t } from '@/locales';
 
-export function ScanRow({ scan: { at, city, again, sessionId } }: { scan: Scan }) {
+export const ScanRow = memo(function ScanRow({
+  scan: { at, city, again, sessionId },
+}: {
+  scan: Scan;
+}) {
   const router = useRouter();
   const { clockTime, dayName } = useCalendar();
   return (
@@ -16,4 +21,4 @@ export function ScanRow({ scan: { at, city, again, sessionId } }: { scan: Scan }
       onPress={sessionId ? () => router.push(`/chats/${sessionId}`) : undefined}
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { User } from '@qr-tag/core/model';
 import { useState } from 'react';
 import { EmailsOffDialog } from '@/components/alerts/EmailsOffDialog';
+import { MailFailingBanner } from '@/components/alerts/MailFailingBanner';
 import { Toggle } from '@/components/inputs/Toggle';
 import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
@@ -18,11 +19,6 @@ function adviceFor(permission: PushPermission | null): string | undefined {
   return permission === 'denied' ? t('alerts.advice.browser') : undefined;
 }
 
-function emailTrouble({ email, mailFailing }: User): string | undefined {
-  if (!email) return t('alerts.email.noAddress');
-  return mailFailing ? t('alerts.email.failing', { email }) : undefined;
-}
-
 export function AlertsSection({ user }: { user: User }) {
   const [permission, request] = usePushPermission();
   const editProfile = useEditProfile();
@@ -33,6 +29,7 @@ export function AlertsSection({ user }: { user: User }) {
       title={t('alerts.title')}
       note={t(isEmailed ? 'alerts.noteWithEmail' : 'alerts.noteWithoutEmail')}
     >
+      <MailFailingBanner inSettings />
       <RowGroup>
         <Row
           icon="bell"
@@ -48,7 +45,7 @@ export function AlertsSection({ user }: { user: User }) {
         <Row
           icon="email"
           label={t('alerts.email.label')}
-          detail={emailTrouble(user)}
+          detail={user.email ? undefined : t('alerts.email.noAddress')}
           trailing={
             <Toggle
               label={t('alerts.email.label')}

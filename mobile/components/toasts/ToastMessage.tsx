@@ -42,5 +42,5 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: SIZE.radius,
     backgroundColor: palette.selected,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
 }));

@@ -15,7 +15,13 @@ import type { LockedTag } from '../tags/activity';
 
 export const CAP = MINUTE;
 const WAIT_FOR_ACK = 5 * SECOND;
-const NOTHING_HELD = { heldUntil: null, heldChatId: null, heldCity: null, heldAgain: 0 };
+const NOTHING_HELD = {
+  heldUntil: null,
+  heldChatId: null,
+  heldCity: null,
+  heldAgain: 0,
+  heldScan: 0,
+};
 
 /** A message when it has a chat, and otherwise a scan. */
 export interface Cause {
@@ -23,6 +29,9 @@ export interface Cause {
   city: string | null;
   again: Flag;
 }
+
+/** All that one alert stands for. It tells of a message rather than of a scan in the same minute. */
+export type Causes = Cause & { scanned: Flag };
 
 export function alertPhrase(name: string, { chatId, city }: Cause): Phrase {
   if (chatId) return phrase('notices.message', { name });
@@ -41,12 +50,10 @@ export class RaisedAlerts {
   }
 
   /** Changes the tag's activity. Null when the cap holds the alert back until the minute's end. */
-  raise(tag: LockedTag, cause: Cause): Alert | null {
-    // A held message outranks a later scan.
-    const chatId = cause.chatId ?? tag.heldChatId;
-    const { city, again } = chatId ? { city: null, again: 0 } : cause;
-    const heldUntil = tag.lastAlertAt + CAP;
-    Object.assign(tag, { heldUntil, heldChatId: chatId, heldCity: city, heldAgain: again });
+  raise(tag: LockedTag, { chatId, city, again }: Cause): Alert | null {
+    tag.heldUntil = tag.lastAlertAt + CAP;
+    if (chatId) tag.heldChatId = chatId;
+    else Object.assign(tag, { heldScan: 1, heldCity: city, heldAgain: again });
     return this.releaseIfDue(tag);
   }
 
@@ -54,7 +61,12 @@ export class RaisedAlerts {
     const { now } = this;
     const { id: tagId, ownerId: recipient, heldUntil } = tag;
     if (heldUntil === null || waitLeft(heldUntil - CAP, CAP, now) > 0) return null;
-    const details: Cause = { chatId: tag.heldChatId, city: tag.heldCity, again: tag.heldAgain };
+    const details: Causes = {
+      chatId: tag.heldChatId,
+      scanned: tag.heldScan,
+      city: tag.heldCity,
+      again: tag.heldAgain,
+    };
     const email = toQueued({ kind: 'alert', recipient, tagId, details }, WAIT_FOR_ACK, now);
     if (tag.emailAlerts) this.emails.push(email);
     Object.assign(tag, NOTHING_HELD, { lastAlertAt: now });

@@ -4,12 +4,12 @@ import type { Executor } from '../db/database';
 import type { Row } from '../db/tables';
 import type { Queued } from '../mail/queue';
 import { CAP } from './alerts';
-import type { Cause } from './alerts';
+import type { Cause, Causes } from './alerts';
 
 /** An alert stands for the minute before it, and a held one is released a little late. */
 const REACH = CAP + 5 * SECOND;
 
-type Raised = Cause & { at: number };
+type Raised = Causes & { at: number };
 type Chat = Pick<Row<'chats'>, 'id' | 'ownerSeen' | 'announced'>;
 
 export interface News {
@@ -26,7 +26,10 @@ export const isNewChat = (chat: Chat): boolean => chat.announced === 0 && chat.o
 export async function readNews(db: Executor, tagId: string, rows: Queued[]): Promise<News> {
   const raised = rows.map((row): Raised => ({ ...JSON.parse(row.details), at: row.createdAt }));
   const messages = raised.filter(({ chatId }) => chatId);
-  const scans = raised.filter(({ chatId }) => !chatId).reverse();
+  const scans = raised
+    .filter(({ chatId, scanned }) => scanned || !chatId)
+    .map((alert) => ({ ...alert, chatId: null }))
+    .reverse();
   const chats = await db
     .selectFrom('chats')
     .select(['id', 'status', 'unread', 'ownerSeen', 'announced', 'lastMessageAt'])

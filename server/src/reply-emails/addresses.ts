@@ -1,7 +1,9 @@
 /** The address at which a finder hears of the owner's replies. */
 import { codeRequestSchema } from '@qr-tag/core/account';
+import { record } from '@qr-tag/core/fields';
 import { DAY } from '@qr-tag/core/limits';
 import type { FinderChat } from '@qr-tag/core/wire';
+import type { StringSchema } from 'yup';
 import { eraseReplyEmails, flagReplyByEmail } from '../alerts/finder-replies';
 import { ChatEnded } from '../chats/messages';
 import { authenticateFinder, finderOf, lockChat } from '../chats/participants';
@@ -11,7 +13,9 @@ import { Allowance } from '../limits/counters';
 import { hashToken, newId } from '../secrets';
 import type { Services } from '../services';
 
-export const replyEmailSchema = codeRequestSchema.pick(['email']);
+export const replyEmailSchema = record({
+  email: codeRequestSchema.fields.email as StringSchema<string>,
+});
 
 /** Enough to correct a slip, and too few to mail strangers with. */
 const ADDRESSES_PER_CHAT = new Allowance({ max: 5, window: DAY });
