@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { HOUR } from '@qr-tag/core/limits';
 import { randomUUID } from 'node:crypto';
 import { finderClient } from '../../server/test/support/clients';
-import { bubble, chatAbout, LISBON, messageBox, setVisibility } from '../owner/steps';
+import { chatAbout, LISBON, messageBox, setVisibility } from '../owner/steps';
 import { expect, test } from '../support/fixtures';
 import { screens } from '../tags/screens';
 
