@@ -32,6 +32,7 @@ const style = bundle('src/styles/index.css', { target: ['chrome69', 'safari12', 
 const program = bundle('src/browser/main.ts', {
   target: 'es2018',
   format: 'iife',
+  // Plain assignments spare the script a helper for class fields.
   tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
 });
 const { code: smallest = '' } = await minify(program, { ecma: 2018, compress: { passes: 2 } });

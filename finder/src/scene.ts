@@ -1,8 +1,8 @@
 /** What the templates draw. The server also hands it to the script, which carries on from it. */
 import type { UnsentMessage } from '@qr-tag/core/chat/thread';
-import type { ChatStatus, FinderPage, Message } from '@qr-tag/core/model';
+import type { ChatStatus, FinderPage } from '@qr-tag/core/model';
 import type { WhereaboutsState } from '@qr-tag/core/whereabouts';
-import type { FinderChat } from '@qr-tag/core/wire';
+import type { FinderChat, MessageList } from '@qr-tag/core/wire';
 
 /** The chat that this browser holds for a tag. */
 export interface HeldChat extends FinderChat {
@@ -18,11 +18,7 @@ export interface TagState {
   chat: HeldChat | null;
 }
 
-export interface Transcript {
-  messages: Message[];
-  /** The last `seq` that the owner has seen. */
-  seenByOwner: number;
-}
+export type Transcript = Pick<MessageList, 'messages' | 'seen'>;
 
 /** `where` asks "Where is it now?", and each answer leads to the form of that name. */
 export type Step = 'tag' | 'chat' | 'where' | WhereaboutsState;

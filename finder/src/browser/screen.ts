@@ -15,7 +15,7 @@ export interface Tab extends Pick<Scene, 'step' | 'typed' | 'complaints'> {
   startedChat: boolean;
 }
 
-const NOTHING_YET: Transcript = { messages: [], seenByOwner: 0 };
+const NOTHING_YET: Transcript = { messages: [], seen: { owner: 0, finder: 0 } };
 
 /** Apps add short fragments of their own to links, and a pasted link may end in punctuation. */
 export const linkSecret = (): string => /^#([\w-]{8,})/.exec(location.hash)?.[1] ?? '';
@@ -54,7 +54,7 @@ export function currentScreen(
   const { loaded, messages, seen, unsent, reconnecting } = thread.state();
   const chat = currentChat(held, thread);
   const drawn = (chat.id === first.chat?.id && first.transcript) || NOTHING_YET;
-  const transcript = loaded ? { messages, seenByOwner: seen.owner } : drawn;
+  const transcript = loaded ? { messages, seen } : drawn;
   const isDrawn = (clientId: string): boolean =>
     transcript.messages.some((message) => message.clientId === clientId);
   const live = {

@@ -1,4 +1,5 @@
 /** Everything that a finder sends from a chat. */
+import type { CallFailure } from '@qr-tag/core/chat/delivery';
 import { MAX_LENGTH } from '@qr-tag/core/limits';
 import type { MessageContent } from '@qr-tag/core/model';
 import type { QuickReply } from '@qr-tag/core/quick-replies';
@@ -23,7 +24,7 @@ export function writingActions(
   complain: (complaints: Complaints) => void,
   replaceStep: (step: Step) => void,
 ): Actions {
-  function deliver(content: Partial<MessageContent>) {
+  function deliver(content: Partial<MessageContent>): Promise<CallFailure | null> | undefined {
     tab.complaints = {};
     const delivery = followed.thread?.send(content);
     showNewest();

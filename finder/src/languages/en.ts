@@ -76,7 +76,7 @@ export const en = {
     codeSubmit: 'Continue',
     codeInvalid: 'A code has 8 letters and digits. Check it against the tag.',
     needsCookies: 'Turn on cookies or JavaScript to chat.',
-    slip: 'That code has a slip in it.',
+    slip: 'That code looks mistyped.',
     wrongAddress: 'There is no page at this address.',
     forOwners: 'Own a tag? Sign in',
     stopQuestion: 'Stop the emails about this chat?',

@@ -24,7 +24,7 @@ function stored(words: Words, message: Message, { transcript, timeOf }: ChatScen
   const caption =
     message.sender === 'owner'
       ? `${words.owner} · ${time}`
-      : `${time} · ${message.seq <= transcript.seenByOwner ? words.seen : words.sent}`;
+      : `${time} · ${message.seq <= transcript.seen.owner ? words.seen : words.sent}`;
   return html`<div id="${elementIdOf(message)}" class="from-${message.sender}">
     ${bubble(words, message)}<small>${caption}</small>
   </div>`;

@@ -99,7 +99,7 @@ export async function sendChat(
     );
   }
   const page = pageAsRead(tag.page, language);
-  const transcript = { messages, seenByOwner: seen.owner };
+  const transcript = { messages, seen };
   const scene = { code: tag.shortCode, page, chat, step, transcript, typed, complaints };
   const drawn = {
     ...scene,
