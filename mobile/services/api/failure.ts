@@ -41,5 +41,3 @@ export function failureOf(error: unknown): Setback {
   }
   return { code: 'internal', message: t('errors.code.internal') };
 }
-
-export type Failure = Setback;

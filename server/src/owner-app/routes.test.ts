@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
+import { HEADERS_MARK, WORKER_FILE } from './offline';
 import ownerAppRoutes from './routes';
 
 const BUNDLE = 'entry-0123456789abcdef0123456789abcdef.js';
@@ -15,6 +16,7 @@ writeFileSync(path.join(directory, '.inputs.txt'), 'private');
 writeFileSync(path.join(directory, 'index.html'), '<div id="root"></div>');
 writeFileSync(path.join(directory, BUNDLE), 'start()');
 writeFileSync(path.join(directory, `${BUNDLE}.br`), brotliCompressSync('start()'));
+writeFileSync(path.join(directory, WORKER_FILE), `keep('${HEADERS_MARK}')`);
 afterAll(() => rmSync(parent, { recursive: true }));
 
 function get(url: string, { socialIssuer = null as string | null, encoding = 'gzip, br' } = {}) {
@@ -67,4 +69,11 @@ test('the app may call other origins only when a sign-in provider is set', async
   expect(await connections('http://localhost:9000/realm')).toBe(
     "'self' wss://tags.example.org http://localhost:9000 https:",
   );
+});
+
+test('the service worker changes with the policy of the page that it keeps', async () => {
+  const script = async (socialIssuer: string | null) =>
+    (await get(`/app/${WORKER_FILE}?language=vi`, { socialIssuer })).body;
+  expect(await script(null)).toBe(await script(null));
+  expect(await script(null)).not.toBe(await script('https://id.example.org'));
 });
