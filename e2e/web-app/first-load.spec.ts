@@ -1,8 +1,10 @@
 import path from 'node:path';
-import { ru } from '../../mobile/locales/ru';
-import { FIRST_LOAD_BUDGET } from '../../scripts/build/app-files';
+import { FETCHED_LATER, FIRST_LOAD_BUDGET } from '../../scripts/build/app-files';
 import { button, chatAbout } from '../owner/steps';
 import { expect, test } from '../support/fixtures';
+import { tableOf } from './tables';
+
+const ru = tableOf('ru');
 
 test('a splash shows before the script has come, and goes with the first screen', async ({
   page,
@@ -26,11 +28,13 @@ test('a chat is usable within the budget, in the heaviest language', async ({
   const chat = await chatAbout(server, await owner.createTag(), 'Нашёл');
   const storageState = await (await openApp()).context().storageState();
   const page = await newBrowser({ locale: 'ru-RU', storageState });
-  await page.route('**/sheet-library-*.js', (route) => route.abort());
+  await page.route(`**/{${FETCHED_LATER}}-*.js`, (route) => route.abort());
   await page.goto(`/app/chats/${chat.id}`);
   await page.getByRole('textbox', { name: ru.chats.message }).fill('Спасибо');
   await button(page, ru.chats.send).click();
-  await expect(page.getByRole('log').getByText(ru.chats.sent)).toBeVisible();
+  await expect(
+    page.getByRole('log').getByText(ru.chats.sentAt.replace('%{time}', '')),
+  ).toBeVisible();
 
   const fetched = await page.evaluate(async () => {
     await document.fonts.ready;

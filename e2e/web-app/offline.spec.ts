@@ -3,11 +3,13 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { globSync } from 'tinyglobby';
-import { vi } from '../../mobile/locales/vi';
 import { ROOT } from '../../scripts/run';
 import { button, chatAbout, messageBox, setVisibility } from '../owner/steps';
 import { decodeQr, expect, test } from '../support/fixtures';
 import { startSite } from '../support/site';
+import { tableOf } from './tables';
+
+const vi = tableOf('vi');
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -101,8 +103,10 @@ withOwnCopy(
     await expect.poll(async () => String(await storedPaths(page))).not.toContain(oldScript);
     await setVisibility(page, 'hidden');
     await setVisibility(page, 'visible');
-    await button(page, 'Back').click();
-    await page.waitForURL(/\/app\/?$/);
+    await expect(async () => {
+      await button(page, 'Back').click();
+      await expect(page).toHaveURL(/\/app\/?$/, { timeout: 2000 });
+    }).toPass();
     expect(await release(), 'no reload while something was being typed').toBe(1);
 
     await setVisibility(page, 'hidden');

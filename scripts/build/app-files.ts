@@ -6,6 +6,8 @@ import { FONT_PARTS } from './app-fonts';
 /** The most bytes that a browser may have to fetch for a usable first screen, in any language. */
 export const FIRST_LOAD_BUDGET = 650_000;
 
+export const FETCHED_LATER = ['sheet-library', 'editing', 'managing'];
+
 /** A file is named after its source, with a hash after that. */
 const sourceOf = (file: string): string => path.basename(file).replace(/-[\da-f]{32}\..*/, '');
 
@@ -17,7 +19,7 @@ export function languagesThatNeed(file: string): Language[] {
 
 /** Takes each file's size as it is sent, and throws if a language's first load is too large. */
 export function checkFirstLoad(sizes: Record<string, number>): void {
-  const atOnce = Object.entries(sizes).filter(([file]) => sourceOf(file) !== 'sheet-library');
+  const atOnce = Object.entries(sizes).filter(([file]) => !FETCHED_LATER.includes(sourceOf(file)));
   for (const language of LANGUAGE_CODES) {
     const needed = atOnce.filter(([file]) => languagesThatNeed(file).includes(language));
     const bytes = needed.reduce((sum, [, size]) => sum + size, 0);

@@ -1,1 +1,1 @@
-export { Paywall as default } from '@/components/plan/Paywall';
+export { Paywall as default } from '@/components/later';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Skeleton } from '@/components/skeletons/Skeleton';
@@ -7,8 +7,7 @@ import { SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
-import { SCROLLER } from '@/services/display/scrolling';
-import { WINDOWING } from './windowing';
+import { List } from './List';
 
 interface PagedListProps<Item> {
   label: string;
@@ -47,41 +46,33 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
           />
         </View>
       ) : null}
-      <FlatList
+      <List
         // A list that was mounted empty would draw its first rows late, a batch at a time.
         key={items?.length ? 'rows' : 'none'}
-        role="group"
-        aria-label={props.label}
-        tabIndex={0}
-        data={items}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
+        label={props.label}
+        items={items ?? []}
+        rowHeight={68}
+        renderRow={(item, index) => (
           <View
             style={[styles.row, index === 0 && styles.first, item === items?.at(-1) && styles.last]}
           >
             {renderRow(item)}
           </View>
         )}
-        initialNumToRender={14}
-        {...WINDOWING}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-        onEndReachedThreshold={2}
-        ListHeaderComponent={props.header}
-        ListEmptyComponent={items ? props.empty : waiting}
-        ListFooterComponent={
+        onNearLast={() => query.hasNextPage && query.fetchNextPage()}
+        header={props.header}
+        empty={items ? props.empty : waiting}
+        footer={
           <View style={styles.footer}>
             {query.hasNextPage && query.isFetching && <Skeleton heights={[68]} />}
           </View>
         }
-        style={SCROLLER.frame}
-        contentContainerStyle={styles.content}
       />
     </>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  content: { ...SCROLLER.content, paddingHorizontal: SIZE.margin, paddingTop: 4 },
   notice: { paddingHorizontal: SIZE.margin, paddingBottom: 8 },
   row: {
     overflow: 'hidden',

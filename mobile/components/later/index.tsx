@@ -1,0 +1,3 @@
+/** No alert opens on these, so a browser fetches them later. Import them from here alone. */
+export * from './editing';
+export * from './managing';
