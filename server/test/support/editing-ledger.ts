@@ -36,11 +36,11 @@ export function startLedger(first, seen: Record<string, number>) {
       for (const { knownTo } of hidings.values()) knownTo.add(form);
     },
 
-    /** `save` is the press of Save that made the change, and is absent for a lapse. */
+    /** `save` is the press of Save that made the change, unless it came from outside the forms. */
     changed(next, save?) {
       const [before, after] = [exposed(stored), exposed(next)];
       for (const detail of after.filter((shown) => !before.includes(shown))) {
-        expect(save, `a lapse showed ${detail}`).toBeDefined();
+        expect(save, `${detail} was shown without a save`).toBeDefined();
         const hiding = hidings.get(detail);
         if (hiding && hiding.form !== save.form) {
           expect(save.knew.includes(hiding), `${detail} was shown again unannounced`).toBe(true);
