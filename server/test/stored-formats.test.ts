@@ -1,6 +1,7 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Database from 'better-sqlite3';
 import { SignJWT } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFile } from '../src/db/sqlite/open';
@@ -57,4 +58,21 @@ test.each(['format-1'])('a database in %s opens whole and takes new writes', asy
   }
   expect((await server.dump()).issuedCodes).toContainEqual({ shortCode: then.retiredCode });
   expect((await finderChatClient(server.url, then.chat).say('Still here')).body.seq).toBe(4);
+});
+
+test("a format-1 chat gains its scan's city, and a block reaches the browser's later chat", async () => {
+  const fixture = join(import.meta.dirname, `fixtures/format-1.${process.env.TEST_ENGINE}`);
+  const settings = await settingsForCopyOf(fixture);
+  const addLaterChat = `insert into chats
+    select 'later', "tagId", "ownerId", 3, 'hash', id, 'open', null, 0, 0, 0, 0, 1, 1
+    from chats where status = 'blocked'`;
+  if (onPostgres) await runSql(settings.DATABASE_URL, addLaterChat);
+  else new Database(sqliteFile(settings.DATA_DIR)).exec(addLaterChat).close();
+  const server = await startTestServer({ ...settings, PUBLIC_URL: 'http://localhost:3000' });
+  onTestFinished(server.stop);
+  expect((await server.dump()).chats.toSorted((a, b) => a.number - b.number)).toMatchObject([
+    { status: 'open', city: 'Lisbon' },
+    { status: 'blocked', city: null },
+    { status: 'blocked', id: 'later' },
+  ]);
 });
