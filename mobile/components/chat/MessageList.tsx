@@ -2,11 +2,11 @@ import type { Chat } from '@qr-tag/core/model';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import type { Ref } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import type { ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
-import { WINDOWING } from '@/components/lists/windowing';
+import { ThreadList } from '@/components/lists/ThreadList';
+import type { ThreadListHandle } from '@/components/lists/types';
 import { CityCredit } from '@/components/scans/CityCredit';
 import { Text } from '@/components/text/Text';
 import { SIZE } from '@/constants/theme';
@@ -14,7 +14,6 @@ import { useIsFrontWindow } from '@/context/WindowContext';
 import { useTask } from '@/hooks/useTask';
 import type { OpenThread } from '@/hooks/useThread';
 import { t } from '@/locales';
-import { SCROLLER } from '@/services/display/scrolling';
 import { isAppInUse, onAppUse } from '@/services/push/presence';
 import { isStored, keyOf, linesOf } from './lines';
 import type { Line } from './lines';
@@ -24,11 +23,8 @@ import { UnsentBubble } from './UnsentBubble';
 
 /** Scrolled no further than the height of a caption, the newest message is still on screen. */
 const NEAR_LATEST = 28;
-const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATEST };
 
-export interface MessageListHandle {
-  showLatest(): void;
-}
+export type MessageListHandle = ThreadListHandle;
 
 interface MessageListProps extends OpenThread {
   chat: Chat | undefined;
@@ -38,12 +34,12 @@ interface MessageListProps extends OpenThread {
 export function MessageList({ chat, thread, state, ref }: MessageListProps) {
   const { messages, unsent, seen, status, loaded, reconnecting } = state;
   const byEmail = chat?.replyEmail ?? false;
-  const list = useRef<FlatList<Line>>(null);
+  const list = useRef<ThreadListHandle>(null);
   const lines = linesOf({ messages, unsent });
   const [atLatest, setAtLatest] = useState(true);
   const earlier = useTask<'page'>();
   const loadEarlier = (): void => earlier.run('page', thread.loadEarlier);
-  const showLatest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const showLatest = (): void => list.current?.showLatest();
   useImperativeHandle(ref, () => ({ showLatest }));
 
   const newestFromFinder = messages.findLast(({ sender }) => sender === 'finder')?.seq ?? 0;
@@ -59,7 +55,7 @@ export function MessageList({ chat, thread, state, ref }: MessageListProps) {
     }, [thread, newestFromFinder, isOnScreen, hasUnseen, loaded, reconnecting]),
   );
 
-  function renderLine({ item, index }: ListRenderItemInfo<Line>) {
+  function renderLine(item: Line, index: number) {
     if (!isStored(item)) {
       return (
         <UnsentBubble
@@ -102,32 +98,22 @@ export function MessageList({ chat, thread, state, ref }: MessageListProps) {
   );
   return (
     <View style={styles.fill}>
-      <FlatList
+      <ThreadList
         ref={list}
-        inverted
-        role="log"
-        aria-label={t('chats.messages')}
-        tabIndex={0}
-        data={lines}
-        keyExtractor={keyOf}
-        renderItem={renderLine}
-        initialNumToRender={15}
-        {...WINDOWING}
-        maintainVisibleContentPosition={KEEP_PLACE}
-        onEndReached={loadEarlier}
-        onEndReachedThreshold={1.5}
-        onScroll={({ nativeEvent }) => setAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST)}
-        scrollEventThrottle={50}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={chat && <ReplyOutlook state={state} byEmail={byEmail} />}
-        ListFooterComponent={
+        label={t('chats.messages')}
+        items={lines}
+        keyOf={keyOf}
+        renderRow={renderLine}
+        onNearLast={loadEarlier}
+        nearLatest={NEAR_LATEST}
+        onAtLatest={setAtLatest}
+        footer={chat && <ReplyOutlook state={state} byEmail={byEmail} />}
+        header={
           <View style={styles.beginning}>
             {chat?.city ? <CityCredit /> : null}
             {beginning}
           </View>
         }
-        style={SCROLLER.frame}
-        contentContainerStyle={styles.content}
       />
       {!atLatest && (
         <View style={styles.jump}>
@@ -145,13 +131,6 @@ export function MessageList({ chat, thread, state, ref }: MessageListProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minHeight: 96 },
-  // Inverted, so a short chat starts from the top of the screen.
-  content: {
-    ...SCROLLER.content,
-    justifyContent: 'flex-end',
-    paddingHorizontal: SIZE.margin,
-    paddingVertical: 4,
-  },
   beginning: { gap: 6, paddingTop: 6 },
   jump: { position: 'absolute', end: SIZE.margin, bottom: 8 },
 });
