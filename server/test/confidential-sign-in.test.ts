@@ -50,6 +50,12 @@ test('another app that catches the redirect lacks what the code needs', async ()
   expect((await present({ ...(await grantOnPhone()), codeVerifier })).status).toBe(401);
 });
 
+test('without a nonce of this server’s, the provider is not asked', async () => {
+  const grant = await grantOnPhone();
+  expect((await present({ ...grant, nonce: 'made-up' })).status).toBe(401);
+  expect((await present(grant)).status).toBe(200);
+});
+
 test('a wrong secret is the operator’s fault, and is logged as such', async () => {
   const { settings } = server.services;
   settings.socialSecret = 'mistyped';

@@ -8,7 +8,7 @@ import { parse } from '../http/input';
 import type { Services } from '../services';
 import { deviceOf } from './device';
 import { issueToken } from './logins';
-import { issueOneTimeToken } from './one-time-tokens';
+import { issueOneTimeToken, spendNonce } from './one-time-tokens';
 import { notVerified, OpenIdProvider } from './openid-provider';
 import { signInWithClaims } from './social';
 
@@ -27,6 +27,10 @@ export function socialRoutes(app: FastifyInstance, services: Services): void {
 
   const issueNonce = (request: FastifyRequest): Promise<string> =>
     issueOneTimeToken(services, services.callerOf(request.raw).network, null);
+
+  async function spend(nonce: string): Promise<void> {
+    if (!(await services.db.write((tx) => spendNonce(tx, nonce, now())))) throw notVerified();
+  }
 
   async function signIn({ headers }: FastifyRequest, claims: JWTPayload, language?: Language) {
     const device = deviceOf(headers['user-agent']);
@@ -53,12 +57,16 @@ export function socialRoutes(app: FastifyInstance, services: Services): void {
 
   app.post('/auth/social', async (request) => {
     const { idToken, language } = parse(idTokenSchema, request.body);
-    return signIn(request, await provider().verify(idToken, now()), language);
+    const claims = await provider().verify(idToken, now());
+    await spend(String(claims.nonce));
+    return signIn(request, claims, language);
   });
 
   app.post('/auth/social/code', async (request) => {
     const grant = parse(grantSchema, request.body);
     if (!settings.socialSecret) throw refusal('not_found', 'This server holds no client secret.');
+    // Nonces are limited, so nobody can make this server flood the provider in its name.
+    await spend(grant.nonce);
     const idToken = await provider().exchange(grant, settings.socialSecret);
     const claims = await provider().verify(idToken, now());
     // This keeps a caught redirect useless even at a provider that ignores PKCE.

@@ -5,10 +5,8 @@ import { findOrCreateUser } from '../account/signing-up';
 import type { Services } from '../services';
 import { createLogin } from './logins';
 import type { Arrival, Login } from './logins';
-import { spendNonce } from './one-time-tokens';
-import { notVerified } from './openid-provider';
 
-/** Takes the claims of an ID token that has been verified. */
+/** Takes the claims of an ID token that has been verified, and whose nonce has been spent. */
 export function signInWithClaims(
   services: Services,
   claims: JWTPayload,
@@ -17,7 +15,6 @@ export function signInWithClaims(
   const subject = `oidc:${JSON.stringify([claims.iss, claims.sub])}`;
   const now = services.now();
   return services.db.write(async (tx) => {
-    if (!(await spendNonce(tx, String(claims.nonce), now))) throw notVerified();
     const known = await tx
       .selectFrom('identities')
       .select('userId')

@@ -51,7 +51,7 @@ export async function useProvider() {
         nonce,
         ...challenge,
       }).save();
-      return { code, codeVerifier, redirectUri, nonce };
+      return { nonce, code, codeVerifier, redirectUri };
     },
     sign: (payload, key = privateKey) =>
       new SignJWT(payload).setProtectedHeader({ alg: 'RS256', kid: 'first' }).sign(key),
