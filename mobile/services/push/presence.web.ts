@@ -9,7 +9,14 @@ function noteUse(): void {
   uses.tell();
 }
 
-for (const type of ['pointerdown', 'pointermove', 'keydown', 'wheel', 'focus']) {
+for (const type of [
+  'pointerdown',
+  'pointermove',
+  'keydown',
+  'wheel',
+  'focus',
+  'visibilitychange',
+]) {
   window.addEventListener(type, noteUse, { capture: true, passive: true });
 }
 
