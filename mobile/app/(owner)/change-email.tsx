@@ -1,4 +1,4 @@
-import { ChangeEmail } from '@/components/account/ChangeEmail';
+import { ChangeEmail } from '@/components/later';
 import { Screen } from '@/components/layout/Screen';
 import { Skeleton } from '@/components/skeletons/Skeleton';
 import { selectUser } from '@/store/account';
