@@ -4,7 +4,6 @@ import type { AnySchema, InferType, ObjectShape } from 'yup';
 import { MAX_LENGTH } from './limits';
 import { phrase } from './locales/phrase';
 import type { Phrase } from './locales/phrase';
-import { readPhone } from './phone';
 import { cleanText, plainCharacters, textFault, textLength } from './text';
 
 /** What a person can get wrong is a phrase. Plain English is for faults that only a program makes. */
@@ -49,17 +48,6 @@ export function email() {
   return rawText(plainCharacters).test({
     message: phrase('validation.notAnEmail'),
     test: (value) => value == null || (value.length <= MAX_LENGTH.email && EMAIL.test(value)),
-  });
-}
-
-export function phone(region?: string | null) {
-  return rawText((typed) => {
-    const reading = readPhone(typed, region);
-    return 'e164' in reading ? reading.e164 : typed.trim();
-  }).test((value, { createError }) => {
-    if (value == null) return true;
-    const reading = readPhone(value, region);
-    return 'e164' in reading || createError({ message: phrase(`validation.${reading.fault}`) });
   });
 }
 

@@ -1,23 +1,25 @@
 /** Each input's rules, declared once for the app's forms and the server's routes. */
 import { mixed } from 'yup';
 import type { AnySchema, InferType } from 'yup';
-import {
-  choice,
-  email,
-  flag,
-  phone,
-  rawText,
-  record,
-  REQUIRED,
-  text,
-  uuid,
-  wholeNumber,
-} from './fields';
+import { choice, email, flag, rawText, record, REQUIRED, text, uuid, wholeNumber } from './fields';
 import { MAX_LENGTH } from './limits';
 import { phrase } from './locales/phrase';
 import { CHANNELS, CHAT_STATUSES, ITEM_TYPES, MODES, PRODUCTS } from './model';
 import type { Channel, Mode } from './model';
+import { readPhone } from './phone';
 import { isCellLocked } from './visibility';
+
+/** This is not in fields.ts, whose every user would then load the world's numbering plans. */
+function phone(region?: string | null) {
+  return rawText((typed) => {
+    const reading = readPhone(typed, region);
+    return 'e164' in reading ? reading.e164 : typed.trim();
+  }).test((value, { createError }) => {
+    if (value == null) return true;
+    const reading = readPhone(value, region);
+    return 'e164' in reading || createError({ message: phrase(`validation.${reading.fault}`) });
+  });
+}
 
 const blankToNull = (value: unknown): unknown => (value === '' ? null : value);
 

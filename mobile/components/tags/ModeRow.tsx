@@ -1,9 +1,9 @@
 import type { Tag } from '@qr-tag/core/model';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ModeSheet } from '@/components/later';
 import { Row } from '@/components/rows/Row';
 import { t } from '@/locales';
-import { ModeSheet } from './ModeSheet';
 
 export function ModeRow({ tag }: { tag: Tag }) {
   const [open, setOpen] = useState(false);

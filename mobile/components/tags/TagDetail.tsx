@@ -7,6 +7,7 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { QrCard } from '@/components/cards/QrCard';
 import { TagReturn } from '@/components/chat/TagReturn';
 import { LabelRow } from '@/components/labels/LabelRow';
+import { FinderPreview } from '@/components/later';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
@@ -15,7 +16,6 @@ import { RecentScans } from '@/components/scans/RecentScans';
 import { Icon } from '@/components/text/Icon';
 import { t } from '@/locales';
 import { DeleteTagRow } from './DeleteTagRow';
-import { FinderPreview } from './FinderPreview';
 import { LockedNotice } from './LockedNotice';
 import { ModeRow } from './ModeRow';
 

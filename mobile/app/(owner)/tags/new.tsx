@@ -1,4 +1,4 @@
-import { TagEditor } from '@/components/forms/TagEditor';
+import { TagEditor } from '@/components/later';
 import { WithContact } from '@/components/tags/WithContact';
 
 export default function NewTagScreen() {
