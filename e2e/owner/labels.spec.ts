@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { printedPages } from '../../server/test/support/printing';
 import { decodeQr, expect, LAN_HOST, test } from '../support/fixtures';
 import { button, expectAccessibleInBothSchemes } from './steps';
 
@@ -51,3 +52,16 @@ for (const [hostName, warnings] of [
     });
   });
 }
+
+test("the label's second language is the owner's choice, and is remembered", async ({
+  owner,
+  ownerPage: page,
+}) => {
+  const tag = await owner.createTag();
+  await openLabelSheet(page, tag);
+  await button(page, /^Languages on the label/).click();
+  await page.getByRole('radio', { name: 'English + Tiếng Việt' }).click();
+  await openLabelSheet(page, tag);
+  const [{ text }] = await printedPages((await download(page, 'PDF')).bytes);
+  expect(text).toMatch(/Scan to message the owner\s+Bạn nhặt được\?/);
+});

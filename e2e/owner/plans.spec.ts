@@ -79,7 +79,7 @@ test('cancelling keeps Premium to its end; the lapse is announced and gives no s
   await expect(button(page, 'Get Premium')).toBeVisible();
   await expect(page.getByText('free trial')).toBeHidden();
   await button(page, 'Back').click();
-  await button(page, 'Dismiss').first().click();
+  await button(page, 'Close').click();
   await expect(notice).toBeHidden();
   expect((await owner.get('/me')).body.lapseNotice).toBe(false);
 });

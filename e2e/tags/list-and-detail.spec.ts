@@ -1,6 +1,6 @@
 import { finderClient } from '../../server/test/support/clients';
 import { decodeQr, expect, test } from '../support/fixtures';
-import { PHONE, PHONE_SHOWN, screens, storedTag } from './screens';
+import { PHONE, PHONE_SHOWN, screens } from './screens';
 
 const showingPhone = { contact: { phone: PHONE }, visibility: { normal: ['phone'] } };
 

@@ -144,3 +144,20 @@ test('locked tags say why they are out of a switch', async ({ owner, openApp }) 
   await expect(sheet(page)).toBeHidden();
   expect(await storedModes(owner)).toEqual([...Array(8).fill('normal'), 'traveling']);
 });
+
+test('a switch that fails after its sheet was closed is still reported', async ({
+  owner,
+  openApp,
+}) => {
+  await createHousehold(owner);
+  const page = await openApp();
+  const stalled = new Promise((resolve) => page.route('**/tags/mode', resolve));
+  await selectAll(page);
+  await chooseMode(page, 'Traveling');
+  await button(page, 'Switch 9 tags to Traveling').click();
+  await button(sheet(page), 'Close').click();
+  await expect(sheet(page)).toBeHidden();
+  await (await stalled).abort();
+  await expect(page.getByText(/^Offline, try again/)).toBeVisible();
+  await expect(page.getByText('9 selected')).toBeVisible();
+});

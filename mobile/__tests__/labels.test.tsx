@@ -35,3 +35,21 @@ test("the server's label goes to the print sheet and the share sheet", async () 
   const served = await owner.get(`/tags/${tag.id}/qr.png`);
   expect(mockFiles.get(`${file}.png`).toString('hex')).toBe(served.bytes.toString('hex'));
 });
+
+test('several tags go to the print sheet as one PDF, and change mode together', async () => {
+  const owner = await newOwner();
+  await owner.buy();
+  await owner.createTag();
+  await owner.createTag({ name: 'Skis' });
+  launch('/tags/select');
+  fireEvent.press(await screen.findByText('Select all'));
+  fireEvent.press(screen.getByText('Print'));
+  fireEvent.press(screen.getAllByText(/^One file/)[0]);
+  await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ uri: 'file:///cache/tags-2.pdf' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  fireEvent.press(screen.getByText('Set mode'));
+  fireEvent.press(screen.getByText('Traveling'));
+  fireEvent.press(screen.getByText('Switch 2 tags to Traveling'));
+  expect(await screen.findByText('Traveling 2')).toBeOnTheScreen();
+});

@@ -17,7 +17,7 @@ export function CardHeading({ name, itemType, mode, lines }: CardHeadingProps) {
   const largeText = useLargeText();
   const type = t(`tags.type.${itemType}`);
   return (
-    <View style={[styles.heading, largeText && styles.wrapped]}>
+    <View style={styles.heading}>
       <ItemDisc itemType={itemType} />
       <View style={largeText ? styles.namesBelow : styles.names}>
         <Text
@@ -44,9 +44,9 @@ export function CardHeading({ name, itemType, mode, lines }: CardHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  wrapped: { flexWrap: 'wrap' },
-  names: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  // On a narrow card a long badge goes below, rather than squeeze the name.
+  names: { flexGrow: 1, flexBasis: 96 },
   namesBelow: { flexGrow: 1, flexBasis: '70%' },
   white: { color: ON_CARD.white },
 });

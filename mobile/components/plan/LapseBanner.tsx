@@ -23,8 +23,9 @@ export function LapseBanner() {
     showing.length > 0 && t('plan.lapsed.showing', { names: tagNames(showing) }),
   ];
   const see = { label: t('plan.see'), onPress: () => router.push('/paywall') };
+  // In some languages "Dismiss" is "Hide", which here would seem to hide the details.
   const dismiss = {
-    label: t('common.dismiss'),
+    label: t('common.close'),
     onPress: () => editProfile({ lapseNotice: false }),
   };
   return (
