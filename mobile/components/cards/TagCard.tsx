@@ -57,7 +57,7 @@ export const TagCard = memo(function TagCard({ tag, now, minHeight, onMenu }: Ta
               </Text>
             </View>
             <View style={styles.qr}>
-              <DrawnQr url={tag.url} size={70} />
+              <DrawnQr key={tag.url} url={tag.url} size={70} />
             </View>
           </View>
         </CardSurface>
@@ -77,7 +77,8 @@ export const TagCard = memo(function TagCard({ tag, now, minHeight, onMenu }: Ta
 });
 
 const styles = StyleSheet.create({
-  target: { marginBottom: SIZE.gap, borderRadius: SIZE.radius },
+  // A browser's list clips each row, so the focus ring needs room above the card.
+  target: { marginTop: 3, marginBottom: SIZE.gap - 3, borderRadius: SIZE.radius },
   besideMenu: { paddingEnd: SIZE.touch - SIZE.padding - 4 },
   menu: {
     position: 'absolute',

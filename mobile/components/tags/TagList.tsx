@@ -2,7 +2,7 @@ import { mayAddTag } from '@qr-tag/core/plans';
 import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FLOATING_BUTTON_ROOM, FloatingButton } from '@/components/buttons/FloatingButton';
 import { CardFan } from '@/components/cards/CardFan';
 import { CardMenu } from '@/components/cards/CardMenu';
@@ -11,7 +11,7 @@ import { ReconnectingBanner } from '@/components/chats/ReconnectingBanner';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
-import { WINDOWING } from '@/components/lists/windowing';
+import { List } from '@/components/lists/List';
 import { CityCredit } from '@/components/scans/CityCredit';
 import { Skeleton } from '@/components/skeletons/Skeleton';
 import { SIZE } from '@/constants/theme';
@@ -21,7 +21,6 @@ import { useScrollFade } from '@/hooks/useScrollFade';
 import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
 import { failureOf } from '@/services/api/failure';
-import { SCROLLER } from '@/services/display/scrolling';
 import { selectUser } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
 import { selectTags, selectTagsComplete } from '@/store/tags';
@@ -62,6 +61,10 @@ export function TagList({ children }: { children?: ReactNode }) {
   const cardHeight = Math.min(width - 2 * SIZE.margin, PHONE_CARD_WIDTH) / SIZE.cardRatio;
 
   const retry = (): void => void refetch();
+  const onRefresh = (): void => {
+    setPulled(true);
+    void refetch().then(() => setPulled(false));
+  };
   const addTag = (): void =>
     router.navigate(!plan || mayAddTag(plan, latestTags.length) ? '/tags/new' : '/paywall');
   const failure = error && failureOf(error);
@@ -92,12 +95,11 @@ export function TagList({ children }: { children?: ReactNode }) {
   const select = (): void => router.navigate({ pathname: '/tags/select', params: { ...filter } });
   return (
     <View style={styles.fill}>
-      <Animated.FlatList
+      <List
         key={listKey}
-        data={shown}
-        keyboardShouldPersistTaps="handled"
-        {...dragProps}
-        renderItem={({ item }) => (
+        items={shown}
+        rowHeight={cardHeight + SIZE.gap}
+        renderRow={(item) => (
           <View {...touchProps}>
             <TagCard
               tag={item}
@@ -107,21 +109,12 @@ export function TagList({ children }: { children?: ReactNode }) {
             />
           </View>
         )}
-        initialNumToRender={4}
-        maxToRenderPerBatch={3}
-        {...WINDOWING}
-        refreshing={pulled}
-        onRefresh={() => {
-          setPulled(true);
-          void refetch().then(() => setPulled(false));
-        }}
+        onPhone={{ ...dragProps, refreshing: pulled, onRefresh }}
         onScroll={onScroll}
-        scrollEventThrottle={16}
-        style={SCROLLER.frame}
-        contentContainerStyle={[styles.content, hasTags && styles.aboveButton]}
-        ListEmptyComponent={hasTags ? noMatch : noTags}
-        ListFooterComponent={shown.some(({ lastScan }) => lastScan?.city) ? <CityCredit /> : null}
-        ListHeaderComponent={
+        roomBelow={hasTags ? FLOATING_BUTTON_ROOM : 0}
+        empty={hasTags ? noMatch : noTags}
+        footer={shown.some(({ lastScan }) => lastScan?.city) ? <CityCredit /> : null}
+        header={
           <TagListHeader
             opacity={opacity}
             keepsHeight={isHeld}
@@ -151,6 +144,4 @@ export function TagList({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { ...SCROLLER.content, paddingHorizontal: SIZE.margin },
-  aboveButton: { paddingBottom: FLOATING_BUTTON_ROOM },
 });
