@@ -1,12 +1,11 @@
 import type { Href } from 'expo-router';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { LabelSheet } from '@/components/labels/LabelSheet';
+import { LabelSheet, ModeSheet } from '@/components/later';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Sheet } from '@/components/sheets/Sheet';
 import { LockedNotice } from '@/components/tags/LockedNotice';
-import { ModeSheet } from '@/components/tags/ModeSheet';
 import { t } from '@/locales';
 import { selectContact } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';

@@ -1,8 +1,8 @@
 import type { Tag } from '@qr-tag/core/model';
 import { useState } from 'react';
+import { LabelSheet } from '@/components/later';
 import { Row } from '@/components/rows/Row';
 import { t } from '@/locales';
-import { LabelSheet } from './LabelSheet';
 
 export function LabelRow({ tag }: { tag: Tag }) {
   const [open, setOpen] = useState(false);

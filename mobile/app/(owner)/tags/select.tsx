@@ -1,6 +1,6 @@
 import { MODES } from '@qr-tag/core/model';
 import { useLocalSearchParams } from 'expo-router';
-import { TagSelection } from '@/components/selection/TagSelection';
+import { TagSelection } from '@/components/later';
 import { WithContact } from '@/components/tags/WithContact';
 
 export default function TagSelectionScreen() {
