@@ -67,7 +67,7 @@ function ColumnHeads({ current }: { current: Mode }) {
           maxFontSizeMultiplier={1}
           style={styles.cell}
         >
-          {t(`editor.grid.column.${mode}`)}
+          {t(`tags.mode.${mode}`)}
         </Text>
       ))}
     </View>

@@ -11,6 +11,7 @@ import { CHANNEL_ICONS } from '@/constants/items';
 import { SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 import { currentLanguage, t } from '@/locales';
+import { fillInOrder } from '@/locales/mixed-directions';
 import { displayContact } from '@/utils/tag-form';
 
 /** A picture of the finder page. It is given only what a finder may learn. */
@@ -46,7 +47,7 @@ export function FinderPreview({ page }: { page: FinderPage }) {
           {lost.message ? <Text color="onNotice">{lost.message}</Text> : null}
           {lost.reward ? (
             <Text variant="strong" color="onNotice">
-              {words.reward} {lost.reward}
+              {fillInOrder(`${words.reward} %{reward}`, lost)}
             </Text>
           ) : null}
         </View>

@@ -31,11 +31,6 @@ export const editor = {
   },
   grid: {
     title: 'من يرى ماذا',
-    column: {
-      normal: 'عادي',
-      traveling: 'سفر',
-      lost: 'مفقود',
-    },
     cell: 'إظهار %{channel} في وضع «%{mode}»',
     lockedReason: 'الهاتف والعنوان مخفيان دائمًا أثناء السفر، لأن منزلك خالٍ.',
     privateOn: 'وضع الخصوصية مفعّل، لذا لا يظهر أي من هذه البيانات.',

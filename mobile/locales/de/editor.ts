@@ -33,11 +33,6 @@ export const editor = {
   },
   grid: {
     title: 'Wer sieht was',
-    column: {
-      normal: 'Normal',
-      traveling: 'Auf Reisen',
-      lost: 'Verloren',
-    },
     cell: '%{channel} im Modus „%{mode}“ zeigen',
     lockedReason:
       'Auf Reisen sind Telefon und Adresse immer verborgen, weil Ihr Zuhause leer steht.',

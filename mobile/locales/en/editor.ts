@@ -31,8 +31,6 @@ export const editor = {
   },
   grid: {
     title: 'Who sees what',
-    /** A column is about eight letters wide. */
-    column: { normal: 'Normal', traveling: 'Traveling', lost: 'Lost' },
     cell: 'Show %{channel} when %{mode}',
     lockedReason: 'Phone and address are always hidden while Traveling, since your home is empty.',
     privateOn: 'Private Mode is on, so none of these show.',

@@ -33,11 +33,6 @@ export const editor = {
   },
   grid: {
     title: 'Quién ve qué',
-    column: {
-      normal: 'Normal',
-      traveling: 'De viaje',
-      lost: 'Perdido',
-    },
     cell: 'Mostrar %{channel} en modo %{mode}',
     lockedReason:
       'De viaje, el teléfono y la dirección siempre están ocultos, porque tu casa está vacía.',

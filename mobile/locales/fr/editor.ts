@@ -33,11 +33,6 @@ export const editor = {
   },
   grid: {
     title: 'Qui voit quoi',
-    column: {
-      normal: 'Normal',
-      traveling: 'En voyage',
-      lost: 'Perdu',
-    },
     cell: '%{channel}\u00a0: afficher en mode %{mode}',
     lockedReason:
       'En voyage, le téléphone et l’adresse sont toujours masqués, car votre domicile est vide.',

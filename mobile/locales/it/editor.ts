@@ -33,11 +33,6 @@ export const editor = {
   },
   grid: {
     title: 'Chi vede cosa',
-    column: {
-      normal: 'Normale',
-      traveling: 'In viaggio',
-      lost: 'Smarrito',
-    },
     cell: 'Mostra %{channel} in modalità %{mode}',
     lockedReason:
       'In viaggio telefono e indirizzo sono sempre nascosti, perché la tua casa è vuota.',

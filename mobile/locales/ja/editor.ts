@@ -32,11 +32,6 @@ export const editor = {
   },
   grid: {
     title: '表示する連絡先',
-    column: {
-      normal: '通常',
-      traveling: '旅行中',
-      lost: '紛失中',
-    },
     cell: '「%{mode}」のとき%{channel}を表示',
     lockedReason: '家が留守になるため、旅行中は電話番号と住所を常に非表示にします。',
     privateOn: 'プライベートモードがオンのため、どれも表示されません。',

@@ -31,11 +31,6 @@ export const editor = {
   },
   grid: {
     title: '표시할 연락처',
-    column: {
-      normal: '일반',
-      traveling: '여행 중',
-      lost: '분실',
-    },
     cell: '%{mode} 모드에서 %{channel} 표시',
     lockedReason: '집이 비어 있으므로 여행 중에는 전화번호와 주소가 항상 숨겨집니다.',
     privateOn: '비공개 모드가 켜져 있어 아무것도 표시되지 않습니다.',

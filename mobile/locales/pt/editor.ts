@@ -33,11 +33,6 @@ export const editor = {
   },
   grid: {
     title: 'Quem vê o quê',
-    column: {
-      normal: 'Normal',
-      traveling: 'Em viagem',
-      lost: 'Perdido',
-    },
     cell: 'Mostrar %{channel} no modo %{mode}',
     lockedReason:
       'Em viagem, o telefone e o endereço ficam sempre ocultos, porque a sua casa está vazia.',

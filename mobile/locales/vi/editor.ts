@@ -31,11 +31,6 @@ export const editor = {
   },
   grid: {
     title: 'Ai thấy gì',
-    column: {
-      normal: 'Bình thường',
-      traveling: 'Đi xa',
-      lost: 'Thất lạc',
-    },
     cell: 'Hiện %{channel} ở chế độ %{mode}',
     lockedReason: 'Khi Đi xa, số điện thoại và địa chỉ luôn ẩn vì nhà bạn đang vắng người.',
     privateOn: 'Chế độ riêng tư đang bật nên không mục nào ở đây được hiện.',

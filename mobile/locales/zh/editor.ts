@@ -31,11 +31,6 @@ export const editor = {
   },
   grid: {
     title: '显示哪些信息',
-    column: {
-      normal: '日常',
-      traveling: '旅行中',
-      lost: '已丢失',
-    },
     cell: '在“%{mode}”模式下显示%{channel}',
     lockedReason: '旅行中家里没人，因此电话和地址始终隐藏。',
     privateOn: '隐私模式已开启，这些都不会显示。',
