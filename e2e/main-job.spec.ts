@@ -39,11 +39,11 @@ for (const hostName of ['localhost', LAN_HOST]) {
       await expect(finderPage.getByText('Thank you, I am coming')).toBeVisible();
 
       await server.stop();
-      await expect(page.getByText('Reconnecting…')).toBeVisible();
+      await expect(page.getByText('Reconnecting…', { exact: true })).toBeVisible();
       await server.start();
       await send(finderPage, 'I am at desk 4');
       await expect(bubble(page, 'Finder', 'I am at desk 4')).toBeVisible({ timeout: 30_000 });
-      await expect(page.getByText('Reconnecting…')).toBeHidden();
+      await expect(page.getByText('Reconnecting…', { exact: true })).toBeHidden();
 
       await Promise.all([page.reload(), finderPage.reload()]);
       for (const text of ['Found it at gate 12', 'Thank you, I am coming', 'I am at desk 4']) {

@@ -28,10 +28,9 @@ const newReplies = ({ messages, seen }: Transcript): Message[] =>
       sender === 'owner' && (seq > seen.finder || newOnArrival.some((each) => each.id === id)),
   );
 
-/** The server takes the replies that it drew as seen, so the finder is led through them all. */
+/** The server takes the replies that it drew as seen, but those out of view still need the marker. */
 export function beginReading(drawn: Transcript): void {
   newOnArrival = newReplies(drawn);
-  elementOf(newOnArrival[0])?.scrollIntoView();
 }
 
 export function unseenReplies(thread: Thread): Message[] {
