@@ -8,6 +8,7 @@ import { localPush } from '@/services/push/local-push';
 import { systemNotifications } from '@/services/push/system-notifications';
 import type { AlertEvent } from '@/services/push/types';
 import { startLiveUpdates } from '@/services/realtime/live-updates';
+import { selectUser } from '@/store/account';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectToken } from '@/store/session';
 import { pathOfAlert } from '@/utils/alerts';
@@ -16,6 +17,7 @@ import { pathOfAlert } from '@/utils/alerts';
 export function LiveUpdates(): null {
   const store = useAppStore();
   const token = useAppSelector(selectToken);
+  const ownerId = useAppSelector(selectUser)?.id;
   const billing = useBilling();
   const pathname = usePathname();
   const isUncovered = useIsFrontWindow();
@@ -33,11 +35,10 @@ export function LiveUpdates(): null {
   // A failed read leaves the plan as it was last known.
   useEffect(() => void billing.getPlan().catch(() => {}), [billing]);
   // Alerts name the owner's tags, so they leave with the owner.
+  useEffect(() => (ownerId ? alertQueue.clear : undefined), [ownerId]);
   useEffect(
     () => () => {
-      if (selectToken(store.getState())) return;
-      alertQueue.clear();
-      void systemNotifications.dismissAll();
+      if (!selectToken(store.getState())) void systemNotifications.dismissAll();
     },
     [store],
   );
