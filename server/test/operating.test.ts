@@ -1,32 +1,33 @@
 import { DAY, MINUTE } from '@qr-tag/core/limits';
+import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { sqliteFile } from '../src/db/sqlite/open';
 import { finderClient } from './support/clients';
 import { inParallel } from './support/counting';
-import { runBuiltServer } from './support/running';
+import { runSql } from './support/postgres';
+import { runBuiltServer, scratchFolder } from './support/running';
 import { startServerProcess } from './support/server-process';
-import { startTestServer, useTestServer } from './support/test-server';
+import { engineSettings, onPostgres, startTestServer, useTestServer } from './support/test-server';
 
 test('a database of a newer release is refused and left as it is', async () => {
-  const server = await startTestServer();
-  onTestFinished(() => server.stop());
+  const env = { ...(await engineSettings()), DATA_DIR: scratchFolder() };
+  const server = await startTestServer(env);
   await server.ownerWithTag();
-  const { db, settings } = server.services;
-  await db
-    .insertInto('kysely_migration')
-    .values({ name: '999-future', timestamp: '2999' })
-    .execute();
+  const future = { name: '999-future', timestamp: '2999' };
+  await server.services.db.insertInto('kysely_migration').values(future).execute();
   const before = await server.dump();
+  await server.stop();
 
-  const { dataDir, databaseUrl, sessionSecret } = settings;
-  const older = startServerProcess({
-    DATA_DIR: dataDir,
-    DATABASE_URL: databaseUrl ?? '',
-    SESSION_SECRET: sessionSecret ?? '',
-  });
-  await expect(older.then((started) => started.dispose())).rejects.toThrow(
+  await expect(startServerProcess(env).then((started) => started.dispose())).rejects.toThrow(
     /^Cannot start.\nThe database was written by a newer release/,
   );
-  expect(await server.dump()).toEqual(before);
+  const file = onPostgres ? null : new Sqlite(sqliteFile(env.DATA_DIR));
+  onTestFinished(() => void file?.close());
+  for (const [table, rows] of Object.entries(before)) {
+    const all = `select * from "${table}"`;
+    const after = file ? file.prepare(all).all() : await runSql(env.DATABASE_URL, all);
+    expect(after.map(Object.values).join()).toBe(rows.map(Object.values).join());
+  }
 });
 
 test('the server warns when PUBLIC_URL is not the one that tags were made under', async () => {
@@ -49,8 +50,9 @@ describe('the sweep', () => {
   test('removes links, counters and logins once they expire, and no sooner', async () => {
     const { tag } = await server.ownerWithTag();
     await server.stranger().post('/auth/email-link', { email: 'unused@example.com' });
-    await server.finder(tag).startChat();
-    // More counters than the sweep takes at a time.
+    const finder = server.finder(tag);
+    await finder.scan();
+    await (await finder.startChat()).say('Hello');
     for (let batch = 0; batch < 12; batch++) {
       await inParallel(50, () => server.stranger().get('/t/00000000'));
     }

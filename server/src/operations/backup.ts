@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sqliteFile } from '../db/sqlite/open';
 import { StartupError } from '../errors';
@@ -26,7 +26,12 @@ export async function restore({ databaseUrl, dataDir }: Settings, file: string):
     throw new StartupError(`${dataDir} already holds a database. Restore into a new DATA_DIR.`);
   }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  await copySqlite(new Sqlite(file, { readonly: true }), database);
+  const source = new Sqlite(file, { readonly: true });
+  // SQLite reads the missing end of a page as zeros, which can pass its own check.
+  if (statSync(file).size % Number(source.pragma('page_size', { simple: true })) !== 0) {
+    throw new StartupError(`${file} is cut short.`);
+  }
+  await copySqlite(source, database);
 }
 
 async function copySqlite(source: Sqlite.Database, file: string): Promise<void> {
