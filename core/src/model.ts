@@ -35,7 +35,7 @@ export interface Plan {
   planSource: 'none' | Product;
   trialEndsAt: string | null;
   /** When a subscription's next period begins, and with it a changed plan's first. */
-  renewsAt?: string | null;
+  renewsAt: string | null;
   /** When a cancelled subscription runs out. */
   planEndsAt: string | null;
   trialAvailable: boolean;
@@ -53,7 +53,7 @@ export interface User extends Plan {
   emailAlerts: boolean;
   /** The last mail to `email` was refused, or given up. */
   mailFailing: boolean;
-  /** A lapse switched Private Mode off, and the owner has not dismissed the notice. */
+  /** A lapse locked tags or ended Private Mode, and the owner has not dismissed the notice. */
   lapseNotice: boolean;
   createdAt: string;
 }
