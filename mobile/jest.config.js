@@ -31,6 +31,8 @@ function phoneProject(platform) {
     transform: { ...preset.transform, '\\.mjs$': preset.transform[scripts] },
     transformIgnorePatterns: [
       `/node_modules/(?!${PUBLISHED_AS_MODULES.join('|')})`,
+      // React's renderer is the largest file by far, and is plain JavaScript already.
+      '/Renderer/implementations/',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],

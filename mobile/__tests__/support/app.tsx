@@ -10,6 +10,10 @@ import { finderClient, httpClient, ownerClient } from '../../../server/test/supp
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Compiling the app can take minutes, which must not count against the first test's waits.
+const routes = getMockContext('./app');
+routes.keys().forEach(routes);
+
 const appStateListeners = new Set<(state) => void>();
 
 beforeEach(() => {
@@ -53,6 +57,6 @@ export const finderOf = (tag) => finderClient(SERVER_URL, tag.shortCode);
 
 /** Starts the whole app at a path. `renderRouter` would fake the timers, which a real server needs. */
 export function launch(path = '/') {
-  const { unmount } = render(<ExpoRoot context={getMockContext('./app')} location={path} />);
+  const { unmount } = render(<ExpoRoot context={routes} location={path} />);
   return { unmount, getPathname: () => routerStore.getRouteInfo().pathname };
 }
