@@ -5,13 +5,34 @@ import { suggestedMessage, suggestedName } from '@qr-tag/core/suggestions';
 import { MESSAGES } from '@qr-tag/core/suggestions/messages';
 import { NAMES } from '@qr-tag/core/suggestions/names';
 import { randomUUID } from 'node:crypto';
-import { button, LISBON } from '../owner/steps';
+import { linksIn } from '../../server/test/support/mailbox';
+import { button, inDatabase, LISBON } from '../owner/steps';
 import { decodeQr, expect, expectAccessible, test } from '../support/fixtures';
 import { foreignWordFinder, wordsOn } from './foreign-words';
 import { tableOf } from './tables';
 
 const [en, ja] = [tableOf('en'), tableOf('ja')];
 const row = (page: Page, name: string) => page.getByRole('button', { name });
+
+const latinIn = foreignWordFinder({}, {});
+
+/** Mails about messages wait for up to a minute, so this brings their time forward. */
+async function mailedLink(server, mailbox, to: string, path: string): Promise<string> {
+  const link = () =>
+    mailbox
+      .sentTo(to)
+      .flatMap(linksIn)
+      .find((one) => one.includes(path));
+  await expect(() => {
+    inDatabase(server, (db) =>
+      db.exec(
+        `update tags set heldUntil = 1 where heldUntil is not null; update outbox set dueAt = 1 where attempts = 0`,
+      ),
+    );
+    expect(link()).toBeDefined();
+  }).toPass();
+  return link();
+}
 
 const OWNERS = [
   ['vi', 'vi-VN'],
@@ -22,6 +43,7 @@ for (const [language, locale] of OWNERS) {
   test(`an owner in ${locale} gets a bag back from a Japanese finder, with no English`, async ({
     newBrowser,
     mailbox,
+    server,
   }) => {
     test.slow();
     const words = tableOf(language);
@@ -83,20 +105,19 @@ for (const [language, locale] of OWNERS) {
     await finder.locator('#place').fill('第3ターミナル');
     await finder.locator('#place').press('Enter');
 
-    const chatLink = () =>
-      /http\S+\/app\/chats\/\S+/.exec(
-        mailbox
-          .sentTo(email)
-          .map(({ text }) => text)
-          .join(' '),
-      )?.[0];
-    await expect.poll(chatLink, { timeout: 60_000 }).toBeDefined();
-    await page.goto(chatLink());
+    const finderEmail = `${randomUUID()}@example.jp`;
+    await finder.getByPlaceholder('name@example.com').fill(finderEmail);
+    await finder.getByPlaceholder('name@example.com').press('Enter');
+    await expect(finder.getByText(finderEmail)).toBeVisible();
+    await finder.goto('about:blank');
+
+    await page.goto(await mailedLink(server, mailbox, email, '/app/chats/'));
     await see(words.conversation.placeKinds.airport);
     await expectAccessible(page);
     await button(page, words.conversation.quickReplies.onMyWay).click();
+    await finder.goto(await mailedLink(server, mailbox, finderEmail, '/t/'));
     await expect(finder.getByText(ja.conversation.quickReplies.onMyWay)).toBeVisible();
-    expect(foreignWordFinder({}, {})(await wordsOn(finder))).toEqual([]);
+    expect(latinIn(await wordsOn(finder))).toEqual([]);
     await button(page, words.chats.recovered.action).click();
     await see(words.chats.recovered.title);
     await button(page, words.chats.recovered.confirm).click();
@@ -111,8 +132,12 @@ for (const [language, locale] of OWNERS) {
       await page.goto(`/app${screen}`);
       await see(text);
     }
-    const mails = mailbox.mails.filter(({ to }) => to === email);
-    expect(foreignIn(mails.map(({ subject, text }) => `${subject} ${text}`).join(' '))).toEqual([]);
+    const mailTo = (address: string) =>
+      mailbox.mails
+        .flatMap(({ to, subject, text }) => (to === address ? [subject, text] : []))
+        .join(' ');
+    expect(foreignIn(mailTo(email))).toEqual([]);
+    expect(latinIn(mailTo(finderEmail))).toEqual([]);
   });
 }
 
