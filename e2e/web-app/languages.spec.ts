@@ -116,6 +116,7 @@ for (const [language, locale] of OWNERS) {
     await expectAccessible(page);
     await button(page, words.conversation.quickReplies.onMyWay).click();
     await finder.goto(await mailedLink(server, mailbox, finderEmail, '/t/'));
+    await finder.getByRole('main').getByRole('button').click();
     await expect(finder.getByText(ja.conversation.quickReplies.onMyWay)).toBeVisible();
     expect(latinIn(await wordsOn(finder))).toEqual([]);
     await button(page, words.chats.recovered.action).click();

@@ -6,8 +6,8 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { HEADERS_MARK, WORKER_FILE } from '../../server/src/owner-app/offline';
-import { ROOT, runExpo } from '../run';
-import { languagesThatNeed } from './app-files';
+import { ROOT, runExpo, runNode } from '../run';
+import { checkFirstLoad, languagesThatNeed } from './app-files';
 import { writeFonts } from './app-fonts';
 
 const gzip = promisify(zlib.gzip);
@@ -54,6 +54,7 @@ async function writeServiceWorker(directory: string, page: string): Promise<void
 }
 
 export async function exportApp(directory: string): Promise<void> {
+  await runNode(['--import', 'tsx', 'scripts/build/translations.ts']);
   await runExpo(['export', '--platform', 'web', '--output-dir', directory], {
     // The web build talks to the server that serves it, whatever a phone build is set to.
     env: { EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1', NODE_ENV: 'production' },
@@ -61,5 +62,5 @@ export async function exportApp(directory: string): Promise<void> {
   await writeServiceWorker(directory, await completePage(directory));
   const files = await glob('**/*.{html,js,css,woff2,ico}', { cwd: directory });
   const sizes = files.map(async (file) => [file, await precompress(path.join(directory, file))]);
-  await Promise.all(sizes);
+  checkFirstLoad(Object.fromEntries(await Promise.all(sizes)));
 }
