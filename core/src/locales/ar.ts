@@ -3,8 +3,6 @@ import { conversation } from './ar/conversation';
 import { errors } from './ar/errors';
 import { household } from './ar/household';
 import { notices } from './ar/notices';
-import { page } from './ar/page';
-import { suggestions } from './ar/suggestions';
 import { validation } from './ar/validation';
 
 export const ar = {
@@ -13,7 +11,5 @@ export const ar = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

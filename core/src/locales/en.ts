@@ -3,8 +3,6 @@ import { conversation } from './en/conversation';
 import { errors } from './en/errors';
 import { household } from './en/household';
 import { notices } from './en/notices';
-import { page } from './en/page';
-import { suggestions } from './en/suggestions';
 import { validation } from './en/validation';
 
 export const en = {
@@ -13,7 +11,5 @@ export const en = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

@@ -3,8 +3,6 @@ import { conversation } from './es/conversation';
 import { errors } from './es/errors';
 import { household } from './es/household';
 import { notices } from './es/notices';
-import { page } from './es/page';
-import { suggestions } from './es/suggestions';
 import { validation } from './es/validation';
 
 export const es = {
@@ -13,7 +11,5 @@ export const es = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

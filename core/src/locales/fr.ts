@@ -3,8 +3,6 @@ import { conversation } from './fr/conversation';
 import { errors } from './fr/errors';
 import { household } from './fr/household';
 import { notices } from './fr/notices';
-import { page } from './fr/page';
-import { suggestions } from './fr/suggestions';
 import { validation } from './fr/validation';
 
 export const fr = {
@@ -13,7 +11,5 @@ export const fr = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

@@ -3,8 +3,6 @@ import { conversation } from './it/conversation';
 import { errors } from './it/errors';
 import { household } from './it/household';
 import { notices } from './it/notices';
-import { page } from './it/page';
-import { suggestions } from './it/suggestions';
 import { validation } from './it/validation';
 
 export const it = {
@@ -13,7 +11,5 @@ export const it = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

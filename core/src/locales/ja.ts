@@ -3,8 +3,6 @@ import { conversation } from './ja/conversation';
 import { errors } from './ja/errors';
 import { household } from './ja/household';
 import { notices } from './ja/notices';
-import { page } from './ja/page';
-import { suggestions } from './ja/suggestions';
 import { validation } from './ja/validation';
 
 export const ja = {
@@ -13,7 +11,5 @@ export const ja = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

@@ -3,8 +3,6 @@ import { conversation } from './ko/conversation';
 import { errors } from './ko/errors';
 import { household } from './ko/household';
 import { notices } from './ko/notices';
-import { page } from './ko/page';
-import { suggestions } from './ko/suggestions';
 import { validation } from './ko/validation';
 
 export const ko = {
@@ -13,7 +11,5 @@ export const ko = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

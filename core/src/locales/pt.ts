@@ -3,8 +3,6 @@ import { conversation } from './pt/conversation';
 import { errors } from './pt/errors';
 import { household } from './pt/household';
 import { notices } from './pt/notices';
-import { page } from './pt/page';
-import { suggestions } from './pt/suggestions';
 import { validation } from './pt/validation';
 
 export const pt = {
@@ -13,7 +11,5 @@ export const pt = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

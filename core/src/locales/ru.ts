@@ -3,8 +3,6 @@ import { conversation } from './ru/conversation';
 import { errors } from './ru/errors';
 import { household } from './ru/household';
 import { notices } from './ru/notices';
-import { page } from './ru/page';
-import { suggestions } from './ru/suggestions';
 import { validation } from './ru/validation';
 
 export const ru = {
@@ -13,7 +11,5 @@ export const ru = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

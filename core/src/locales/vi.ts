@@ -3,8 +3,6 @@ import { conversation } from './vi/conversation';
 import { errors } from './vi/errors';
 import { household } from './vi/household';
 import { notices } from './vi/notices';
-import { page } from './vi/page';
-import { suggestions } from './vi/suggestions';
 import { validation } from './vi/validation';
 
 export const vi = {
@@ -13,7 +11,5 @@ export const vi = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };

@@ -3,8 +3,6 @@ import { conversation } from './zh/conversation';
 import { errors } from './zh/errors';
 import { household } from './zh/household';
 import { notices } from './zh/notices';
-import { page } from './zh/page';
-import { suggestions } from './zh/suggestions';
 import { validation } from './zh/validation';
 
 export const zh = {
@@ -13,7 +11,5 @@ export const zh = {
   errors,
   household,
   notices,
-  page,
-  suggestions,
   validation,
 };
