@@ -23,6 +23,7 @@ test('the alias and email alerts are saved, and a refused alias stays in its fie
 
   const emailAlerts = page.getByRole('switch', { name: 'Email alerts' });
   await emailAlerts.click();
+  await button(page, 'Turn off').click();
   await expect(emailAlerts).not.toBeChecked();
   expect((await owner.get('/me')).body).toMatchObject({ alias: 'Zoë 🧳', emailAlerts: false });
 });
