@@ -113,6 +113,12 @@ test('deleting the account needs a sign-in within 10 minutes, and a refresh is n
   expect((await server.finder(tag).scan()).status).toBe(404);
 });
 
+test('a clock that is stepped back does not keep a sign-in fresh', async () => {
+  const owner = await server.signIn();
+  await server.advance(-HOUR);
+  expect((await owner.delete('/me')).status).toBe(403);
+});
+
 test('a device that repeats a deletion learns whether the account is gone', async () => {
   const { laptop, phone } = await twoDevices();
   await phone.post('/auth/sign-out');

@@ -8,6 +8,7 @@ import { findUser, toUser } from '../account/users';
 import type { Transaction } from '../db/database';
 import type { Row } from '../db/tables';
 import { refusal, signedOut } from '../errors';
+import { waitLeft } from '../limits/waits';
 import { newId } from '../secrets';
 import type { Services } from '../services';
 
@@ -60,7 +61,7 @@ export async function authenticateOwner(services: Services, token: string): Prom
     await findUser(services.db, payload.sub);
     throw signedOut();
   }
-  if (now - login.lastUsedAt >= LAST_USE_STEP) {
+  if (waitLeft(login.lastUsedAt, LAST_USE_STEP, now) === 0) {
     // Nothing waits for this, since owners can still read while the database takes no writes.
     updateLogin(services, payload.sid, { lastUsedAt: now }).catch((error) =>
       services.log.failure('Noting a last use', error),
@@ -70,7 +71,8 @@ export async function authenticateOwner(services: Services, token: string): Prom
   return { ownerId, loginId: payload.sid, signedInAt, expiresAt: payload.exp * SECOND };
 }
 
-export const isFresh = (signedInAt: number, now: number): boolean => now - signedInAt < FRESH_FOR;
+export const isFresh = (signedInAt: number, now: number): boolean =>
+  waitLeft(signedInAt, FRESH_FOR, now) > 0;
 
 /** For what someone who only holds a signed-in device must not be able to do. */
 export function demandFreshSignIn(services: Services, { signedInAt }: Login): void {
