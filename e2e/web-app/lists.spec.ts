@@ -30,7 +30,7 @@ test('a long chat keeps its place behind another screen, and a reply goes to its
   fillChat(server, finder.id, 120);
   await gotoLive(page, `/app/chats/${finder.id}`);
   await button(page, 'Chat options').click();
-  await button(page, 'View tag').click();
+  await button(page, /^View tag/).click();
   await expect(button(page, 'Edit')).toBeVisible();
   await finder.say('Still there?');
   await button(page, 'Back').click();

@@ -1,17 +1,21 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useImperativeHandle, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { followEnd } from './follow-end.web';
+import type { Following } from './follow-end.web';
 import { RECYCLING, ROW } from './recycling.web';
 import type { ThreadListProps } from './types';
 
 export function ThreadList<Item>({ ref, ...props }: ThreadListProps<Item>) {
   const { renderRow, nearLatest, onAtLatest } = props;
-  const { height } = useWindowDimensions();
   const list = useRef<LegendListRef>(null);
-  useImperativeHandle(ref, () => ({
-    showLatest: () => void list.current?.scrollToEnd({ animated: false }),
-  }));
+  const following = useRef<Following>(null);
+  useEffect(() => {
+    const scroller: Element = list.current!.getScrollableNode();
+    following.current = followEnd(scroller, nearLatest, onAtLatest);
+    return following.current.stop;
+  }, [nearLatest, onAtLatest]);
+  useImperativeHandle(ref, () => ({ showLatest: () => following.current?.resume() }));
   return (
     <LegendList
       {...RECYCLING}
@@ -27,14 +31,9 @@ export function ThreadList<Item>({ ref, ...props }: ThreadListProps<Item>) {
       extraData={renderRow}
       estimatedItemSize={60}
       initialScrollAtEnd
-      maintainScrollAtEnd
-      maintainScrollAtEndThreshold={nearLatest / height}
       maintainVisibleContentPosition
       onStartReached={props.onNearLast}
       onStartReachedThreshold={1.5}
-      onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
-        onAtLatest(contentSize.height - contentOffset.y - layoutMeasurement.height < nearLatest)
-      }
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
     />
