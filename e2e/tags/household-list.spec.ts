@@ -2,7 +2,6 @@ import { finderClient } from '../../server/test/support/clients';
 import { createHousehold } from '../../server/test/support/household';
 import { button, expectAccessibleInBothSchemes } from '../owner/steps';
 import { expect, test } from '../support/fixtures';
-import { tapsAreTaken } from '../support/taps';
 
 const cards = (page) => page.getByTestId('tag-card');
 const search = (page) => page.getByLabel('Search by name or code');
@@ -27,12 +26,13 @@ for (const pointer of ['finger', 'mouse']) {
     });
     const page = await openApp();
     await expect(cards(page).first()).toContainText('Cabin bag');
-    await tapsAreTaken(page);
     const devtools = await page.context().newCDPSession(page);
     const touch = (type, touchPoints) =>
       devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await page.mouse.move(150, 300);
-    await (pointer === 'mouse' ? page.mouse.down() : touch('touchStart', [{ x: 150, y: 300 }]));
+    // Hovering waits until the card lies still and takes taps.
+    await cards(page).first().hover();
+    const { y } = await cards(page).first().boundingBox();
+    await (pointer === 'mouse' ? page.mouse.down() : touch('touchStart', [{ x: 150, y: y + 100 }]));
 
     await (await finderClient(server.url, tags[0].shortCode).startChat()).say('Found it');
     await expect(button(page, 'Chats, 1 unread')).toBeAttached();
@@ -58,6 +58,7 @@ test('a banner that appears does not push a card from under the pointer', async 
   await expect(page.getByText(/^Offline. These are your tags/)).toBeAttached();
   expect(await top()).toBe(before);
   await page.mouse.move(2, 300);
+  await page.mouse.up();
   await expect.poll(top).toBeGreaterThan(before);
 });
 

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import type { PointerEvent, ScrollViewProps, ViewProps } from 'react-native';
 
 /** Long enough for a flick to slow down, and for the finger to come back for the next one. */
@@ -27,7 +28,12 @@ export function useHeldUnderFinger<Value>(latest: Value): Held<Value> {
     clearTimeout(settling.current);
     settling.current = setTimeout(() => setHeld(null), SETTLES_IN);
   }
-  const isMouse = ({ nativeEvent }: PointerEvent): boolean => nativeEvent.pointerType === 'mouse';
+  /** Unlike a touch, a mouse reports its release to whatever it is over by then. */
+  function holdForMouse({ nativeEvent: { pointerType, button } }: PointerEvent): void {
+    if (Platform.OS !== 'web' || pointerType !== 'mouse' || button !== 0) return;
+    hold();
+    window.addEventListener('pointerup', release, { once: true, capture: true });
+  }
 
   return {
     value: held ? held.value : latest,
@@ -36,9 +42,7 @@ export function useHeldUnderFinger<Value>(latest: Value): Held<Value> {
       onTouchStart: hold,
       onTouchEnd: release,
       onTouchCancel: release,
-      onPointerDown: (event) => isMouse(event) && hold(),
-      onPointerUp: (event) => isMouse(event) && release(),
-      onPointerLeave: (event) => isMouse(event) && release(),
+      onPointerDown: holdForMouse,
     },
     dragProps: { onScrollBeginDrag: hold, onScrollEndDrag: release },
   };
