@@ -57,7 +57,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'QR Luggage Tag',
   slug: 'qr-luggage-tag',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'qrluggagetag',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

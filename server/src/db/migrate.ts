@@ -5,18 +5,18 @@ import type { Engine, Executor } from './database';
 import { firstRelease } from './migrations/001-first-release';
 import { deletionAndScans } from './migrations/002-deletion-and-scans';
 import { edits } from './migrations/003-edits';
-import { outbox } from './migrations/005-outbox';
-import { account } from './migrations/007-account';
 import { returns } from './migrations/004-returns';
+import { outbox } from './migrations/005-outbox';
+import { account } from './migrations/006-account';
 
 /** A released migration is never edited or renamed; add another. */
 const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-deletion-and-scans': deletionAndScans,
   '003-edits': edits,
-  '005-outbox': outbox,
-  '007-account': account,
   '004-returns': returns,
+  '005-outbox': outbox,
+  '006-account': account,
 };
 
 export async function migrate(database: Executor, engine: Engine): Promise<void> {
