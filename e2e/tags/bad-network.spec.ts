@@ -3,6 +3,7 @@ import {
   loseNextAnswer,
   muteSocket,
   PHONE,
+  PHONE_SHOWN,
   screens,
   stallNextSave,
   storedContact,
@@ -117,6 +118,27 @@ test('a save that ends after its screen was left stays out of the way', async ({
   settle('deliver');
   await expect(app.text(/^Saved/)).toBeVisible();
   await expect(page).toHaveURL(/settings$/);
+});
+
+test('a slow answer does not hide what another device has shown since', async ({
+  page,
+  openApp,
+  owner,
+}) => {
+  const tag = await owner.createTag({ contact: { phone: PHONE } });
+  const app = screens(await openApp());
+  await app.openEditor();
+  await page.route(`**/tags/${tag.id}`, async (route) => {
+    if (route.request().method() !== 'PATCH') return route.fallback();
+    const response = await route.fetch();
+    await owner.editTag(tag.id, { visibility: { normal: ['phone'] } });
+    // Tag detail, hidden under the editor, hears of it before the answer comes.
+    await expect(page.getByText('Call', { exact: true })).toBeAttached();
+    await route.fulfill({ response });
+  });
+  await app.field('Item name').fill('Red suitcase');
+  await app.save();
+  await expect(app.preview).toContainText(PHONE_SHOWN);
 });
 
 for (const where of ['here', 'elsewhere']) {
