@@ -10,6 +10,7 @@ import {
   openChat,
   privateLink,
   say,
+  seenByFinder,
   storedBodies,
   switchLanguage,
   write,
@@ -26,6 +27,7 @@ test.describe('over plain HTTP, where a page is no secure context', () => {
     await draft(page).fill('Desk 4');
     await button(page, 'Check for replies').click();
     await expect(bubbles(page).last()).toHaveText('Can you wait?');
+    await expect.poll(() => seenByFinder(owner, chatId)).toBe(2);
     await button(page, 'I can wait here').click();
     await expect(bubbles(page).last()).toHaveText('I can wait here');
     await page.reload();

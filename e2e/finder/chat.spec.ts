@@ -11,6 +11,7 @@ import {
   openChat,
   say,
   setHidden,
+  seenByFinder,
   storedBodies,
   write,
 } from './steps';
@@ -45,14 +46,13 @@ test('a waiting reply shows on the tag page and in the title', async ({ page, ow
   await expect(bubbles(page).last()).toHaveText('Where are you?');
   await expect(page).toHaveTitle('Found something?');
 
-  const seenByFinder = async () => (await owner.get(`/chats/${chatId}/messages`)).body.seen.finder;
   await setHidden(page, true);
   await owner.say(chatId, 'Hello?');
   await expect(page).toHaveTitle('(1) The owner replied');
-  await expect.poll(seenByFinder).toBe(2);
+  await expect.poll(() => seenByFinder(owner, chatId)).toBe(2);
   await setHidden(page, false);
   await expect(page).toHaveTitle('Found something?');
-  await expect.poll(seenByFinder).toBe(3);
+  await expect.poll(() => seenByFinder(owner, chatId)).toBe(3);
 });
 
 test('each side reads quick replies in its own language', async ({ newBrowser, owner }) => {

@@ -10,6 +10,7 @@ import {
   openChat,
   privateLink,
   say,
+  seenByFinder,
   storedBodies,
   switchLanguage,
   write,
@@ -79,16 +80,15 @@ test('a reply below the view gets a marker, moves nothing and is not yet seen', 
   const first = page.getByText('Found it at gate 12');
   await first.scrollIntoViewIfNeeded();
   const before = await first.boundingBox();
-  const seenByFinder = async () => (await owner.get(`/chats/${chatId}/messages`)).body.seen.finder;
 
   await owner.say(chatId, 'Which desk?');
   await expect(button(page, 'The owner replied')).toBeInViewport();
   expect(Math.abs((await first.boundingBox()).y - before.y)).toBeLessThan(1.5);
-  expect(await seenByFinder()).toBe(0);
+  expect(await seenByFinder(owner, chatId)).toBe(0);
   await button(page, 'The owner replied').click();
   await expect(page.getByText('Which desk?')).toBeInViewport();
   await expect(button(page, 'The owner replied')).toHaveCount(0);
-  await expect.poll(seenByFinder).toBe(3);
+  await expect.poll(() => seenByFinder(owner, chatId)).toBe(3);
 });
 
 test('the marker leads to the first of many replies that came while away', async ({

@@ -72,3 +72,6 @@ export async function switchLanguage(page: Page, name: string) {
   await page.locator('footer summary').click();
   await page.locator('nav').getByText(name).click();
 }
+
+export const seenByFinder = async (owner, chatId: string) =>
+  (await owner.get(`/chats/${chatId}/messages`)).body.seen.finder;

@@ -8,6 +8,7 @@ import { html } from './html';
 import type { Html } from './html';
 import { iconSheet } from './icons';
 import { WORDS } from './languages';
+import { tagPath } from './paths';
 import type { Scene } from './scene';
 import { CODE_FORM_ID } from './templates/notices';
 import { icon } from './templates/parts';
@@ -51,10 +52,20 @@ export function opening(language: Language, manifest: Manifest, kind: PageKind):
   return `<!doctype html><html lang="${language}" dir="${direction}"><head>${head.markup}<style>${manifest.style}</style>`;
 }
 
+/** With no script to tell what is on screen, replies count as seen once their page is drawn. */
+function seenReport({ code, step, chat, transcript }: Scene): string {
+  const last = step === 'chat' && chat?.unread && transcript?.messages.at(-1);
+  if (!last) return '';
+  const source = `${tagPath(code)}/seen?seq=${last.seq}`;
+  return html`<noscript><img hidden alt="" src="${source}" /></noscript>`.markup;
+}
+
 export function middle({ title, screen, scene }: Content): string {
   // With no < in it, nothing in the data can end its element.
   const data = scene && JSON.stringify(scene).replace(/</g, '\\u003c');
-  const handover = data ? `<script id="scene" type="application/json">${data}</script>` : '';
+  const handover = scene
+    ? `<script id="scene" type="application/json">${data}</script>${seenReport(scene)}`
+    : '';
   return `${html`<title>${title}</title>`.markup}</head><body>${screen.markup}${handover}`;
 }
 

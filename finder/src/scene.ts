@@ -45,6 +45,8 @@ export interface Scene extends TagState {
   transcript: Transcript | null;
   typed: Typed;
   complaints: Complaints;
+  /** Set by a server that prints its mail and sends none. */
+  mailNote?: string;
 }
 
 /** What only the script knows of a chat. */

@@ -7,7 +7,7 @@ import { tagScreen, titleOf } from './templates/tag';
 export function tagContent(
   words: Words,
   code: string,
-  state: TagState,
+  state: TagState & Pick<Scene, 'mailNote'>,
   complaints: Complaints = {},
 ): Content {
   const scene: Scene = { code, ...state, step: 'tag', transcript: null, typed: {}, complaints };

@@ -1,7 +1,8 @@
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { MINUTE } from '@qr-tag/core/limits';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { unavailable } from '../src/errors';
+import { ownerClient } from './support/clients';
 import { useTestServer } from './support/test-server';
 
 const server = useTestServer();
@@ -111,7 +112,11 @@ test('reading the state or the chat counts no scan, and names nothing of the own
   const { text } = await finder.get(`/t/${tag.shortCode}/chat`, PAGE);
   expect(text).toContain('Hello');
   for (const secret of [owner.user.id, owner.email, tag.id]) expect(text).not.toContain(secret);
-  expect((await finder.get(`/t/${tag.shortCode}/state`)).body.chat.unread).toBe(0);
+  const unread = async () => (await finder.get(`/t/${tag.shortCode}/state`)).body.chat.unread;
+  // A tab that is restored in the background loads the chat too.
+  expect(await unread()).toBe(1);
+  await finder.get(`/t/${tag.shortCode}/seen?seq=9`);
+  expect(await unread()).toBe(0);
   expect(await owner.scans(tag.id)).toEqual([]);
 });
 
@@ -140,4 +145,21 @@ test('with the database down, the page says so and does not call the tag inactiv
   expect(status).toBe(503);
   expect(text).toContain('El servicio no está disponible.');
   expect(text).toContain(`href="/t/${tag.shortCode}"`);
+});
+
+describe('with no SMTP server', () => {
+  const local = useTestServer({ SMTP_URL: '' });
+
+  test('a finder is told that no email will come', async () => {
+    await local.stranger().post('/auth/email-link', { email: 'ana@example.com' });
+    const [, token] = /#token=(\S+)/.exec(local.printed.join());
+    const signedIn = (await local.stranger().post('/auth/verify', { token })).body;
+    const tag = await ownerClient(local.url, signedIn.token).createTag();
+    const finder = local.finder(tag);
+    await (await finder.startChat()).say('Hello');
+    const { text } = await finder.get(`/t/${tag.shortCode}/chat`, PAGE);
+    expect(/<section id="leaving".*?<\/section>/s.exec(text)[0]).toContain(
+      'not set up to send email',
+    );
+  });
 });

@@ -6,13 +6,7 @@ import { stepPath, tagPath } from '../paths';
 import type { Complaints, Scene, Step, Typed } from '../scene';
 import { follow } from './follow';
 import { copyPrivateLink, find, paint, showDraft, whileBusy } from './paint';
-import {
-  beginReading,
-  keepingPlace,
-  noteRepliesInView,
-  showFirstUnseen,
-  unseenReplies,
-} from './reading';
+import { keepingPlace, noteRepliesInView, showFirstUnseen, unseenReplies } from './reading';
 import { load, save } from './saved';
 import { currentScreen, linkSecret } from './screen';
 import type { Tab } from './screen';
@@ -130,7 +124,6 @@ export function openPage(words: Words, first: Scene): Page {
   // A posted form leaves an address that a reload would post to again.
   else if (location.pathname !== tagPath(code)) history.replaceState(step, '', address());
   render();
-  if (first.transcript) beginReading(first.transcript);
 
   return {
     actions: {

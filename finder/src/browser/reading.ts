@@ -1,7 +1,6 @@
 /** Where the finder is in the messages, and which replies have been in front of them. */
 import type { Thread } from '@qr-tag/core/chat/thread';
 import type { Message } from '@qr-tag/core/model';
-import type { Transcript } from '../scene';
 import { elementIdOf } from '../templates/messages';
 import { find } from './paint';
 
@@ -9,7 +8,6 @@ import { find } from './paint';
 const ONE_LINE = 32;
 
 const beenOnScreen = new Set<string>();
-let newOnArrival: Message[] = [];
 
 const boxOf = (element: Element): DOMRect => element.getBoundingClientRect();
 const elementOf = (message?: Message): HTMLElement | null | undefined =>
@@ -22,19 +20,11 @@ function isInView(element?: Element | null): boolean {
   return top + ONE_LINE < view.bottom && bottom - ONE_LINE > view.top;
 }
 
-const newReplies = ({ messages, seen }: Transcript): Message[] =>
-  messages.filter(
-    ({ id, sender, seq }) =>
-      sender === 'owner' && (seq > seen.finder || newOnArrival.some((each) => each.id === id)),
-  );
-
-/** The server takes the replies that it drew as seen, but those out of view still need the marker. */
-export function beginReading(drawn: Transcript): void {
-  newOnArrival = newReplies(drawn);
-}
-
 export function unseenReplies(thread: Thread): Message[] {
-  return newReplies(thread.state()).filter(({ id }) => !beenOnScreen.has(id));
+  const { messages, seen } = thread.state();
+  return messages.filter(
+    ({ id, sender, seq }) => sender === 'owner' && seq > seen.finder && !beenOnScreen.has(id),
+  );
 }
 
 /** True when a reply has come into view for the first time. */

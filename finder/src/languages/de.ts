@@ -80,6 +80,8 @@ export const de: OwnWords = {
     slip: 'In diesem Code steckt ein Tippfehler.',
     wrongAddress: 'Unter dieser Adresse gibt es keine Seite.',
     forOwners: 'Eigener Anhänger? Anmelden',
+    sendsNoMail:
+      'Dieser Server kann noch keine E-Mails senden. Bewahren Sie deshalb auch den privaten Link auf.',
     stopQuestion: 'E-Mails zu diesem Chat abbestellen?',
     stopped: 'Die E-Mails sind abbestellt, und Ihre Adresse ist gelöscht.',
     mailLinkInvalid: 'Dieser Link funktioniert nicht mehr.',

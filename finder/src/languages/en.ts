@@ -79,6 +79,7 @@ export const en = {
     slip: 'That code looks mistyped.',
     wrongAddress: 'There is no page at this address.',
     forOwners: 'Own a tag? Sign in',
+    sendsNoMail: 'This server is not set up to send email yet, so keep the private link too.',
     stopQuestion: 'Stop the emails about this chat?',
     stopped: 'The emails have stopped, and your address is erased.',
     mailLinkInvalid: 'This link no longer works.',

@@ -80,6 +80,8 @@ export const es: OwnWords = {
     slip: 'Ese código tiene una errata.',
     wrongAddress: 'No hay ninguna página en esta dirección.',
     forOwners: '¿Tienes una etiqueta? Inicia sesión',
+    sendsNoMail:
+      'Este servidor aún no puede enviar correos, así que guarda también el enlace privado.',
     stopQuestion: '¿Dejar de recibir correos de este chat?',
     stopped: 'Ya no recibirás correos y tu dirección se ha borrado.',
     mailLinkInvalid: 'Este enlace ya no funciona.',

@@ -80,6 +80,8 @@ export const fr: OwnWords = {
     slip: 'Ce code contient une faute de frappe.',
     wrongAddress: 'Il n’y a pas de page à cette adresse.',
     forOwners: 'Vous avez une étiquette\u00a0? Connectez-vous',
+    sendsNoMail:
+      'Ce serveur ne peut pas encore envoyer d’e-mails. Gardez donc aussi le lien privé.',
     stopQuestion: 'Arrêter les e-mails de cette discussion\u00a0?',
     stopped: 'Les e-mails sont arrêtés et votre adresse est effacée.',
     mailLinkInvalid: 'Ce lien ne fonctionne plus.',

@@ -79,6 +79,8 @@ export const it: OwnWords = {
     slip: 'In questo codice c’è un refuso.',
     wrongAddress: 'Non c’è nessuna pagina a questo indirizzo.',
     forOwners: 'Hai un’etichetta? Accedi',
+    sendsNoMail:
+      'Questo server non può ancora inviare email, quindi conserva anche il link privato.',
     stopQuestion: 'Interrompere le email di questa chat?',
     stopped: 'Le email sono interrotte e il tuo indirizzo è stato cancellato.',
     mailLinkInvalid: 'Questo link non funziona più.',

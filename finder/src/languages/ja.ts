@@ -80,6 +80,7 @@ export const ja: OwnWords = {
     slip: 'コードに入力ミスがあるようです。',
     wrongAddress: 'このアドレスにページはありません。',
     forOwners: 'タグをお持ちの方はログイン',
+    sendsNoMail: 'このサーバーはまだメールを送信できません。専用リンクも保存してください。',
     stopQuestion: 'このチャットのメールを停止しますか？',
     stopped: 'メールを停止し、アドレスを削除しました。',
     mailLinkInvalid: 'このリンクはもう使えません。',

@@ -78,6 +78,7 @@ export const ko: OwnWords = {
     slip: '코드에 오타가 있습니다.',
     wrongAddress: '이 주소에는 페이지가 없습니다.',
     forOwners: '태그 주인이신가요? 로그인',
+    sendsNoMail: '이 서버는 아직 이메일을 보낼 수 없으니 비공개 링크도 보관해 주세요.',
     stopQuestion: '이 채팅의 이메일을 중지할까요?',
     stopped: '이메일이 중지되었고 주소가 삭제되었습니다.',
     mailLinkInvalid: '이 링크는 더 이상 사용할 수 없습니다.',

@@ -79,6 +79,7 @@ export const pt: OwnWords = {
     slip: 'Esse código tem um erro de digitação.',
     wrongAddress: 'Não há nenhuma página neste endereço.',
     forOwners: 'Tem uma etiqueta? Entrar',
+    sendsNoMail: 'Este servidor ainda não envia e-mails, por isso guarde também o link privado.',
     stopQuestion: 'Parar os e-mails desta conversa?',
     stopped: 'Os e-mails pararam e o seu endereço foi apagado.',
     mailLinkInvalid: 'Este link já não funciona.',

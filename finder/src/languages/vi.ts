@@ -79,6 +79,7 @@ export const vi: OwnWords = {
     slip: 'Mã này bị gõ nhầm.',
     wrongAddress: 'Không có trang nào ở địa chỉ này.',
     forOwners: 'Bạn có thẻ? Đăng nhập',
+    sendsNoMail: 'Máy chủ này chưa gửi được email, vì vậy hãy giữ cả liên kết riêng.',
     stopQuestion: 'Ngừng gửi email về cuộc trò chuyện này?',
     stopped: 'Đã ngừng gửi email và xóa địa chỉ của bạn.',
     mailLinkInvalid: 'Liên kết này không còn hoạt động.',

@@ -78,6 +78,7 @@ export const zh: OwnWords = {
     slip: '此代码有输入错误。',
     wrongAddress: '此网址没有页面。',
     forOwners: '有自己的标签？登录',
+    sendsNoMail: '此服务器暂时无法发送邮件，请同时保存私密链接。',
     stopQuestion: '停止此对话的邮件通知？',
     stopped: '邮件通知已停止，您的邮箱已删除。',
     mailLinkInvalid: '此链接已失效。',

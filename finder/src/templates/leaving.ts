@@ -57,7 +57,7 @@ export function leavingCard(words: Words, scene: ChatScene): Html {
   return html`<section id="leaving" class="rows">
     <h2>${title}</h2>
     ${replyEmail ? given : [html`<div class="muted">${offer}</div>`, emailForm(words, scene)]}
-    ${privateLink(words, scene)}
+    ${scene.mailNote}${privateLink(words, scene)}
   </section>`;
 }
 

@@ -4,7 +4,9 @@ import { failureComplaint } from '@qr-tag/finder/complaints';
 import { chatPath } from '@qr-tag/finder/paths';
 import type { Step } from '@qr-tag/finder/scene';
 import type { FastifyInstance } from 'fastify';
-import { parse } from '../http/input';
+import { markSeen } from '../chats/messages';
+import { finderOf } from '../chats/participants';
+import { parameter, parse } from '../http/input';
 import { codeOf, isMisspelt, JSON_ROUTE, redirect, rememberLanguage } from './context';
 import type { FinderSite } from './context';
 import { emailFormRoute, mailLinkRoutes } from './email-routes';
@@ -44,6 +46,14 @@ export function chatRoutes(app: FastifyInstance, site: FinderSite): void {
       const action = failureComplaint(wordsFor(request), refused.problem, 'tooManyChats');
       return sendChat(site, reply, visit, { complaints: { action }, refused });
     }
+  });
+
+  // A page that runs no script asks for this as an image.
+  app.get('/t/:shortCode/seen', JSON_ROUTE, async (request, reply) => {
+    const { chat } = await openVisit(services, request, codeOf(request));
+    const seq = Number(parameter(request, 'seq', /^\d{1,9}$/));
+    if (chat) await markSeen(services, finderOf(chat), chat.id, seq);
+    return reply.code(204).send();
   });
 
   app.post('/t/:shortCode/resume', JSON_ROUTE, async (request, reply) => {

@@ -1,17 +1,16 @@
 /** Gathers what a tag's page and its chat show. */
 import { randomUUID } from 'node:crypto';
 import type { Language } from '@qr-tag/core/languages';
+import { WORDS } from '@qr-tag/finder/languages';
 import { DAY, HOUR, MINUTE } from '@qr-tag/core/limits';
 import type { Complaints, Scene, TagState } from '@qr-tag/finder/scene';
 import { tagContent } from '@qr-tag/finder/tag-content';
 import { chatScreen } from '@qr-tag/finder/templates/chat';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { noteLanguage } from '../chats/language';
-import { listMessages, markSeen } from '../chats/messages';
-import { finderOf } from '../chats/participants';
+import { listMessages } from '../chats/messages';
 import type { Refusal } from '../errors';
 import { parameter } from '../http/input';
-import { isPersonLooking } from '../scans/robots';
 import type { Services } from '../services';
 import { pageAsRead } from '../tags/as-read';
 import type { FinderSite } from './context';
@@ -39,6 +38,9 @@ export function tagState(
   return stateIn(services, visit, chosenLanguage(request));
 }
 
+const mailNote = ({ settings }: Services, language: Language): string | undefined =>
+  settings.smtpUrl ? undefined : WORDS[language].served.sendsNoMail;
+
 /** What a posted form leaves on the page that answers it. */
 export interface Aftermath extends Partial<Pick<Scene, 'step' | 'typed'>> {
   complaints?: Complaints;
@@ -55,7 +57,8 @@ export async function sendTagPage(
   if (visit.chat) await noteLanguage(services, visit.chat, language);
   const state = await stateIn(services, visit, language);
   const code = visit.tag.shortCode;
-  return sendPage(reply, (words) => tagContent(words, code, state, complaints), refused);
+  const shown = { ...state, mailNote: mailNote(services, language) };
+  return sendPage(reply, (words) => tagContent(words, code, shown, complaints), refused);
 }
 
 /** The server does not know the finder's time zone, so it says how long ago. */
@@ -87,20 +90,18 @@ export async function sendChat(
   const before = Number(parameter(request, 'before', /^\d{1,9}$/)) || 'latest';
   const { messages, seen } = await listMessages(services.db, row, { before });
   const chat = await toHeldChat(services, row);
-  const showsLatest = step === 'chat' && before === 'latest';
-  if (
-    chat.unread > 0 &&
-    showsLatest &&
-    (request.method === 'POST' || isPersonLooking(request.raw))
-  ) {
-    chat.unread = 0;
-    await markSeen(services, finderOf(row), row.id, row.lastSeq).catch((error: unknown) =>
-      services.log.failure('Marking replies as seen', error),
-    );
-  }
   const page = pageAsRead(tag.page, language);
   const transcript = { messages, seen };
-  const scene = { code: tag.shortCode, page, chat, step, transcript, typed, complaints };
+  const scene = {
+    code: tag.shortCode,
+    page,
+    chat,
+    step,
+    transcript,
+    typed,
+    complaints,
+    mailNote: mailNote(services, language),
+  };
   const drawn = {
     ...scene,
     origin: services.settings.publicUrl,

@@ -17,7 +17,7 @@ export function pageSender(manifest: Manifest, publicUrl: string): SendPage {
     "default-src 'none'",
     "script-src 'self'",
     `style-src 'sha256-${hash('sha256', manifest.style, 'base64')}'`,
-    'img-src data:',
+    "img-src 'self' data:",
     // Safari before 15.4 does not count the page's own socket as 'self'.
     `connect-src 'self' ${publicUrl.replace(/^http/, 'ws')}`,
     "form-action 'self'",

@@ -141,6 +141,7 @@ export const ROUTES: Record<string, Route> = {
   'GET /t/:shortCode': { access: 'open', query: ['lang'] },
   'GET /t/:shortCode/state': { access: 'open' },
   'GET /t/:shortCode/chat': { access: 'open', query: ['before', 'lang'] },
+  'GET /t/:shortCode/seen': { access: 'open', query: ['seq'] },
   'POST /t/:shortCode/chat': { access: 'open' },
   'POST /t/:shortCode/resume': {
     access: 'chatLink',
