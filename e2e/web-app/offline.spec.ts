@@ -104,7 +104,7 @@ withOwnCopy(
     await setVisibility(page, 'hidden');
     await setVisibility(page, 'visible');
     await button(page, 'Back').click();
-await expect(page.getByRole('heading', { name: 'My tags' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'My tags' })).toBeVisible();
     expect(await release(), 'no reload while something was being typed').toBe(1);
 
     await setVisibility(page, 'hidden');

@@ -22,10 +22,10 @@ export function sweepChats(services: Services): Promise<boolean> {
       .execute();
 
     const abandoned = // Its token may be the browser's only way back to its other chats.
-    some
-      .where('lastSeq', '=', sql.lit(0))
-      .where('createdAt', '<=', now - KEEP_EMPTY_FOR)
-      .where('status', '=', 'open').where(sql<boolean>`not exists (select 1 from chats other
+      some
+        .where('lastSeq', '=', sql.lit(0))
+        .where('createdAt', '<=', now - KEEP_EMPTY_FOR)
+        .where('status', '=', 'open').where(sql<boolean>`not exists (select 1 from chats other
         where other."firstChatId" = chats."firstChatId" and other.id <> chats.id)`);
     const removed = await tx
       .deleteFrom('chats')
