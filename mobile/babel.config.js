@@ -4,6 +4,10 @@ module.exports = {
   overrides: [
     { test: (file) => file?.includes('node_modules') === false, plugins: ['react-compiler'] },
   ],
-  // This bundles only the Paper components that the app uses.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // This bundles only the Paper components that the app uses.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest has no `import()`, which loads a language.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -45,6 +45,8 @@ function nextLiveSocket(page: Page) {
 }
 
 export async function gotoLive(page: Page, url: string) {
+  // Or a socket of the page before could be taken for this one's.
+  await page.goto('about:blank');
   await Promise.all([nextLiveSocket(page), page.goto(url)]);
 }
 
