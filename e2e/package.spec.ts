@@ -1,8 +1,10 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { upgradeFirstRelease } from './support/first-release';
 import { test as base, decodeQr, expect } from './support/fixtures';
 import { installPackage } from './support/install-package';
+import { signInPage } from './support/sign-in';
 import { startSite } from './support/site';
 
 const test = base.extend<{ installed: string }>({
@@ -23,11 +25,11 @@ const test = base.extend<{ installed: string }>({
   },
 });
 
-test('the installed package runs the main job outside the checkout, without Expo', async ({
+test('the installed package upgrades a data folder and runs the main job, without Expo', async ({
   installed,
-  owner,
+  server,
+  mailbox,
   page,
-  openApp,
   newBrowser,
 }) => {
   const toolchain = ['expo', 'metro', 'react-native', 'typescript', 'esbuild'];
@@ -35,17 +37,19 @@ test('the installed package runs the main job outside the checkout, without Expo
   const failedFiles: string[] = [];
   page.on('response', (answer) => answer.status() >= 400 && failedFiles.push(answer.url()));
 
-  await openApp();
+  const { owner, tag: printedBefore } = await upgradeFirstRelease(server);
+  await signInPage(page, server, mailbox, owner.email);
+  await expect(page.getByText(printedBefore.name, { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'New tag' }).click();
-  await page.getByLabel(/Item name/).fill('Blue suitcase');
+  await page.getByLabel(/Item name/).fill('Red holdall');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('img', { name: 'QR code for Blue suitcase' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'QR code for Red holdall' })).toBeVisible();
   const [tag] = (await owner.get('/tags')).body.tags;
   expect((await owner.get(`/tags/${tag.id}/qr.pdf`)).text).toMatch(/^%PDF/);
 
   const finder = await newBrowser({ address: '95.92.143.1' });
   await finder.goto(await decodeQr((await owner.get(`/tags/${tag.id}/qr.png`)).bytes));
-  await expect(page.getByText('Lisbon', { exact: true })).toBeVisible();
+  await expect(page.getByText('Near Lisbon', { exact: true })).toBeVisible();
   await finder.getByText('Message the owner').click();
   await finder.getByRole('textbox', { name: 'Message' }).fill('Found it at gate 12');
   await finder.getByRole('button', { name: 'Send', exact: true }).click();
@@ -56,4 +60,7 @@ test('the installed package runs the main job outside the checkout, without Expo
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(finder.getByText('On my way')).toBeVisible();
   expect(failedFiles).toEqual([]);
+
+  await finder.goto(printedBefore.url);
+  await expect(finder.getByText('Please call 🧳')).toBeVisible();
 });

@@ -3,15 +3,11 @@ import type { Page } from '@playwright/test';
 import { LANGUAGES } from '@qr-tag/core/languages';
 import { SHARED_TEXTS } from '@qr-tag/core/locales/all';
 import { WORDS } from '@qr-tag/finder/languages';
-import { copyFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { sqliteFile } from '../server/src/db/sqlite/open';
 import { linksIn } from '../server/test/support/mailbox';
 import { bubble, button, inDatabase, LISBON } from './owner/steps';
+import { upgradeFirstRelease } from './support/first-release';
 import { expect, test } from './support/fixtures';
 import { signInPage } from './support/sign-in';
-
-const FORMAT_1 = join(import.meta.dirname, '../server/test/fixtures/format-1.sqlite');
 
 async function newlyLostTag(server) {
   const owner = await server.signIn();
@@ -19,14 +15,11 @@ async function newlyLostTag(server) {
 }
 
 async function tagLostBeforeTheUpgrade(server, mailbox) {
-  await server.stop();
-  copyFileSync(FORMAT_1, sqliteFile(server.env.DATA_DIR));
-  await server.start();
+  const upgraded = await upgradeFirstRelease(server);
   // This alert was waiting in the old database.
   const hasCity = ({ text }) => text.includes("Your tag 'Blue suitcase' was scanned in Lisbon");
   await expect.poll(() => mailbox.sentTo('owner@example.com').some(hasCity)).toBe(true);
-  const owner = await server.signIn('owner@example.com');
-  return { owner, tag: (await owner.get('/tags')).body.tags.find(({ mode }) => mode === 'lost') };
+  return upgraded;
 }
 
 /** Ends the server's waits early, since their lengths are tested with a clock of the test's own. */
