@@ -29,20 +29,28 @@ test('a long chat keeps its place behind another screen, and a reply goes to its
   const finder = await chatAbout(server, await owner.createTag());
   fillChat(server, finder.id, 120);
   await gotoLive(page, `/app/chats/${finder.id}`);
-  await button(page, 'Chat options').click();
-  await button(page, /^View tag/).click();
-  await expect(button(page, 'Edit')).toBeVisible();
-  await finder.say('Still there?');
-  await button(page, 'Back').click();
+  async function visitTagWhileFinderSays(text: string) {
+    await button(page, 'Chat options').click();
+    await button(page, /^View tag/).click();
+    await expect(button(page, 'Edit')).toBeVisible();
+    await finder.say(text);
+    await button(page, 'Back').click();
+    await tapsAreTaken(page);
+  }
+  await visitTagWhileFinderSays('Still there?');
   await expect(bubble(page, 'Finder', 'Still there?')).toBeInViewport();
 
-  await tapsAreTaken(page);
   await page.getByRole('log').hover();
   await page.mouse.wheel(0, -1500);
   await expect(button(page, 'Go to the latest message')).toBeVisible();
+  await expect(bubble(page, 'Finder', 'Message 98')).toBeInViewport();
+  await visitTagWhileFinderSays('Hello?');
+  await expect(bubble(page, 'Finder', 'Message 98')).toBeInViewport();
+  await expect(button(page, 'Go to new messages')).toBeVisible();
+
   await send(page, 'I am');
   await expect(bubble(page, 'You', 'I am')).toBeInViewport({ ratio: 0.9 });
-  await expect(button(page, 'Go to the latest message')).toBeHidden();
+  await expect(button(page, /^Go to/)).toBeHidden();
 });
 
 test('the tag list keeps its place behind a tag', async ({ owner, openApp }) => {

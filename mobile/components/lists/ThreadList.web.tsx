@@ -30,7 +30,8 @@ export function ThreadList<Item>({ ref, ...props }: ThreadListProps<Item>) {
       )}
       extraData={renderRow}
       estimatedItemSize={60}
-      initialScrollAtEnd
+      // `initialScrollAtEnd` would go back to the end whenever an alert makes the list shorter.
+      initialScrollIndex={Math.max(0, props.items.length - 1)}
       maintainVisibleContentPosition
       onStartReached={props.onNearLast}
       onStartReachedThreshold={1.5}
