@@ -17,6 +17,7 @@
       }
       body {
         overflow: hidden;
+        word-break: auto-phrase;
         background: #f2f2f7;
       }
       #root {

@@ -60,6 +60,8 @@ body {
     Roboto,
     sans-serif;
   overflow-wrap: break-word;
+  /* Japanese lines then break between phrases. */
+  word-break: auto-phrase;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
 }

@@ -103,7 +103,7 @@
 
 .card span {
   display: inline-block;
-  width: 50%;
+  min-width: 50%;
   padding-top: 8px;
   padding-inline-end: 8px;
   vertical-align: top;

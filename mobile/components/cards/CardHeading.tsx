@@ -46,7 +46,7 @@ export function CardHeading({ name, itemType, mode, lines }: CardHeadingProps) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   // On a narrow card a long badge goes below, rather than squeeze the name.
-  names: { flexGrow: 1, flexBasis: 96 },
+  names: { flexGrow: 1, flexBasis: 106 },
   namesBelow: { flexGrow: 1, flexBasis: '70%' },
   white: { color: ON_CARD.white },
 });
