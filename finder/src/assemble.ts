@@ -13,9 +13,11 @@ const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
 const LONGEST_STORED = 1200;
 // A flush ends on a whole byte and leaves the stream open for another block.
 const UNFINISHED = { finishFlush: constants.Z_SYNC_FLUSH };
+/** For a few kilobytes, most of zlib's time would go to setting up tables made for megabytes. */
+const QUICKLY = { ...UNFINISHED, level: 1, windowBits: 12, memLevel: 4, chunkSize: 2048 };
 
 function blocksOf(bytes: Buffer): Buffer[] {
-  if (bytes.length > LONGEST_STORED) return [deflateRawSync(bytes, UNFINISHED)];
+  if (bytes.length > LONGEST_STORED) return [deflateRawSync(bytes, QUICKLY)];
   const header = Buffer.allocUnsafe(5);
   header[0] = 0;
   header.writeUInt16LE(bytes.length, 1);

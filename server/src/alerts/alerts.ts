@@ -3,8 +3,10 @@ import { say } from '@qr-tag/core/locales/all';
 import { phrase } from '@qr-tag/core/locales/phrase';
 import type { Phrase } from '@qr-tag/core/locales/phrase';
 import type { Alert } from '@qr-tag/core/model';
+import { sql } from 'kysely';
 import { batchedWrite } from '../db/batches';
 import type { Transaction } from '../db/database';
+import { tableOf } from '../db/lists';
 import type { Flag } from '../db/tables';
 import { isDue, waitLeft } from '../limits/waits';
 import { enqueue, remove, toQueued } from '../mail/queue';
@@ -131,12 +133,14 @@ const deleteAlert = batchedWrite(
   async (_: Services, tx, alerts: { id: string; recipient: string }[]) => {
     const emails = await tx
       .selectFrom('outbox')
-      .selectAll()
-      .where((eb) => eb.or(alerts.map((alert) => eb.and({ ...alert, kind: 'alert' }))))
+      .innerJoin('tags', 'tags.id', 'tagId')
+      .select(['outbox.id', 'tags.id as tagId', 'unseenMails'])
+      .where(sql`(outbox.id, recipient)`, 'in', tableOf(alerts, { id: 'text', recipient: 'text' }))
+      .where('kind', '=', 'alert')
       .execute();
     await markTagsSeen(
       tx,
-      emails.flatMap(({ tagId }) => tagId ?? []),
+      emails.flatMap(({ tagId, unseenMails }) => (unseenMails > 0 ? tagId : [])),
     );
     await remove(tx, emails);
     return alerts.map(() => undefined);

@@ -7,7 +7,7 @@ import { queueReplyEmails } from '../alerts/finder-replies';
 import type { Executor, Transaction } from '../db/database';
 import { toIso } from '../db/tables';
 import type { Row } from '../db/tables';
-import { updateEach } from '../db/update-each';
+import { updateEach } from '../db/write-each';
 import { Refusal } from '../errors';
 import { PAGE_SIZE } from '../http/paging';
 import type { Services } from '../services';

@@ -5,7 +5,7 @@
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 
-export type ColumnTypes<Item, Column extends keyof Item> = {
+export type ColumnTypes<Item, Column extends keyof Item = keyof Item> = {
   [Name in Column]: Item[Name] extends number | null ? 'bigint' : 'text';
 };
 
@@ -15,16 +15,15 @@ export function tableOf<Item, Column extends keyof Item & string>(
 ): RawBuilder<Pick<Item, Column>> {
   const names = Object.keys(types) as Column[];
   const columns = names.map(
-    (name, index) =>
-      sql`cast(value ->> ${sql.lit(index)} as ${sql.raw(types[name])}) as ${sql.id(name)}`,
+    (name, index) => `cast(value ->> ${index} as ${types[name]}) as "${name}"`,
   );
   // Both engines have this function, but PostgreSQL's takes only an object.
   const rows = JSON.stringify({ ...items.map((item) => names.map((name) => item[name])) });
-  return sql`(select ${sql.join(columns)} from jsonb_each(${rows}))`;
+  return sql`(select ${sql.raw(columns.join())} from jsonb_each(${rows}))`;
 }
 
 /** For the right side of `in`. */
 export function listOf(texts: string[]): RawBuilder<string> {
-  const keys = JSON.stringify(Object.fromEntries(texts.map((text) => [text, 0])));
-  return sql`(select key from jsonb_each(${keys}))`;
+  const items = texts.map((text) => ({ text }));
+  return tableOf(items, { text: 'text' }).$castTo();
 }

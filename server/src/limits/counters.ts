@@ -1,6 +1,7 @@
 import type { Executor, Transaction } from '../db/database';
 import { tableOf } from '../db/lists';
 import type { Row } from '../db/tables';
+import { insertEach } from '../db/write-each';
 import { waitLeft } from './waits';
 
 export interface Counter {
@@ -11,6 +12,8 @@ export interface Counter {
 
 /** A counter's state. */
 export type Tally = Row<'counters'>;
+
+const COUNTER = { scope: 'text', key: 'text' } as const;
 
 const unused = ({ scope, key }: Counter): Tally => ({ scope, key, count: 0, expiresAt: 0 });
 
@@ -23,7 +26,7 @@ export async function readTallies(
   const tallies = new Map(counters.map((counter) => [nameOf(counter), unused(counter)]));
   if (counters.length > 0) {
     const stored = await on
-      .selectFrom(tableOf(counters, { scope: 'text', key: 'text' }).as('asked'))
+      .selectFrom(tableOf(counters, COUNTER).as('asked'))
       .innerJoin('counters', (join) =>
         join.onRef('counters.scope', '=', 'asked.scope').onRef('counters.key', '=', 'asked.key'),
       )
@@ -35,9 +38,7 @@ export async function readTallies(
 }
 
 export async function saveTallies(tx: Transaction, tallies: Tally[]): Promise<void> {
-  await tx
-    .insertInto('counters')
-    .values(tallies)
+  await insertEach(tx, 'counters', { ...COUNTER, count: 'bigint', expiresAt: 'bigint' }, tallies)
     .onConflict((conflict) =>
       conflict.columns(['scope', 'key']).doUpdateSet(({ ref }) => ({
         count: ref('excluded.count'),

@@ -1,9 +1,11 @@
 /** The outbox's rows: how they are added, claimed by one server, and put off or removed. */
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@qr-tag/core/limits';
-import type { Insertable } from 'kysely';
+import type { Insertable, RawBuilder } from 'kysely';
 import type { Executor, Transaction } from '../db/database';
+import { listOf } from '../db/lists';
 import type { Row, Tables } from '../db/tables';
+import { insertEach } from '../db/write-each';
 
 export type Queued = Row<'outbox'>;
 export type NewlyQueued = Insertable<Tables['outbox']>;
@@ -13,20 +15,33 @@ export type Due = Pick<Queued, 'id' | 'recipient' | 'tagId'>;
 const CLAIM = MINUTE;
 const DUE_ROWS_READ = 100;
 
+const NEW_ROW = {
+  id: 'text',
+  kind: 'text',
+  recipient: 'text',
+  tagId: 'text',
+  userId: 'text',
+  details: 'text',
+  createdAt: 'bigint',
+  scheduledAt: 'bigint',
+  dueAt: 'bigint',
+} as const;
+
 type Reason = Pick<NewlyQueued, 'kind' | 'recipient' | 'tagId' | 'userId'> & { details: object };
 
 const dueIn = (wait: number, now: number) => ({ scheduledAt: now, dueAt: now + wait });
-const idsOf = (rows: Queued[]): string[] => rows.map(({ id }) => id);
+const idsOf = (rows: Pick<Queued, 'id'>[]): RawBuilder<string> => listOf(rows.map(({ id }) => id));
 
 export function toQueued(reason: Reason, wait: number, now: number): NewlyQueued {
   // Starting with the time keeps new rows together at the table's end.
   const id = `${now.toString(36)}-${randomUUID()}`;
+  const { kind, recipient, tagId, userId } = reason;
   const details = JSON.stringify(reason.details);
-  return { ...reason, id, details, createdAt: now, ...dueIn(wait, now) };
+  return { id, kind, recipient, tagId, userId, details, createdAt: now, ...dueIn(wait, now) };
 }
 
 export async function enqueue(tx: Transaction, rows: NewlyQueued[]): Promise<void> {
-  if (rows.length > 0) await tx.insertInto('outbox').values(rows).execute();
+  if (rows.length > 0) await insertEach(tx, 'outbox', NEW_ROW, rows).execute();
 }
 
 /** The row that has waited longest, for each of the next few recipients. */
@@ -35,7 +50,7 @@ export async function nextInLine(db: Executor, except: string[], now: number): P
     .selectFrom('outbox')
     .select(['id', 'recipient', 'tagId'])
     .where('dueAt', '<=', now)
-    .$if(except.length > 0, (query) => query.where('recipient', 'not in', except))
+    .where('recipient', 'not in', listOf(except))
     .orderBy('dueAt')
     .limit(DUE_ROWS_READ)
     .execute();
@@ -90,6 +105,6 @@ export async function postpone(
     .execute();
 }
 
-export async function remove(tx: Transaction, rows: Queued[]): Promise<void> {
+export async function remove(tx: Transaction, rows: Pick<Queued, 'id'>[]): Promise<void> {
   if (rows.length > 0) await tx.deleteFrom('outbox').where('id', 'in', idsOf(rows)).execute();
 }

@@ -4,6 +4,7 @@ import { batchedWrite } from '../db/batches';
 import type { Transaction } from '../db/database';
 import { toFlag } from '../db/tables';
 import type { Row } from '../db/tables';
+import { insertEach } from '../db/write-each';
 import type { Caller } from '../limits/address';
 import { Allowance, readTallies, saveTallies } from '../limits/counters';
 import type { Counter, Tally } from '../limits/counters';
@@ -14,6 +15,15 @@ import { toScan } from './history';
 
 export const ONE_PER_BROWSER = new Allowance({ max: 1, window: 10 * MINUTE });
 const PER_NETWORK = new Allowance({ max: 30, window: HOUR });
+
+const NEW_SCAN = {
+  tagId: 'text',
+  at: 'bigint',
+  seq: 'bigint',
+  city: 'text',
+  country: 'text',
+  again: 'bigint',
+} as const;
 
 export interface Scanner {
   caller: Caller;
@@ -86,7 +96,7 @@ async function storeScans(
   });
 
   if (scans.length > 0) {
-    await tx.insertInto('scans').values(scans).execute();
+    await insertEach(tx, 'scans', NEW_SCAN, scans).execute();
     await saveTallies(tx, [...counted]);
     await saveActivity(tx, tags.values());
     await alerts.save(tx);

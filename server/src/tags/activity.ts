@@ -2,7 +2,7 @@
 import type { Transaction } from '../db/database';
 import { listOf } from '../db/lists';
 import type { Row } from '../db/tables';
-import { updateEach } from '../db/update-each';
+import { updateEach } from '../db/write-each';
 
 const ACTIVITY = {
   scanCount: 'bigint',
