@@ -34,20 +34,25 @@ async function expectOldTokenToWork(server) {
 }
 
 // Each fixture is a database that a release wrote, beside the answers it gave. Never rewrite one.
-test.each(['format-1'])('a database in %s opens whole and takes new writes', async (format) => {
-  const fixture = join(
-    import.meta.dirname,
-    'fixtures',
-    `${format}.${onPostgres ? 'postgres' : 'sqlite'}`,
-  );
-  const then = JSON.parse(readFileSync(`${fixture}.json`, 'utf8'));
+const fixtureOf = (format: string) =>
+  join(import.meta.dirname, `fixtures/${format}.${process.env.TEST_ENGINE}`);
+
+async function openFixture(format: string) {
+  const then = JSON.parse(readFileSync(`${fixtureOf(format)}.json`, 'utf8'));
   const server = await startTestServer({
-    ...(await settingsForCopyOf(fixture)),
+    ...(await settingsForCopyOf(fixtureOf(format))),
+    ...then.settings,
     PUBLIC_URL: 'http://localhost:3000',
   });
   onTestFinished(server.stop);
   await server.advance(then.writtenAt - server.services.now());
+  return { server, then };
+}
 
+const FORMATS = ['format-1', 'format-2'];
+
+test.each(FORMATS)('a database in %s opens whole and takes new writes', async (format) => {
+  const { server, then } = await openFixture(format);
   await expectOldTokenToWork(server);
   const owner = await server.signIn(then.email);
   for (const [path, answer] of Object.entries(then.answers)) {
@@ -61,8 +66,7 @@ test.each(['format-1'])('a database in %s opens whole and takes new writes', asy
 });
 
 test("a format-1 chat gains its scan's city, and a block reaches the browser's later chat", async () => {
-  const fixture = join(import.meta.dirname, `fixtures/format-1.${process.env.TEST_ENGINE}`);
-  const settings = await settingsForCopyOf(fixture);
+  const settings = await settingsForCopyOf(fixtureOf('format-1'));
   const addLaterChat = `insert into chats
     select 'later', "tagId", "ownerId", 3, 'hash', id, 'open', null, 0, 0, 0, 0, 1, 1
     from chats where status = 'blocked'`;
@@ -75,4 +79,21 @@ test("a format-1 chat gains its scan's city, and a block reaches the browser's l
     { status: 'blocked', city: null },
     { status: 'blocked', id: 'later' },
   ]);
+});
+
+test("a format-2 finder's cookies and mailed links still work, and waiting mail leaves", async () => {
+  const { server, then } = await openFixture('format-2');
+  const { tagPath, cookie, replyPath, stopPath } = then.finder;
+  const chatWith = async (cookie) =>
+    (await server.stranger({ cookie }).get(`${tagPath}/state`)).body.chat;
+  expect(await chatWith(cookie)).toMatchObject({ ...then.chat, replyEmail: 'finder@example.org' });
+
+  const { headers } = await server.stranger().post(replyPath);
+  const mailedCookie = headers['set-cookie'].map((line) => line.split(';')[0]).join('; ');
+  expect((await chatWith(mailedCookie)).id).toBe(then.chat.id);
+  await server.stranger().post(stopPath);
+  expect((await chatWith(cookie)).replyEmail).toBeUndefined();
+
+  await server.advance(5000);
+  expect((await server.mailbox.take(then.email)).subject).toMatch(/مفاتيح.*gescannt/);
 });
