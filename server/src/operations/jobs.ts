@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@qr-tag/core/limits';
 import { releaseHeldAlerts } from '../alerts/alerts';
 import { composeAlertEmail } from '../alerts/emails';
@@ -13,10 +13,16 @@ import { composeReplyEmail } from '../reply-emails/mail';
 import type { Services } from '../services';
 import { counterSweeper, sweepSignIns } from './sweep';
 
+/**
+ * Milliseconds between the steps of a long job. SQLite works on the serving thread, and Node takes
+ * one new connection in each turn of its event loop, so a single turn would let few finders in.
+ */
+const REST = 5;
+
 interface Job {
   name: string;
   pause: number;
-  /** Answers true to run again at once. */
+  /** Answers true to run again after a short rest. */
   run(): Promise<boolean | void> | void;
 }
 
@@ -55,8 +61,7 @@ export function backgroundJobs(services: Services, sockets: Sockets): Jobs {
   let loops: Promise<void>[] = [];
 
   async function finish(job: Job): Promise<void> {
-    // SQLite answers without leaving the event loop's turn, so a long job would keep requests out.
-    while (!signal.aborted && (await job.run()) === true) await nextTurn();
+    while (!signal.aborted && (await job.run()) === true) await sleep(REST);
   }
 
   async function loop(job: Job): Promise<void> {
