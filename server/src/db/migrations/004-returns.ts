@@ -23,7 +23,8 @@ export async function returns(db: Kysely<unknown>): Promise<void> {
     db.schema
       .createIndex('messages_whereabouts')
       .on('messages')
-      .columns(['chatId', 'seq'])
+      // SQLite prefers the primary key to an index that lacks a column of the query.
+      .columns(['chatId', 'seq', 'whereabouts'])
       .where(sql.ref('whereabouts'), 'is not', null),
   ];
   for (const step of steps) await step.execute();
