@@ -16,7 +16,7 @@ export const editor = {
     lost: '메시지와 사례를 표시합니다.',
   },
   privateMode: '비공개 모드',
-  privateModeHelp: '습득자에게는 이름과 채팅 버튼만 보이고, 스캔한 도시는 기록되지 않습니다.',
+  privateModeHelp: '습득자에게는 물건 이름과 채팅 버튼만 보이고, 스캔한 도시는 기록되지 않습니다.',
   created: '태그를 만들었습니다. 한 번만 인쇄하면 수정해도 다시 인쇄할 필요가 없습니다.',
   saved: '저장했습니다. 인쇄한 QR은 그대로 쓸 수 있습니다.',
   suggestions: '추천 물건',
