@@ -15,9 +15,9 @@ import { counterSweeper, sweepSignIns } from './sweep';
 
 /**
  * Milliseconds between the steps of a long job. SQLite works on the serving thread, and Node takes
- * one new connection in each turn of its event loop, so a single turn would let few finders in.
+ * one new connection in each turn of its event loop. A rest of a few steps' length lets a crowd in.
  */
-const REST = 5;
+const REST = 15;
 
 interface Job {
   name: string;

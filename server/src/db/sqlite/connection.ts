@@ -7,6 +7,7 @@ export function connect(file: string): Sqlite.Database {
   connection.pragma('secure_delete = ON');
   connection.pragma('temp_store = MEMORY');
   connection.pragma('cache_size = -4000');
-  connection.pragma('wal_autocheckpoint = 16000');
+  // Every request waits while the log is emptied, which takes about a millisecond a megabyte.
+  connection.pragma('wal_autocheckpoint = 2000');
   return connection;
 }
