@@ -103,6 +103,16 @@ test.each([
   expect(await counters.countOf()).toBe(1);
 });
 
+test('that misuse still throws after another write has ended meanwhile', async () => {
+  const [counters, others] = [await someCounters(), await someCounters()];
+  const other = others.db.write((tx) => others.update(tx).set({ count: 2 }).execute());
+  const writing = counters.db.write(async () => {
+    await other;
+    await counters.countOf();
+  });
+  await expect(writing).rejects.toThrow('use its transaction');
+});
+
 test('an empty write ends, and its transaction then throws', async () => {
   const { db, select } = await someCounters();
   const { tx } = await db.write(async (tx) => ({ tx }));

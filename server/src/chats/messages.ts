@@ -7,13 +7,23 @@ import { queueReplyEmails } from '../alerts/finder-replies';
 import type { Executor, Transaction } from '../db/database';
 import { toIso } from '../db/tables';
 import type { Row } from '../db/tables';
-import { updateEach } from '../db/write-each';
+import { insertEach, updateEach } from '../db/write-each';
 import { Refusal } from '../errors';
 import { PAGE_SIZE } from '../http/paging';
 import type { Services } from '../services';
 import { lockChat } from './participants';
 import type { Participant } from './participants';
 
+const NEW_MESSAGE = {
+  chatId: 'text',
+  seq: 'bigint',
+  clientId: 'text',
+  sender: 'text',
+  body: 'text',
+  quickReply: 'text',
+  whereabouts: 'text',
+  sentAt: 'bigint',
+} as const;
 const LAST_MESSAGE = { lastSeq: 'bigint', lastMessageAt: 'bigint', unread: 'bigint' } as const;
 
 export class ChatEnded extends Refusal {
@@ -80,7 +90,7 @@ export async function saveMessages(
   chats: Row<'chats'>[],
   added: Row<'messages'>[],
 ): Promise<void> {
-  await tx.insertInto('messages').values(added).execute();
+  await insertEach(tx, 'messages', NEW_MESSAGE, added).execute();
   await updateEach(tx, 'chats', LAST_MESSAGE, chats);
   await queueReplyEmails(tx, chats, added);
 }

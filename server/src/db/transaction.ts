@@ -5,6 +5,7 @@ import { MAX_WAITING } from './database';
 import type { Executor, Work } from './database';
 
 const currentWrite = new AsyncLocalStorage<{ isOpen: boolean }>();
+let openWrites = 0;
 
 /** Called before joining any queue for the database, with that queue's length. */
 export function checkMayWait(waiting: number): void {
@@ -28,12 +29,15 @@ export function transact<Result>(
       if (!write.isOpen) throw new Error('The write has ended, so its event would never leave.');
       events.push(event);
     }
+    openWrites++;
     try {
       const result = await currentWrite.run(write, work, Object.assign(tx, { tell }));
       await beforeCommit?.(tx, events);
       return { result, events };
     } finally {
       write.isOpen = false;
+      // While the storage is enabled, Node 20 and 22 slow every promise in the process.
+      if (--openWrites === 0) currentWrite.disable();
     }
   });
 }

@@ -13,7 +13,7 @@ export type Due = Pick<Queued, 'id' | 'recipient' | 'tagId'>;
 
 /** A server renews its claims while it sends. If it dies, another takes over after this long. */
 const CLAIM = MINUTE;
-const DUE_ROWS_READ = 100;
+const DUE_ROWS_READ = 16;
 
 const NEW_ROW = {
   id: 'text',
