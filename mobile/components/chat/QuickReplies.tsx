@@ -7,9 +7,11 @@ import { useTapHold } from '@/hooks/useTapHold';
 import { t } from '@/locales';
 import { textOf } from './wording';
 
+type SendReply = (content: { quickReply: QuickReply }) => void;
+
 interface QuickRepliesProps {
   replies: QuickReply[];
-  onSend: (content: { quickReply: QuickReply }) => void;
+  onSend: SendReply;
 }
 
 export function QuickReplies({ replies, onSend }: QuickRepliesProps) {
@@ -33,14 +35,15 @@ export function QuickReplies({ replies, onSend }: QuickRepliesProps) {
       contentContainerStyle={styles.chips}
     >
       {replies.map((quickReply) => (
-        <Chip
-          key={quickReply}
-          label={textOf({ quickReply })}
-          onPress={() => onSend({ quickReply })}
-        />
+        <ReplyChip key={quickReply} quickReply={quickReply} onSend={onSend} />
       ))}
     </ScrollView>
   );
+}
+
+/** The compiler memoises a component, but not what a loop makes. */
+function ReplyChip({ quickReply, onSend }: { quickReply: QuickReply; onSend: SendReply }) {
+  return <Chip label={textOf({ quickReply })} onPress={() => onSend({ quickReply })} />;
 }
 
 const styles = StyleSheet.create({

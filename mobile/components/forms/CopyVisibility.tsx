@@ -28,6 +28,12 @@ function gridsInUse(tags: Tag[], exceptId: string | null): { grid: Visibility; t
   return [...groups.values()];
 }
 
+/** A hook of its own, so that a change to the form does not go through every tag again. */
+function useGridsInUse(exceptId: string | null): ReturnType<typeof gridsInUse> {
+  const tags = useAppSelector(selectTags);
+  return gridsInUse(tags, exceptId);
+}
+
 function describeGrid(grid: Visibility): string {
   const lines = MODES.filter((mode) => grid[mode].length > 0).map((mode) =>
     t('editor.copy.line', {
@@ -41,7 +47,7 @@ function describeGrid(grid: Visibility): string {
 /** Sets the grid as another tag has it. */
 export function CopyVisibility() {
   const { values, editing, change } = useOpenForm();
-  const choices = gridsInUse(useAppSelector(selectTags), editing.tagId);
+  const choices = useGridsInUse(editing.tagId);
   const [open, setOpen] = useState(false);
   const [[askingFor, ...askNext], setModesToAsk] = useState<Mode[]>([]);
   if (choices.length === 0) return null;

@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 const SHOWN = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
-const HIDDEN = { ...SHOWN, visibility: 'hidden', contentVisibility: 'hidden' } as const;
+// With `content-visibility: hidden`, each row that a covered list measures would cost a layout.
+const HIDDEN = { ...SHOWN, visibility: 'hidden' } as const;
 
 function HiddenWhileCovered({ children }: { children: ReactNode }) {
   return <div style={useIsFocused() ? SHOWN : HIDDEN}>{children}</div>;

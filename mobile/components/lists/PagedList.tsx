@@ -15,7 +15,7 @@ interface PagedListProps<Item> {
   items: Item[] | undefined;
   query: {
     error?: unknown;
-    isFetching: boolean;
+    isFetchingNextPage: boolean;
     hasNextPage: boolean;
     fetchNextPage: () => unknown;
     refetch: () => unknown;
@@ -29,6 +29,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { items, query, renderRow } = props;
   const styles = useStyles();
+  const lastId = items?.at(-1)?.id;
   const retry = (): void => void query.refetch();
   const waiting = query.error ? (
     <ErrorState error={query.error} onRetry={retry} />
@@ -54,7 +55,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         rowHeight={68}
         renderRow={(item, index) => (
           <View
-            style={[styles.row, index === 0 && styles.first, item === items?.at(-1) && styles.last]}
+            style={[styles.row, index === 0 && styles.first, item.id === lastId && styles.last]}
           >
             {renderRow(item)}
           </View>
@@ -64,7 +65,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         empty={items ? props.empty : waiting}
         footer={
           <View style={styles.footer}>
-            {query.hasNextPage && query.isFetching && <Skeleton heights={[68]} />}
+            {query.isFetchingNextPage && <Skeleton heights={[68]} />}
           </View>
         }
       />

@@ -90,7 +90,13 @@ export function TagSelection({ filter, contact }: { filter: TagFilter; contact: 
       <PagedList
         label={t('tags.select.title')}
         items={complete ? tags : undefined}
-        query={{ error, refetch, isFetching: false, hasNextPage: false, fetchNextPage: refetch }}
+        query={{
+          error,
+          refetch,
+          isFetchingNextPage: false,
+          hasNextPage: false,
+          fetchNextPage: refetch,
+        }}
         empty={<EmptyState icon="magnify" title={t('tags.list.noMatch')} />}
         renderRow={(tag) => (
           <Row
