@@ -1,6 +1,7 @@
 import type { Draft, Field, Part } from '@qr-tag/core/editing/draft';
 import { isTicked } from '@qr-tag/core/visibility';
 import { t } from '@/locales';
+import { itemTypeName } from './item-type';
 import { displayContact } from './tag-form';
 
 const LABELS = {
@@ -22,7 +23,7 @@ function describeField(field: Field, stored: Draft): string {
   }
   const worded = {
     ...stored,
-    itemType: t(`tags.type.${stored.itemType}`),
+    itemType: itemTypeName(stored.itemType),
     mode: t(`tags.mode.${stored.mode}`),
   };
   return describeValue(t(LABELS[field]), worded[field]);

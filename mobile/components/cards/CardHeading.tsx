@@ -5,6 +5,7 @@ import { MODE_ICONS } from '@/constants/items';
 import { ON_CARD } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { t } from '@/locales';
+import { itemTypeName } from '@/utils/item-type';
 import { CardBadge } from './CardBadge';
 import { ItemDisc } from './ItemDisc';
 
@@ -15,7 +16,7 @@ interface CardHeadingProps extends Pick<TagDetails, 'name' | 'itemType' | 'mode'
 
 export function CardHeading({ name, itemType, mode, lines }: CardHeadingProps) {
   const largeText = useLargeText();
-  const type = t(`tags.type.${itemType}`);
+  const type = itemTypeName(itemType);
   return (
     <View style={styles.heading}>
       <ItemDisc itemType={itemType} />

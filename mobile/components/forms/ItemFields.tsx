@@ -7,6 +7,7 @@ import { IconDisc } from '@/components/text/IconDisc';
 import { MODE_ICONS } from '@/constants/items';
 import { useOpenForm } from '@/context/TagFormContext';
 import { t } from '@/locales';
+import { itemTypeName } from '@/utils/item-type';
 import { TagTextField } from './TagTextField';
 
 /** The two fields that shape every finder's page, which is why they stand above the grid. */
@@ -46,7 +47,7 @@ export function OwnerOnlyFields() {
           value={values.itemType}
           options={ITEM_TYPES}
           describe={(type) => ({
-            label: t(`tags.type.${type}`),
+            label: itemTypeName(type),
             leading: <ItemDisc filled itemType={type} size={32} />,
           })}
           onChange={(itemType) => change(() => ({ itemType }))}

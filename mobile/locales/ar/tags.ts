@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'أمتعة',
-    backpack: 'حقيبة ظهر',
-    keys: 'مفاتيح',
-    wallet: 'محفظة',
-    laptop: 'حاسوب محمول',
-    camera: 'كاميرا',
-    pet: 'حيوان أليف',
-    other: 'أخرى',
-  },
+  type: { pet: 'حيوان أليف', other: 'أخرى' },
   mode: {
     normal: 'عادي',
     traveling: 'سفر',

@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Gepäck',
-    backpack: 'Rucksack',
-    keys: 'Schlüssel',
-    wallet: 'Geldbörse',
-    laptop: 'Laptop',
-    camera: 'Kamera',
-    pet: 'Haustier',
-    other: 'Sonstiges',
-  },
+  type: { pet: 'Haustier', other: 'Sonstiges' },
   mode: {
     normal: 'Normal',
     traveling: 'Auf Reisen',

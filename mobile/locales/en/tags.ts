@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Luggage',
-    backpack: 'Backpack',
-    keys: 'Keys',
-    wallet: 'Wallet',
-    laptop: 'Laptop',
-    camera: 'Camera',
-    pet: 'Pet',
-    other: 'Other',
-  },
+  type: { pet: 'Pet', other: 'Other' },
   mode: { normal: 'Normal', traveling: 'Traveling', lost: 'Lost' },
   channel: { phone: 'Phone', email: 'Email', whatsapp: 'WhatsApp', address: 'Address' },
   card: {

@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Equipaje',
-    backpack: 'Mochila',
-    keys: 'Llaves',
-    wallet: 'Cartera',
-    laptop: 'Portátil',
-    camera: 'Cámara',
-    pet: 'Mascota',
-    other: 'Otro',
-  },
+  type: { pet: 'Mascota', other: 'Otro' },
   mode: {
     normal: 'Normal',
     traveling: 'De viaje',

@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Bagage',
-    backpack: 'Sac à dos',
-    keys: 'Clés',
-    wallet: 'Portefeuille',
-    laptop: 'Ordinateur portable',
-    camera: 'Appareil photo',
-    pet: 'Animal',
-    other: 'Autre',
-  },
+  type: { pet: 'Animal', other: 'Autre' },
   mode: {
     normal: 'Normal',
     traveling: 'En voyage',

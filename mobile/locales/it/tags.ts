@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Bagaglio',
-    backpack: 'Zaino',
-    keys: 'Chiavi',
-    wallet: 'Portafoglio',
-    laptop: 'Portatile',
-    camera: 'Fotocamera',
-    pet: 'Animale',
-    other: 'Altro',
-  },
+  type: { pet: 'Animale', other: 'Altro' },
   mode: {
     normal: 'Normale',
     traveling: 'In viaggio',

@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: '荷物',
-    backpack: 'リュック',
-    keys: '鍵',
-    wallet: '財布',
-    laptop: 'ノートパソコン',
-    camera: 'カメラ',
-    pet: 'ペット',
-    other: 'その他',
-  },
+  type: { pet: 'ペット', other: 'その他' },
   mode: {
     normal: '通常',
     traveling: '旅行中',

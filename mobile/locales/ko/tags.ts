@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: '수하물',
-    backpack: '배낭',
-    keys: '열쇠',
-    wallet: '지갑',
-    laptop: '노트북',
-    camera: '카메라',
-    pet: '반려동물',
-    other: '기타',
-  },
+  type: { pet: '반려동물', other: '기타' },
   mode: {
     normal: '일반',
     traveling: '여행 중',

@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Bagagem',
-    backpack: 'Mochila',
-    keys: 'Chaves',
-    wallet: 'Carteira',
-    laptop: 'Laptop',
-    camera: 'Câmera',
-    pet: 'Animal',
-    other: 'Outro',
-  },
+  type: { pet: 'Animal', other: 'Outro' },
   mode: {
     normal: 'Normal',
     traveling: 'Em viagem',

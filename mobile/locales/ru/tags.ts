@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Багаж',
-    backpack: 'Рюкзак',
-    keys: 'Ключи',
-    wallet: 'Кошелёк',
-    laptop: 'Ноутбук',
-    camera: 'Камера',
-    pet: 'Питомец',
-    other: 'Другое',
-  },
+  type: { pet: 'Питомец', other: 'Другое' },
   mode: {
     normal: 'Обычный',
     traveling: 'В поездке',

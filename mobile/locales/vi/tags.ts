@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: 'Hành lý',
-    backpack: 'Ba lô',
-    keys: 'Chìa khóa',
-    wallet: 'Ví',
-    laptop: 'Laptop',
-    camera: 'Máy ảnh',
-    pet: 'Thú cưng',
-    other: 'Khác',
-  },
+  type: { pet: 'Thú cưng', other: 'Khác' },
   mode: {
     normal: 'Bình thường',
     traveling: 'Đi xa',

@@ -1,14 +1,5 @@
 export const tags = {
-  type: {
-    luggage: '行李',
-    backpack: '背包',
-    keys: '钥匙',
-    wallet: '钱包',
-    laptop: '笔记本电脑',
-    camera: '相机',
-    pet: '宠物',
-    other: '其他',
-  },
+  type: { pet: '宠物', other: '其他' },
   mode: {
     normal: '日常',
     traveling: '旅行中',
