@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { bubble, button, chatAbout, fillChat, gotoLive, send } from '../owner/steps';
 import { expect, test } from '../support/fixtures';
 import { tapsAreTaken } from '../support/taps';
@@ -51,6 +52,32 @@ test('a long chat keeps its place behind another screen, and a reply goes to its
   await send(page, 'I am');
   await expect(bubble(page, 'You', 'I am')).toBeInViewport({ ratio: 0.9 });
   await expect(button(page, /^Go to/)).toBeHidden();
+});
+
+test('earlier messages arrive without moving the one being read', async ({
+  server,
+  owner,
+  ownerPage: page,
+}) => {
+  const finder = await chatAbout(server, await owner.createTag());
+  fillChat(server, finder.id, 150);
+  const asked: Route[] = [];
+  await page.route('**/messages?before=51', (route) => void asked.push(route));
+  await gotoLive(page, `/app/chats/${finder.id}`);
+  const read = bubble(page, 'Finder', 'Message 54');
+  await page.getByRole('log').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1000);
+    await expect(bubble(page, 'Finder', 'Message 52')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await page.getByRole('log').evaluate((log) => log.scrollTo(0, 120));
+  await expect(read).toBeInViewport();
+  const { y } = (await read.boundingBox())!;
+
+  expect(asked).toHaveLength(1);
+  await asked[0].continue();
+  await expect(bubble(page, 'Finder', 'Message 50')).toBeAttached();
+  await expect.poll(async () => Math.abs((await read.boundingBox())!.y - y)).toBeLessThan(2);
 });
 
 test('the tag list keeps its place behind a tag', async ({ owner, openApp }) => {

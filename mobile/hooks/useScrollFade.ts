@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const FADE_FROM = 12;
 const GONE_AT = 64;
@@ -13,8 +12,8 @@ function scrollFade() {
     scrolled.setValue(offset);
   }
   /** A browser renders for each value, so it is given none while there is nothing to fade. */
-  function followInBrowser({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const offset = Math.min(nativeEvent.contentOffset.y, GONE_AT);
+  function onScrolled(scrolledBy: number): void {
+    const offset = Math.min(scrolledBy, GONE_AT);
     if (offset !== shown) show(offset);
   }
   return {
@@ -23,19 +22,17 @@ function scrollFade() {
       outputRange: [1, 0],
       extrapolate: 'clamp',
     }),
-    onScroll:
-      Platform.OS === 'web'
-        ? followInBrowser
-        : Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
-            useNativeDriver: true,
-          }),
+    onScrolled,
+    onScroll: Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
+      useNativeDriver: Platform.OS !== 'web',
+    }),
     reset: () => show(0),
   };
 }
 
 /** Fades a title out as its list is scrolled. A list with a new key starts from the top. */
 export function useScrollFade(listKey: string) {
-  const [{ opacity, onScroll, reset }] = useState(scrollFade);
+  const [{ reset, ...fade }] = useState(scrollFade);
   useEffect(reset, [reset, listKey]);
-  return { opacity, onScroll };
+  return fade;
 }

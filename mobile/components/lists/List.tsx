@@ -21,7 +21,6 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
       windowSize={7}
       onEndReached={props.onNearLast}
       onEndReachedThreshold={2}
-      onScroll={props.onScroll}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={props.header}

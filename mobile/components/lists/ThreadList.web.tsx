@@ -1,42 +1,42 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { followEnd } from './follow-end.web';
 import type { Following } from './follow-end.web';
-import { RECYCLING, ROW } from './recycling.web';
+import { ROW, Scroller } from './Scroller.web';
 import type { ThreadListProps } from './types';
 
-export function ThreadList<Item>({ ref, ...props }: ThreadListProps<Item>) {
-  const { renderRow, nearLatest, onAtLatest } = props;
-  const list = useRef<LegendListRef>(null);
+/** Whether the last change to `items` gave them another oldest one. */
+function useGrewAtTop<Item>(items: readonly Item[], keyOf: (item: Item) => string): boolean {
+  const oldest = items.slice(-1).map(keyOf).join();
+  const [last, setLast] = useState({ items, oldest, grewAtTop: false });
+  if (last.items !== items) setLast({ items, oldest, grewAtTop: oldest !== last.oldest });
+  return last.grewAtTop;
+}
+
+export function ThreadList<Item>({ ref, header, ...props }: ThreadListProps<Item>) {
+  const { items, keyOf, renderRow, nearLatest, onAtLatest } = props;
+  const frame = useRef<HTMLDivElement>(null);
   const following = useRef<Following>(null);
-  useEffect(() => {
-    const scroller: Element = list.current!.getScrollableNode();
-    following.current = followEnd(scroller, nearLatest, onAtLatest);
+  useLayoutEffect(() => {
+    following.current = followEnd(frame.current!, nearLatest, onAtLatest);
     return following.current.stop;
   }, [nearLatest, onAtLatest]);
   useImperativeHandle(ref, () => ({ showLatest: () => following.current?.resume() }));
   return (
-    <LegendList
-      {...RECYCLING}
-      ref={list}
-      role="log"
-      aria-label={props.label}
-      tabIndex={0}
-      data={[...props.items].reverse()}
-      keyExtractor={props.keyOf}
-      renderItem={({ item, index, data }) => (
-        <div style={ROW}>{renderRow(item, data.length - 1 - index)}</div>
+    <Scroller
+      {...props}
+      frame={{ ref: frame, role: 'log' }}
+      items={[...items].reverse()}
+      // The list makes up for a row that changes its height, but not for a header.
+      renderRow={(item, index) => (
+        <>
+          {index === 0 && header}
+          {renderRow(item, items.length - 1 - index)}
+        </>
       )}
-      extraData={renderRow}
-      estimatedItemSize={60}
-      // `initialScrollAtEnd` would go back to the end whenever an alert makes the list shorter.
-      initialScrollIndex={Math.max(0, props.items.length - 1)}
-      maintainVisibleContentPosition
-      onStartReached={props.onNearLast}
-      onStartReachedThreshold={1.5}
-      ListHeaderComponent={props.header}
-      ListFooterComponent={props.footer}
+      empty={<div style={ROW}>{header}</div>}
+      rowHeight={60}
+      growsAt="top"
+      shift={useGrewAtTop(items, keyOf)}
     />
   );
 }

@@ -3,10 +3,7 @@ export interface Following {
   stop(): void;
 }
 
-/**
- * Keeps a scroller at its end until the reader scrolls more than `near` pixels away. The list's
- * own `maintainScrollAtEnd` can let go of a short chat as it outgrows the screen.
- */
+/** Keeps a scroller at its end until the reader scrolls more than `near` pixels away. */
 export function followEnd(
   scroller: Element,
   near: number,
@@ -27,6 +24,8 @@ export function followEnd(
     onChange(isFollowing);
   }
 
+  // Before the list first looks where it stands, or it would draw its top rows for nothing.
+  keepUp();
   const observer = new ResizeObserver(keepUp);
   for (const element of [scroller, ...scroller.children]) observer.observe(element);
   // Capturing puts this before the list's own listener, which may draw rows and move the end.

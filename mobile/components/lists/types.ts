@@ -1,11 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import type { FlatListProps } from 'react-native';
 
-interface SharedProps<Item> {
+export interface SharedProps<Item> {
   /** With a label, a keyboard can reach the list to scroll it. */
   label?: string;
   items: readonly Item[];
-  /** A browser hands a row's views on to another item, so a row keeps no state without a key. */
   renderRow: (item: Item, index: number) => ReactElement;
   header?: ReactElement | null;
   footer?: ReactElement | null;
@@ -13,7 +12,7 @@ interface SharedProps<Item> {
   onNearLast?: () => void;
 }
 
-type PhoneProps = 'refreshing' | 'onRefresh' | 'onScrollBeginDrag' | 'onScrollEndDrag';
+type PhoneProps = 'refreshing' | 'onRefresh' | 'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag';
 
 export interface ListProps<Item> extends SharedProps<Item> {
   /** It need not be exact. */
@@ -21,7 +20,8 @@ export interface ListProps<Item> extends SharedProps<Item> {
   /** Room under the last row, for a button that floats over the list. */
   roomBelow?: number;
   empty: ReactElement;
-  onScroll?: FlatListProps<Item>['onScroll'];
+  /** A browser reports its offset here, and a phone to `onPhone.onScroll`. */
+  onScrolled?: (offset: number) => void;
   onPhone?: Pick<FlatListProps<Item>, PhoneProps>;
 }
 

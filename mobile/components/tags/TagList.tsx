@@ -56,7 +56,7 @@ export function TagList({ children }: { children?: ReactNode }) {
   const hasTags = tags.length > 0;
   // Mounted anew with its first cards, for the same reason as PagedList.
   const listKey = hasTags ? 'cards' : 'none';
-  const { opacity, onScroll } = useScrollFade(listKey);
+  const { opacity, onScroll, onScrolled } = useScrollFade(listKey);
   const { width } = useWindowDimensions();
   const cardHeight = Math.min(width - 2 * SIZE.margin, PHONE_CARD_WIDTH) / SIZE.cardRatio;
 
@@ -109,8 +109,8 @@ export function TagList({ children }: { children?: ReactNode }) {
             />
           </View>
         )}
-        onPhone={{ ...dragProps, refreshing: pulled, onRefresh }}
-        onScroll={onScroll}
+        onPhone={{ ...dragProps, refreshing: pulled, onRefresh, onScroll }}
+        onScrolled={onScrolled}
         roomBelow={hasTags ? FLOATING_BUTTON_ROOM : 0}
         empty={hasTags ? noMatch : noTags}
         footer={shown.some(({ lastScan }) => lastScan?.city) ? <CityCredit /> : null}
