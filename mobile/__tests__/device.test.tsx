@@ -23,15 +23,19 @@ afterEach(() => {
 
 test('the app follows the network, and one without internet still reaches a local server', async () => {
   await (await newOwner()).createTag();
+  const request = jest.spyOn(http, 'request');
+  const listReads = () => request.mock.calls.filter(([{ url }]) => url === '/tags').length;
   launch('/');
   await screen.findByText('Blue suitcase');
+  // The socket's opening has the list read again, and no third read starts while that is under way.
+  await waitFor(() => expect(listReads()).toBe(2));
+  await Promise.allSettled(request.mock.results.map(({ value }) => value));
   moveToNetwork('none');
   await waitFor(() => expect(offlineBanner()).toBeOnTheScreen());
 
-  const request = jest.spyOn(http, 'request');
   moveToNetwork('wifi', { internet: false });
   await waitFor(() => expect(offlineBanner()).not.toBeOnTheScreen());
-  await waitFor(() => expect(request.mock.calls.map(([{ url }]) => url)).toContain('/tags'));
+  await waitFor(() => expect(listReads()).toBeGreaterThan(2));
 });
 
 test('with motion on, the skeleton pulses down and up again while the tags load', async () => {
