@@ -80,6 +80,21 @@ test('earlier messages arrive without moving the one being read', async ({
   await expect.poll(async () => Math.abs((await read.boundingBox())!.y - y)).toBeLessThan(2);
 });
 
+test('a card takes a tap the moment that the list has moved', async ({ owner, openApp }) => {
+  await owner.buy();
+  for (let number = 1; number <= 8; number++) await owner.createTag({ name: `Bag ${number}` });
+  const page = await openApp();
+  const card = page.getByTestId('tag-card').filter({ hasText: 'Bag 7' });
+  await card.hover();
+  const isUnderFinger = await card.evaluate(async (element) => {
+    element.scrollIntoView();
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    const { x, y } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(x + 100, y + 100));
+  });
+  expect(isUnderFinger).toBe(true);
+});
+
 test('the tag list keeps its place behind a tag', async ({ owner, openApp }) => {
   await owner.buy();
   for (let number = 1; number <= 30; number++) await owner.createTag({ name: `Bag ${number}` });

@@ -8,7 +8,8 @@ import type { SharedProps } from './types';
 
 const COLUMN = { display: 'flex', flexDirection: 'column' } as const;
 const FRAME = { ...COLUMN, flex: 1, minHeight: 0, overflow: 'hidden auto' } as const;
-export const ROW = { ...COLUMN, paddingInline: SIZE.margin } as const;
+// The list turns pointer events off until a moment after it scrolls, which would lose a quick tap.
+export const ROW = { ...COLUMN, paddingInline: SIZE.margin, pointerEvents: 'auto' } as const;
 const INSET = { paddingHorizontal: SIZE.margin };
 const NEAR_IN_SCREENS = 2;
 
@@ -28,14 +29,14 @@ export function Scroller<Item>({ items, keyOf, renderRow, ...props }: ScrollerPr
   const rows = useRef<VirtualizerHandle>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   // On a bad line, each pixel of scrolling would otherwise ask again.
-  const askedWith = useRef<number>(null);
+  const askedWith = useRef<readonly Item[]>(null);
 
   function askIfNear(): void {
     const { scrollOffset, scrollSize, viewportSize } = rows.current!;
     const left = props.growsAt === 'top' ? scrollOffset : scrollSize - viewportSize - scrollOffset;
     const isNear = left < NEAR_IN_SCREENS * viewportSize;
-    if (isNear && askedWith.current !== items.length) props.onNearLast?.();
-    askedWith.current = isNear ? items.length : null;
+    if (isNear && askedWith.current !== items) props.onNearLast?.();
+    askedWith.current = isNear ? items : null;
   }
 
   return (
@@ -58,6 +59,7 @@ export function Scroller<Item>({ items, keyOf, renderRow, ...props }: ScrollerPr
         startMargin={headerHeight}
         shift={props.shift}
         onScroll={askIfNear}
+        onResize={askIfNear}
       >
         {(item, index) => <Row key={keyOf(item)} item={item} index={index} draw={renderRow} />}
       </Virtualizer>
