@@ -57,7 +57,7 @@ export const TagCard = memo(function TagCard({ tag, now, minHeight, onMenu }: Ta
               </Text>
             </View>
             <View style={styles.qr}>
-              <DrawnQr key={tag.url} url={tag.url} size={70} />
+              <DrawnQr url={tag.url} size={70} />
             </View>
           </View>
         </CardSurface>
@@ -77,12 +77,11 @@ export const TagCard = memo(function TagCard({ tag, now, minHeight, onMenu }: Ta
 });
 
 const styles = StyleSheet.create({
-  // A browser's list clips each row, so the focus ring needs room above the card.
-  target: { marginTop: 3, marginBottom: SIZE.gap - 3, borderRadius: SIZE.radius },
+  target: { marginBottom: SIZE.gap, borderRadius: SIZE.radius },
   besideMenu: { paddingEnd: SIZE.touch - SIZE.padding - 4 },
   menu: {
     position: 'absolute',
-    top: 14,
+    top: 11,
     end: 0,
     width: SIZE.touch,
     height: SIZE.touch,
