@@ -9,3 +9,6 @@ const timers = [];
 const startTimer = globalThis.setTimeout;
 globalThis.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
 afterAll(() => timers.forEach(clearTimeout));
+
+// Node shares kept connections among test files, and each file's axios would add its listeners.
+afterAll(() => require('node:http').globalAgent.destroy());
